@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useScreensCovered } from '@/hooks/use-cover-screens';
+
+import { CompareScreen } from './compare';
+import type { StackRoutes } from './routes';
+import { ScanScreen } from './scan';
+import { ScanDetailScreen } from './scan-detail';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function Screens() {
+  const covered = useScreensCovered();
+  const animation = useReducedMotion() ? 'none' : 'default';
+
+  return (
+    <View style={StyleSheet.absoluteFill} aria-hidden={covered}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {/* Swiping back would fight the touch grid and skip "Stop scan?". */}
+        <Stack.Screen name="Scan" component={ScanScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="ScanDetail" component={ScanDetailScreen} />
+        <Stack.Screen name="Compare" component={CompareScreen} />
+      </Stack.Navigator>
+    </View>
+  );
+}

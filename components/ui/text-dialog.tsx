@@ -1,0 +1,62 @@
+import { useState } from 'react';
+
+import { blankToNull, fitsLimit } from '@/utils/user-text';
+
+import { Dialog } from './dialog';
+import { Text } from './text';
+import { TextField } from './text-field';
+
+interface TextDialogProps {
+  title: string;
+  label: string;
+  placeholder: string;
+  limit: number;
+  initial: string | null;
+  multiline?: boolean;
+  /** Why the last attempt to keep the text failed. */
+  error?: string;
+  /** Blank text arrives as null. */
+  onSubmit(text: string | null): void;
+  onCancel(): void;
+}
+
+/** Edits one label or note, clear of the keyboard. */
+export function TextDialog({
+  title,
+  initial,
+  error,
+  onSubmit,
+  onCancel,
+  ...field
+}: TextDialogProps) {
+  const [text, setText] = useState(initial ?? '');
+  const fits = fitsLimit(text, field.limit);
+  const submit = () => {
+    if (fits) onSubmit(blankToNull(text));
+  };
+
+  return (
+    <Dialog
+      title={title}
+      // Back keeps what was typed; only Cancel drops it.
+      onDismiss={blankToNull(text) === initial ? onCancel : submit}
+      actions={[
+        { label: 'OK', onPress: submit, disabled: !fits },
+        { label: 'Cancel', kind: 'link', onPress: onCancel },
+      ]}
+    >
+      <TextField
+        autoFocus
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={submit}
+        {...field}
+      />
+      {error !== undefined && (
+        <Text variant="small" tone="fail" role="alert">
+          {error}
+        </Text>
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,5 @@
+export const DISCLAIMER =
+  'Results reflect what the phone reported and the user observed. This is not a professional certification.';
+
+export const NOT_REPORTED = 'Not reported';
+export const NOT_ENOUGH_TESTS = 'Not enough tests';

@@ -1,0 +1,63 @@
+import type { CheckDef } from '@/lib/scan/check';
+
+export const DISPLAY_CHECKS: CheckDef[] = [
+  {
+    id: 'display.colours',
+    category: 'display',
+    title: 'Colours and dead pixels',
+    icon: 'palette',
+    instructions:
+      'The screen fills with five colours, one for each tap. Look for dots, lines or patches that don’t match.',
+    advice: 'Wipe the screen and look again. Dots or lines that stay need a new screen.',
+    kind: 'manual',
+    weight: 3,
+    requires: [],
+  },
+  {
+    id: 'display.edges',
+    category: 'display',
+    title: 'Touch at the edges',
+    icon: 'gesture-swipe',
+    instructions:
+      'Run a finger round the border of the screen within a minute. Every edge cell should turn blue.',
+    advice: 'Take off the case and screen protector, then try again. Dead areas need a new screen.',
+    kind: 'auto',
+    weight: 3,
+    requires: [],
+  },
+  {
+    id: 'display.multitouch',
+    category: 'display',
+    title: 'Multi-touch',
+    icon: 'gesture-two-double-tap',
+    instructions: 'Put two fingers on the pad at the same time. A ring should appear under each.',
+    advice: 'Dry the screen and unplug any charger, then try again.',
+    kind: 'auto',
+    weight: 2,
+    requires: ['multitouch'],
+  },
+  {
+    id: 'display.brightness',
+    category: 'display',
+    title: 'Brightness',
+    icon: 'brightness-6',
+    instructions:
+      'Watch the screen go from dim to bright. It should brighten steadily, with no flicker.',
+    advice: 'Turn off battery saver and let the phone cool, then try again.',
+    kind: 'hybrid',
+    weight: 2,
+    requires: [],
+  },
+  {
+    id: 'display.uniformity',
+    category: 'display',
+    title: 'Screen uniformity',
+    icon: 'gradient-vertical',
+    instructions:
+      'The screen shows three greys and a fade, one for each tap. Look for tints, bands or ghosts of old images.',
+    advice: 'Turn off night colours and look again. Ghost images that stay are burn-in.',
+    kind: 'manual',
+    weight: 2,
+    requires: [],
+  },
+];

@@ -1,0 +1,41 @@
+import { CHECKS } from '@/data/checks';
+import { beginScan, concludeScan, withResult } from '@/lib/scan/transitions';
+
+export const NOON = Date.UTC(2027, 0, 5, 12);
+
+/** Everything ready, but for the verdicts given by check id. */
+export function availabilityWith(verdicts = {}) {
+  const ready = { kind: 'ready', reason: 'Available' };
+  return Object.fromEntries(
+    CHECKS.map(({ id, parts = [] }) => [
+      id,
+      {
+        ...ready,
+        parts: Object.fromEntries(parts.map((part) => [part.id, ready])),
+        ...verdicts[id],
+      },
+    ]),
+  );
+}
+
+/** `outcomes` maps a check id to an outcome, or to the fields of a result. */
+export function scanInProgress(outcomes = {}, { verdicts, picked, ...fields } = {}) {
+  const begun = beginScan({
+    id: 'scan',
+    now: fields.startedAt ?? NOON,
+    identity: { platform: 'android', model: 'Test phone', osVersion: 'Android 15' },
+    availability: availabilityWith(verdicts),
+    picked,
+  });
+  return Object.entries(outcomes).reduce(
+    (scan, [checkId, given], index) =>
+      withResult(scan, {
+        checkId,
+        at: scan.startedAt + 1000 * (index + 1),
+        ...(typeof given === 'string' ? { outcome: given } : given),
+      }),
+    { ...begun, ...fields },
+  );
+}
+
+export const savedScan = (outcomes, fields) => concludeScan(scanInProgress(outcomes, fields));

@@ -1,0 +1,25 @@
+const BYTES_PER_GB = 1e9;
+
+/** Decimal gigabytes, as phone makers and the system's settings count them. */
+export const toGigabytes = (bytes: number) => bytes / BYTES_PER_GB;
+
+/** With a true minus sign, and never "−0". */
+export function formatNumber(value: number, decimals = 0): string {
+  const digits = Math.abs(value).toFixed(decimals);
+  return value < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
+}
+
+export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+const day = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' });
+const date = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
+const time = new Intl.DateTimeFormat('en-GB', { hour: '2-digit', minute: '2-digit' });
+
+/** "5 Jan" */
+export const formatDay = (at: number) => day.format(at);
+/** "5 Jan 2027" */
+export const formatDate = (at: number) => date.format(at);
+/** "14:32" */
+export const formatTime = (at: number) => time.format(at);
+/** "5 Jan 2027, 14:32" */
+export const formatDateTime = (at: number) => `${formatDate(at)}, ${formatTime(at)}`;
