@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GradeBadge } from '@/components/score/grade-badge';
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { space } from '@/constants/tokens';
+import { NOT_ENOUGH_TESTS } from '@/constants/wording';
+import { useCountUp } from '@/hooks/use-count-up';
+import { useStacked } from '@/hooks/use-stacked';
+import type { Report } from '@/lib/report/report';
+
+/** The final figure is there from the start, to hold its room and to be read out. */
+function CountingScore({ score }: { score: number }) {
+  const shown = useCountUp(score);
+  const counting = shown !== score;
+  return (
+    <View>
+      <Text variant="score" testID="score" style={counting && styles.unseen}>
+        {score}
+      </Text>
+      {counting && (
+        <Text variant="score" aria-hidden style={styles.counter}>
+          {shown}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+export function ScorePanel({ report: { score, grade, coverage, failures } }: { report: Report }) {
+  const stacked = useStacked() || score === null;
+  return (
+    <Card lead testID="score-panel" style={stacked ? styles.stack : styles.row}>
+      {score === null ? (
+        <>
+          <Text variant="reading">{NOT_ENOUGH_TESTS}</Text>
+          <Text tone="muted">A score needs at least one check passed or failed.</Text>
+        </>
+      ) : (
+        <CountingScore score={score} />
+      )}
+      <View style={[styles.verdict, !stacked && styles.beside]}>
+        {grade !== null && <GradeBadge grade={grade} />}
+        <View style={styles.coverage}>
+          <Text variant="strong" tone={failures.length > 0 ? 'fail' : 'ink'}>
+            {coverage.failed}
+          </Text>
+          <Text variant="small" tone="muted">
+            {coverage.extent}
+          </Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
+  stack: { alignItems: 'flex-start', gap: space.xs },
+  verdict: { maxWidth: '100%', alignItems: 'flex-start', gap: space.sm },
+  beside: { flexGrow: 1, flexBasis: 136 },
+  coverage: { alignSelf: 'stretch' },
+  unseen: { color: 'transparent' },
+  counter: { position: 'absolute', right: 0 },
+});

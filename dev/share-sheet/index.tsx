@@ -1,0 +1,2 @@
+export { createPreviewExporter } from './preview-exporter';
+export { ShareSheet } from './share-sheet';

@@ -1,0 +1,66 @@
+import html from 'html-template-tag';
+
+import { MARK } from '@/constants/mark';
+import { palettes } from '@/constants/palettes';
+import { DISCLAIMER } from '@/constants/wording';
+import { formatDateTime } from '@/utils/format';
+
+import type { Report } from '../report';
+import { type PagePart, paginate } from './paginate';
+import { sectionsOf } from './sections';
+import { STYLES } from './styles';
+
+const { brand, brandShadow, onBrand } = palettes.light;
+
+const rect = ({ x, y, width, height, rx }: Record<keyof typeof MARK.phone, number>, fill: string) =>
+  `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" fill="${fill}"/>`;
+
+const MARK_SVG = `<svg width="40" height="40" viewBox="${MARK.viewBox}" aria-hidden="true">
+  ${rect(MARK.shadow, brandShadow)}${rect(MARK.phone, brand)}
+  <path d="${MARK.tick.d}" fill="none" stroke="${onBrand}" stroke-width="${MARK.tick.strokeWidth}"/>
+</svg>`;
+
+function renderPart({ title, continued, blocks }: PagePart) {
+  const suffix = continued ? '<span class="tag">continued</span>' : '';
+  const heading = title === null ? '' : html`<h2>${title} $${suffix}</h2>`;
+  return heading + blocks.map(({ markup }) => markup).join('');
+}
+
+/**
+ * The whole report as one self-contained page of HTML. It is split into sheets here because iOS
+ * draws no running footer, and every sheet must carry the disclaimer.
+ */
+export function renderDocument(report: Report, fontFaces: string): string {
+  const sheets = paginate(sectionsOf(report)).map(
+    (parts, index, pages) =>
+      html`<div class="page">
+        <header>
+          $${MARK_SVG}
+          <p class="brand">Onceover</p>
+          <p class="tag">${report.scope} · ${formatDateTime(report.startedAt)}</p>
+        </header>
+        <div class="content">${parts.map(renderPart)}</div>
+        <footer>
+          <p>${DISCLAIMER}</p>
+          <p class="strong">${`Page ${index + 1} of ${pages.length}`}</p>
+        </footer>
+      </div>`,
+  );
+  const style = `<style>${fontFaces}${STYLES}</style>`;
+
+  return html`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'; font-src data:"
+        />
+        <title>Onceover report: ${report.deviceModel}</title>
+        $${style}
+      </head>
+      <body>
+        <main>${sheets}</main>
+      </body>
+    </html>`;
+}

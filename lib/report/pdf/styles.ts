@@ -1,0 +1,70 @@
+import { fills, ON_FILL, palettes } from '@/constants/palettes';
+import { radius, SHADOW_OFFSET, stroke } from '@/constants/tokens';
+
+import {
+  BODY_TYPE,
+  HEADING_HEIGHT,
+  PAGE,
+  PAPER,
+  ROW_PADDING,
+  ROW_RULE,
+  SCORE_HEIGHT,
+  SUBTITLE_TYPE,
+  TAG_WIDTH,
+  TITLE_TYPE,
+  type PrintType,
+} from './layout';
+
+const { ground, line, ink, muted, brand, pass, warning, fail } = palettes.light;
+
+const sized = (type: PrintType) => `font-size: ${type.size}px; line-height: ${type.line}px;`;
+
+/**
+ * Nothing here hides overflow, and a page has only a least height: text that outgrew its estimate
+ * would spill onto another sheet rather than be lost.
+ */
+export const STYLES = `
+@page { size: ${PAPER.width}pt ${PAPER.height}pt; margin: 0; }
+* { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
+body { width: ${PAGE.width}px; background: ${ground}; color: ${ink}; ${sized(BODY_TYPE)}
+  font-family: Archivo, Helvetica, Roboto, Arial, sans-serif; font-weight: 500;
+  font-variant-ligatures: no-common-ligatures; overflow-wrap: break-word; -webkit-text-size-adjust: none; }
+.strong { font-weight: 700; }
+h1, h2, .brand, .badge, .figure, .score { font-weight: 900; text-transform: uppercase; }
+h1 { ${sized(TITLE_TYPE)} }
+h2 { height: ${HEADING_HEIGHT}px; padding-top: 20px; font-size: 15px; line-height: 20px; border-bottom: ${stroke.quiet}px solid ${ink}; }
+.tag { font-size: 10px; font-weight: 700; text-transform: uppercase; color: ${muted}; }
+.muted { color: ${muted}; } .pass { color: ${pass}; } .warning { color: ${warning}; } .fail { color: ${fail}; }
+
+.page { padding: 0 ${PAGE.side}px; }
+.page + .page { page-break-before: always; }
+header { height: ${PAGE.head}px; padding: 38px 0 14px; display: flex; align-items: center; }
+header svg { margin: 0 4px 0 -7px; }
+.brand { flex: 1; font-size: 19px; }
+.content { min-height: ${PAGE.body}px; }
+footer { height: ${PAGE.foot - 14}px; margin-top: 14px; padding-top: 8px; display: flex; justify-content: space-between;
+  border-top: ${stroke.lead}px solid ${brand}; font-size: 10.5px; color: ${muted}; page-break-inside: avoid; }
+
+.subtitle { ${sized(SUBTITLE_TYPE)} }
+.lead { height: ${SCORE_HEIGHT}px; padding: 20px 0 0 ${SHADOW_OFFSET}px; }
+.shadow { height: 100%; background: ${brand}; border-radius: ${radius.card}px; }
+.card { height: 100%; position: relative; top: -${SHADOW_OFFSET}px; left: -${SHADOW_OFFSET}px; padding: 0 22px; display: flex; align-items: center;
+  background: ${ground}; border: ${stroke.lead}px solid ${brand}; border-radius: ${radius.card}px; }
+.score { margin-right: 22px; font-size: 80px; line-height: 84px; }
+.verdict { flex: 1; }
+.scale { width: 176px; font-size: 10.5px; line-height: 15px; color: ${muted}; }
+.badge { display: inline-block; vertical-align: top; padding: 0 6px; font-size: 9.5px; line-height: 13px; white-space: nowrap;
+  color: ${ON_FILL}; border: ${stroke.quiet}px solid ${ON_FILL}; border-radius: 3px; }
+.verdict .badge { margin-bottom: 6px; padding: 0 10px; font-size: 13px; line-height: 23px; }
+.alarm { background: ${fills.red}; }
+
+.row { padding: ${ROW_PADDING}px 0; border-bottom: ${ROW_RULE}px solid ${line}; page-break-inside: avoid; }
+.cells, .quote { display: flex; }
+.quote .tag { flex: none; width: ${TAG_WIDTH}px; }
+.quote p { min-width: 0; }
+.row .quote .tag { padding-left: 6px; border-left: ${stroke.button}px solid ${brand}; }
+.bar { display: flex; align-items: center; }
+.track { flex: 1; background: ${line}; border-radius: 2px; }
+.track div { height: 10px; border-radius: 2px; }
+.figure { width: 44px; font-size: 14px; text-align: right; }
+`;
