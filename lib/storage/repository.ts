@@ -7,7 +7,12 @@ export interface Prefs {
   appearance: Appearance;
 }
 
-/** Every call rejects when the database cannot do it, and then changes nothing. */
+export const DEFAULT_PREFS: Prefs = { appearance: 'system' };
+
+/**
+ * Calls apply in the order made, awaited or not. Each rejects when the database cannot do it, and
+ * then changes nothing.
+ */
 export interface Repository {
   /** Writes the scan, its results and its category scores in one transaction, over any older copy. */
   put(scan: Scan): Promise<void>;

@@ -1,0 +1,37 @@
+import { summarise } from '@/lib/scan/summary';
+import { DEFAULT_PREFS, type Repository } from '@/lib/storage/repository';
+import { withoutNonNumbers } from '@/lib/storage/scan-rows';
+
+const copyOf = (value) => JSON.parse(JSON.stringify(value ?? null, withoutNonNumbers));
+const newestFirst = (a, b) => b.startedAt - a.startedAt || (a.id < b.id) - (a.id > b.id);
+
+/** Held to the same contract suite as the SQL. */
+export function createMemoryRepository(): Repository {
+  const scans = new Map();
+  let prefs = DEFAULT_PREFS;
+  const inOrder = () => [...scans.values()].sort(newestFirst);
+
+  return {
+    async put(scan) {
+      scans.set(scan.id, copyOf(scan));
+    },
+    get: async (id) => copyOf(scans.get(id)),
+    findUnfinished: async () => copyOf(inOrder().find(({ status }) => status === 'in_progress')),
+    list: async (after, limit) =>
+      inOrder()
+        .filter((scan) => scan.status !== 'in_progress' && (!after || newestFirst(after, scan) < 0))
+        .slice(0, limit)
+        .map(summarise),
+    async rename(id, label) {
+      if (scans.has(id)) scans.get(id).label = label;
+    },
+    async remove(id) {
+      scans.delete(id);
+    },
+    removeAll: async () => scans.clear(),
+    readPrefs: async () => copyOf(prefs),
+    async writePrefs(next) {
+      prefs = copyOf(next);
+    },
+  };
+}
