@@ -1,12 +1,9 @@
-import { createStore } from 'zustand';
-
 import type { Services } from '@/lib/services';
-import type { Appearance } from '@/lib/storage/repository';
 
-export function createRecords(_services: Services) {
-  return {
-    /** `appearance` is null until the stored choice has been read. */
-    prefs: createStore<{ appearance: Appearance | null }>(() => ({ appearance: 'system' })),
-    history: createStore(() => ({ reload: async () => {} })),
-  };
+import { createHistoryStore } from './history-store';
+import { createPrefsStore } from './prefs-store';
+
+/** The preferences are read first, because the first frame waits for them. */
+export function createRecords(services: Services) {
+  return { prefs: createPrefsStore(services), history: createHistoryStore(services) };
 }

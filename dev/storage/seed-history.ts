@@ -1,0 +1,54 @@
+import type { Database } from '@/lib/storage/database';
+import { writeScan } from '@/lib/storage/scan-rows';
+import { prepareDatabase } from '@/lib/storage/schema';
+
+import { SAMPLE_GAP_MS, sampleScans } from './sample-scans';
+
+/** What differs in a copy, as SQL. `round` counts the times that the samples have been repeated. */
+const changesOf = (roundMs: number): Record<string, Record<string, string>> => {
+  const renamed = (column: string) => `printf('%05d-%s', round, ${column})`;
+  const earlier = (column: string) => `${column} - round * ${roundMs}`;
+  return {
+    scans: {
+      id: renamed('id'),
+      started_at: earlier('started_at'),
+      finished_at: earlier('finished_at'),
+    },
+    check_results: { scan_id: renamed('scan_id'), at: earlier('at') },
+    category_scores: { scan_id: renamed('scan_id') },
+  };
+};
+
+/** Repeats the samples further and further back. Copying inside SQLite keeps 10,000 quick. */
+async function repeatSamples(database: Database, ids: string[], size: number) {
+  const lastRound = Math.ceil(size / ids.length) - 1;
+
+  for (const [table, changes] of Object.entries(changesOf(ids.length * SAMPLE_GAP_MS))) {
+    const columns = await database.getAllAsync<{ name: string }>(`PRAGMA table_info(${table})`, []);
+    await database.runAsync(
+      `WITH RECURSIVE
+        rounds (round) AS (SELECT 1 UNION ALL SELECT round + 1 FROM rounds WHERE round < ?),
+        samples (place, sample_id) AS (SELECT key, value FROM json_each(?))
+      INSERT INTO ${table}
+      SELECT ${columns.map(({ name }) => changes[name] ?? name).join(', ')}
+      FROM rounds CROSS JOIN samples CROSS JOIN ${table}
+      WHERE ${table === 'scans' ? 'id' : 'scan_id'} = sample_id AND round * ? + place < ?`,
+      [lastRound, JSON.stringify(ids), ids.length, size],
+    );
+  }
+}
+
+/** Seeds a database once only, so that a reload brings back nothing that was deleted. */
+export async function seedHistory(database: Database, size: number, now: number) {
+  const marks = await database.getAllAsync(`SELECT 1 FROM sqlite_schema WHERE name = 'seeded'`, []);
+  if (marks.length > 0) return;
+
+  const samples = sampleScans(now).slice(0, size);
+  const ids = samples.map(({ id }) => id);
+  await prepareDatabase(database);
+  await database.withTransactionAsync(async () => {
+    for (const sample of samples) await writeScan(database, sample);
+    if (size > ids.length) await repeatSamples(database, ids, size);
+    await database.execAsync('CREATE TABLE seeded (unused)');
+  });
+}

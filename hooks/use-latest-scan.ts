@@ -1,0 +1,6 @@
+import { latestScan } from '@/lib/history/history-store';
+
+import { useHistory } from './use-history';
+
+/** The newest saved scan, or why there is none to show. */
+export const useLatestScan = () => useHistory(latestScan);

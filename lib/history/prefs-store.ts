@@ -1,0 +1,50 @@
+import pTimeout from 'p-timeout';
+import { createStore } from 'zustand';
+
+import type { Services } from '@/lib/services';
+import { type Appearance, DEFAULT_PREFS } from '@/lib/storage/repository';
+
+/** How long the splash may wait for the stored appearance. */
+export const PREFS_LIMIT_MS = 3_000;
+
+export interface PrefsState {
+  /** Null until the stored choice has been read. */
+  appearance: Appearance | null;
+  /** The choice is in force, but will be forgotten when the app closes. */
+  unsaved: boolean;
+  /** Never rejects. */
+  choose(appearance: Appearance): Promise<void>;
+}
+
+export function createPrefsStore({ repository, system }: Pick<Services, 'repository' | 'system'>) {
+  let chosen = false;
+
+  const store = createStore<PrefsState>((set) => ({
+    appearance: null,
+    unsaved: false,
+    choose(appearance) {
+      chosen = true;
+      show(appearance);
+      return repository.writePrefs({ appearance }).then(
+        () => set({ unsaved: false }),
+        () => set({ unsaved: true }),
+      );
+    },
+  }));
+
+  function show(appearance: Appearance) {
+    system.applyAppearance(appearance);
+    store.setState({ appearance });
+  }
+
+  // An answer after the limit still applies, unless the user has chosen meanwhile.
+  const read = repository.readPrefs().then(({ appearance }) => {
+    if (!chosen) show(appearance);
+  });
+  // History reads the same database, and tells the user when it cannot.
+  pTimeout(read, { milliseconds: PREFS_LIMIT_MS }).catch(() =>
+    store.setState(({ appearance }) => ({ appearance: appearance ?? DEFAULT_PREFS.appearance })),
+  );
+
+  return store;
+}
