@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { UndoToast } from '@/components/history/undo-toast';
 import { useScreensCovered } from '@/hooks/use-cover-screens';
 
 import { CompareScreen } from './compare';
@@ -25,6 +26,7 @@ export function Screens() {
         <Stack.Screen name="ScanDetail" component={ScanDetailScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>
+      <UndoToast />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '@/constants/tokens';
+import { useReportFootLine } from '@/hooks/use-foot-line';
 import { usePalette } from '@/hooks/use-palette';
 
 interface ScreenProps {
@@ -20,6 +21,7 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const reportFootLine = useReportFootLine();
   const safeArea = { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom };
 
   return (
@@ -33,13 +35,16 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            onLayout={reportFootLine}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={styles.fill} onLayout={reportFootLine}>
+            {children}
+          </View>
         )}
         {foot ? <View style={styles.foot}>{foot}</View> : null}
       </View>

@@ -10,6 +10,7 @@ import { blankToNull, fitsLimit } from '@/utils/user-text';
 export const PAGE_SIZE = 40;
 
 export type StorageProblem = 'unreadable' | 'newer';
+export type Clearance = 'all_gone' | 'scans_left' | 'files_left';
 
 export interface HistoryState {
   /** The pages read so far, newest first. Show them through `visibleScans`. */
@@ -38,7 +39,8 @@ export interface HistoryState {
   /** Brings back every scan whose window is still open. */
   undo(): void;
   dismissDeleteFailure(): void;
-  removeAll(): Promise<void>;
+  /** Deletes every scan and every exported file. Never rejects. */
+  removeAll(): Promise<Clearance>;
 }
 
 type Listing = Pick<HistoryState, 'loaded' | 'undoable' | 'erasing'>;
@@ -55,7 +57,8 @@ export function latestScan(state: HistoryState): ScanSummary | 'loading' | 'none
 
 const without = (ids: string[], id: string) => ids.filter((other) => other !== id);
 
-export function createHistoryStore({ repository }: Pick<Services, 'repository'>) {
+export function createHistoryStore(services: Pick<Services, 'repository' | 'exporter'>) {
+  const { repository, exporter } = services;
   // Each page starts where the list ends, so the list must hold still while one is read.
   const turns = new Mutex();
   const undoTimers = new Map<string, ReturnType<typeof setTimeout>>();
@@ -136,10 +139,16 @@ export function createHistoryStore({ repository }: Pick<Services, 'repository'>)
 
       removeAll: () =>
         turns.runExclusive(async () => {
-          await repository.removeAll();
+          const [scans, files] = await Promise.allSettled([
+            repository.removeAll(),
+            exporter.clear(),
+          ]);
+          if (scans.status === 'rejected') return 'scans_left';
+
           set({ loaded: [], hasMore: false, problem: null, selected: [], deleteFailed: false });
           // With nothing left to bring back, this only closes the open windows.
           get().undo();
+          return files.status === 'rejected' ? 'files_left' : 'all_gone';
         }),
     };
   });

@@ -1,0 +1,50 @@
+import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
+
+import { screenContentStyle } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { TOUCH_TARGET } from '@/constants/tokens';
+import { useHistory } from '@/hooks/use-history';
+import type { ScanSummary } from '@/lib/scan/summary';
+
+import { HistoryRow } from './history-row';
+import { LoadingScans } from './loading-scans';
+import { StorageNotice } from './storage-notice';
+
+const renderRow: ListRenderItem<ScanSummary> = ({ item }) => <HistoryRow summary={item} />;
+
+function ListEnd() {
+  const hasMore = useHistory((state) => state.hasMore);
+  const failed = useHistory((state) => state.problem !== null);
+
+  if (failed) return <StorageNotice />;
+  if (hasMore) return <LoadingScans />;
+  return (
+    <Text variant="small" tone="muted" centred>
+      Swipe a scan left to delete it.
+    </Text>
+  );
+}
+
+export function HistoryList({ scans }: { scans: ScanSummary[] }) {
+  const loadMore = useHistory((state) => state.loadMore);
+
+  return (
+    <FlatList
+      testID="history-list"
+      data={scans}
+      renderItem={renderRow}
+      initialNumToRender={7}
+      maxToRenderPerBatch={5}
+      windowSize={5}
+      onEndReached={() => loadMore()}
+      ListFooterComponent={ListEnd}
+      ListFooterComponentStyle={styles.end}
+      contentContainerStyle={screenContentStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // As tall as the undo toast, so that the last row can be scrolled clear of it.
+  end: { minHeight: TOUCH_TARGET },
+});

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Coverage } from '@/components/score/coverage';
+import { GradeBadge } from '@/components/score/grade-badge';
+import { Card } from '@/components/ui/card';
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { Text } from '@/components/ui/text';
+import { radius, space, stroke } from '@/constants/tokens';
+import { useApp } from '@/contexts/app-context';
+import { useHistory } from '@/hooks/use-history';
+import { usePalette } from '@/hooks/use-palette';
+import { useStacked } from '@/hooks/use-stacked';
+import { nameOf, speakName, speakSummary } from '@/lib/history/wording';
+import type { ScanSummary } from '@/lib/scan/summary';
+import { formatDateTime } from '@/utils/format';
+
+import { SwipeToDelete } from './swipe-to-delete';
+
+/** A screen reader cannot swipe, so it gets this among the row's actions. */
+const SPOKEN_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+
+export function HistoryRow({ summary }: { summary: ScanSummary }) {
+  const { id, score } = summary;
+  const { history } = useApp();
+  const navigation = useNavigation();
+  const palette = usePalette();
+  const stacked = useStacked();
+  const selected = useHistory((state) => state.selected.includes(id));
+  const remove = () => history.getState().remove(id);
+  const figure = score !== null && <Text variant="reading">{score}</Text>;
+
+  return (
+    <SwipeToDelete onDelete={remove}>
+      <Card testID="history-row" lead={selected} style={[styles.card, !selected && styles.quiet]}>
+        <ChoiceRow
+          label={`Select ${speakName(summary)}`}
+          checked={selected}
+          onPress={() => history.getState().toggleSelected(id)}
+          style={styles.choice}
+        />
+        <Pressable
+          role="button"
+          aria-label={speakSummary(summary)}
+          accessibilityActions={SPOKEN_ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'delete' && remove()
+          }
+          onPress={() => navigation.navigate('ScanDetail', { scanId: id })}
+          style={({ pressed }) => [styles.body, pressed && { backgroundColor: palette.brandWash }]}
+        >
+          <View style={styles.line}>
+            <Text variant="strong" style={styles.name}>
+              {nameOf(summary)}
+            </Text>
+            {!stacked && figure}
+          </View>
+          <View style={[styles.line, styles.wrapping]}>
+            <Text variant="small" tone="muted" style={stacked && styles.wholeLine}>
+              {formatDateTime(summary.startedAt)}
+            </Text>
+            {stacked && figure}
+            <GradeBadge grade={summary.grade} />
+          </View>
+          <Coverage summary={summary} />
+        </Pressable>
+      </Card>
+    </SwipeToDelete>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0 },
+  // Makes up for the thinner outline, so that selecting a row moves nothing.
+  quiet: { padding: stroke.lead - stroke.quiet },
+  choice: { justifyContent: 'center', borderRadius: radius.control },
+  body: {
+    flex: 1,
+    paddingVertical: space.sm,
+    paddingRight: space.md,
+    borderRadius: radius.control,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  name: { flex: 1 },
+  wholeLine: { width: '100%' },
+});
