@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ComponentProps, useEffect, useState } from 'react';
+
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Dialog } from '@/components/ui/dialog';
+import { useApp } from '@/contexts/app-context';
+import type { Clearance } from '@/lib/history/history-store';
+
+const OUTCOMES: Record<Clearance, ComponentProps<typeof Banner>> = {
+  all_gone: { role: 'status', icon: 'check-circle', tone: 'pass', title: 'History deleted' },
+  scans_left: {
+    role: 'alert',
+    icon: 'alert',
+    tone: 'fail',
+    title: 'Couldn’t delete your scans',
+    detail: 'They are all still on this phone. If it is full, free some space and try again.',
+  },
+  files_left: {
+    role: 'alert',
+    icon: 'alert',
+    tone: 'warning',
+    title: 'Couldn’t delete the exported files',
+    detail: 'Your scans are gone. Try again to remove the app’s copies of reports and cards.',
+  },
+};
+
+export function DeleteHistory() {
+  const { history, system } = useApp();
+  const navigation = useNavigation();
+  const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
+  const [outcome, setOutcome] = useState<Clearance | null>(null);
+
+  // "History deleted" would stop being true once the user went off and saved a scan.
+  useEffect(() => navigation.addListener('blur', () => setOutcome(null)), [navigation]);
+
+  async function deleteAll() {
+    setStep('deleting');
+    const clearance = await history.getState().removeAll();
+    setStep('idle');
+    setOutcome(clearance);
+    system.announce(OUTCOMES[clearance].title);
+  }
+
+  return (
+    <>
+      {outcome && <Banner {...OUTCOMES[outcome]} />}
+      <Button
+        kind="quiet"
+        icon="delete-outline"
+        iconTone="fail"
+        label="Delete all history"
+        busy={step === 'deleting'}
+        onPress={() => setStep('asking')}
+      />
+      {step === 'asking' && (
+        <Dialog
+          title="Delete all history?"
+          message="This deletes every scan, and the app’s copies of reports and cards. You can’t undo it."
+          onDismiss={() => setStep('idle')}
+          actions={[
+            { label: 'Delete all', kind: 'danger', onPress: deleteAll },
+            { label: 'Cancel', kind: 'link', onPress: () => setStep('idle') },
+          ]}
+        />
+      )}
+    </>
+  );
+}
