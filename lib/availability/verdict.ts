@@ -1,6 +1,8 @@
 import type { Destination } from '@/lib/phone/phone';
 import type { CheckId, PartId } from '@/lib/scan/check';
 
+import type { Capability } from './capability';
+
 const AVAILABLE_KINDS = ['ready', 'needs_setup', 'not_reported', 'could_not_tell'] as const;
 
 export type VerdictKind =
@@ -29,6 +31,8 @@ export interface Verdict {
   /** A software proximity sensor, whose readings may never reach an app. */
   virtual?: boolean;
 }
+
+export type CapabilityVerdicts = Record<Capability, Verdict>;
 
 export interface CheckVerdict extends Verdict {
   parts: Partial<Record<PartId, Verdict>>;

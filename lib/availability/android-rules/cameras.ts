@@ -1,0 +1,110 @@
+import type { AndroidCamera } from '@/lib/phone/facts';
+
+import {
+  CAMERA_PARTS,
+  type CameraPart,
+  type CameraVerdicts,
+  EITHER_LENS,
+  reviseCameras,
+} from '../camera-parts';
+import type { AndroidEvidence } from '../evidence';
+import { couldNotTell, needsSetup, notExposed, type PartName, READY, suspect } from '../reasons';
+import { isAvailable, type Verdict } from '../verdict';
+import { anyOf, weigh } from '../witnesses';
+import { declares } from './flags';
+import { canFocus, findLenses } from './lenses';
+
+const FACING = { front: 0, back: 1, external: 2 };
+const BACKWARD_COMPATIBLE = 0;
+const MONOCHROME = 5;
+const INFRARED = 6;
+
+const BLOCKED = needsSetup(
+  'The camera is blocked',
+  'A work profile or a parental control has switched it off. Ask whoever manages this phone to allow it.',
+  'security',
+);
+
+const takesPictures = ({ capabilities, colourFilter }: AndroidCamera) =>
+  (capabilities.length === 0 || capabilities.includes(BACKWARD_COMPATIBLE)) &&
+  colourFilter !== MONOCHROME &&
+  colourFilter !== INFRARED;
+
+const saysItsFacing = ({ facing }: AndroidCamera) => Object.values(FACING).includes(facing ?? NaN);
+
+/** No flag declares a lens and many makers hide theirs, so an unlisted one is never "not fitted". */
+const hidden = (lens: PartName) =>
+  notExposed(`If this phone has ${lens}, it doesn’t show it to apps.`);
+
+type RearParts = Omit<CameraVerdicts, 'rearCamera' | 'frontCamera'>;
+
+/** A dead rear camera takes its lenses and its light off the list too, so none is called absent. */
+function withoutRearCamera(rearCamera: Verdict): RearParts {
+  const follow = (part: CameraPart) => {
+    if (rearCamera.kind === 'could_not_tell') return couldNotTell(CAMERA_PARTS[part]);
+    if (rearCamera.kind !== 'not_reported') return rearCamera;
+    return suspect('This needs the rear camera, but the phone doesn’t report it.');
+  };
+
+  return {
+    ultraWide: follow('ultraWide'),
+    telephoto: follow('telephoto'),
+    autofocus: follow('autofocus'),
+    flash: follow('flash'),
+    torch: follow('torch'),
+  };
+}
+
+function judgeRearParts(evidence: AndroidEvidence, rear: AndroidCamera[]): RearParts {
+  const found = findLenses(rear);
+  const judgeLens = (lens: keyof typeof found) => {
+    if (found[lens]) return READY;
+    return hidden(found.ultraWide || found.telephoto ? CAMERA_PARTS[lens] : EITHER_LENS);
+  };
+  const focuses = (camera: AndroidCamera) =>
+    camera.autofocusModes.length === 0 ? undefined : canFocus(camera);
+  const lamp = {
+    expected: declares(evidence, 'camera.flash'),
+    listed: anyOf(...rear.map((camera) => camera.hasFlash ?? undefined)),
+  };
+
+  return {
+    ultraWide: judgeLens('ultraWide'),
+    telephoto: judgeLens('telephoto'),
+    autofocus: weigh(CAMERA_PARTS.autofocus, {
+      expected: declares(evidence, 'camera.autofocus'),
+      listed: anyOf(...rear.map(focuses)),
+    }),
+    flash: weigh(CAMERA_PARTS.flash, lamp),
+    torch: weigh(CAMERA_PARTS.torch, lamp),
+  };
+}
+
+export function judgeCameras(evidence: AndroidEvidence): CameraVerdicts {
+  const { cameras } = evidence;
+  const all = cameras?.list ?? [];
+  const facing = (side: number) =>
+    all.filter((camera) => camera.facing === side && takesPictures(camera));
+  // A camera that won't say which way it faces could be the undeclared one.
+  const undeclared = all.every(saysItsFacing) ? false : undefined;
+  const judgeSide = (part: PartName, side: number, feature: string) =>
+    weigh(part, {
+      expected: anyOf(declares(evidence, feature), undeclared),
+      listed: cameras && facing(side).length > 0,
+    });
+
+  const rearCamera = judgeSide(CAMERA_PARTS.rearCamera, FACING.back, 'camera');
+  const verdicts = {
+    rearCamera,
+    frontCamera: judgeSide(CAMERA_PARTS.frontCamera, FACING.front, 'camera.front'),
+    ...(rearCamera.kind === 'ready'
+      ? judgeRearParts(evidence, facing(FACING.back))
+      : withoutRearCamera(rearCamera)),
+  };
+
+  if (!cameras?.disabledByPolicy) return verdicts;
+  // The block may be what emptied the list.
+  return reviseCameras(verdicts, (verdict) =>
+    isAvailable(verdict) || all.length === 0 ? BLOCKED : verdict,
+  );
+}

@@ -1,0 +1,54 @@
+import { CHECKS } from '@/data/checks';
+import type { Facts } from '@/lib/phone/facts';
+import type { CheckDef } from '@/lib/scan/check';
+
+import { judgeAndroid } from './android-rules';
+import { siftAndroid, siftIos } from './evidence';
+import { judgeIos } from './ios-rules';
+import { judgeMissingModules } from './missing-modules';
+import { READY } from './reasons';
+import type {
+  Availability,
+  CapabilityVerdicts,
+  CheckVerdict,
+  Verdict,
+  VerdictKind,
+} from './verdict';
+
+/** How far each kind is from running. "Not fitted" claims the most, so any other part outranks it. */
+const DISTANCE: Record<VerdictKind, number> = {
+  ready: 0,
+  could_not_tell: 1,
+  needs_setup: 2,
+  not_reported: 3,
+  no_card: 4,
+  not_exposed: 5,
+  system_too_old: 6,
+  not_in_build: 7,
+  not_fitted: 8,
+};
+
+const better = (a: Verdict, b: Verdict) => (DISTANCE[b.kind] < DISTANCE[a.kind] ? b : a);
+const worse = (a: Verdict, b: Verdict) => (DISTANCE[b.kind] > DISTANCE[a.kind] ? b : a);
+
+function judgeCheck(
+  { requires, parts = [] }: CheckDef,
+  verdicts: CapabilityVerdicts,
+): CheckVerdict {
+  const needs = requires.map((capability) => verdicts[capability]);
+  if (parts.length > 0) needs.push(parts.map((part) => verdicts[part.requires]).reduce(better));
+
+  return {
+    ...(needs.length > 0 ? needs.reduce(worse) : READY),
+    parts: Object.fromEntries(parts.map((part) => [part.id, verdicts[part.requires]])),
+  };
+}
+
+/** Turns raw facts, however partial or absurd, into a verdict for every check and part. */
+export function detect(facts: Facts): Availability {
+  const verdicts = {
+    ...(facts.platform === 'ios' ? judgeIos(siftIos(facts)) : judgeAndroid(siftAndroid(facts))),
+    ...judgeMissingModules(facts),
+  };
+  return Object.fromEntries(CHECKS.map((check) => [check.id, judgeCheck(check, verdicts)]));
+}

@@ -1,0 +1,67 @@
+import type { IphoneModel } from '@/data/iphone-models';
+import type { IosValues } from '@/lib/phone/facts';
+
+import type { IosEvidence } from '../evidence';
+import {
+  couldNotTell,
+  needsSetup,
+  notExposed,
+  notFitted,
+  notReported,
+  READY,
+  readyWith,
+} from '../reasons';
+import type { Verdict } from '../verdict';
+import type { Expectation } from './expectation';
+
+type Method = IphoneModel['biometric'];
+type Biometry = IosValues['biometry'];
+
+const NAMES: Record<Method, string> = { touchId: 'Touch ID', faceId: 'Face ID' };
+const ERROR = { noPasscode: -5, refusedOrFaulty: -6, notEnrolled: -7, lockedOut: -8 };
+
+/** An iPhone has one method. Once Face ID is refused it can claim Touch ID, so the model decides. */
+function methodOf({ type, error }: Biometry, { model }: Expectation): Method | undefined {
+  if (type === 'none') return model?.biometric;
+  if (error !== ERROR.refusedOrFaulty) return type;
+  return model?.biometric ?? (type === 'faceId' ? type : undefined);
+}
+
+function judgeOwn(method: Method, { type, error }: Biometry, sure: boolean): Verdict {
+  const name = NAMES[method];
+  switch (error) {
+    case ERROR.noPasscode:
+    case ERROR.notEnrolled:
+      return needsSetup(
+        `${name} isn’t set up`,
+        `Set it up in Settings, under ${name} & Passcode, then come back. If that won’t finish, choose Fail.`,
+        'security',
+      );
+    case ERROR.lockedOut:
+      return needsSetup(
+        `${name} is locked after too many tries`,
+        'Lock the phone and open it with the passcode, then come back.',
+      );
+    case ERROR.refusedOrFaulty:
+      // Touch ID asks for no permission, so it cannot have been refused.
+      return method === 'faceId'
+        ? readyWith('Face ID isn’t allowed for this app, or isn’t working.')
+        : notReported(name, sure);
+    default:
+      if (type === 'none') return notReported(name, sure);
+      return error ? couldNotTell(name) : READY;
+  }
+}
+
+export function judgeBiometrics({ biometry }: IosEvidence, expectation: Expectation) {
+  const own = biometry && methodOf(biometry, expectation);
+  const judge = (method: Method) => {
+    if (!biometry || !own) return couldNotTell(NAMES[method]);
+    if (method === own) return judgeOwn(method, biometry, expectation.sure);
+    return own === expectation.model?.biometric
+      ? notFitted(NAMES[method])
+      : notExposed(`This phone offers apps ${NAMES[own]} only.`);
+  };
+
+  return { fingerprint: judge('touchId'), face: judge('faceId') };
+}

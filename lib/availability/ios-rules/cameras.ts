@@ -1,0 +1,57 @@
+import type { ExtraLens } from '@/data/iphone-models';
+import type { IosCamera } from '@/lib/phone/facts';
+
+import {
+  CAMERA_PARTS,
+  type CameraPart,
+  type CameraVerdicts,
+  EITHER_LENS,
+  reviseCameras,
+} from '../camera-parts';
+import type { IosEvidence } from '../evidence';
+import { needsSetup, notFitted, worthTrying } from '../reasons';
+import { weigh } from '../witnesses';
+import { behindAccess, isWithheld } from './access';
+import type { Expectation } from './expectation';
+
+const TORCH_RESTING = needsSetup(
+  'The torch can’t be used just now',
+  'iOS switches it off when the phone is hot, so let it cool. If it stays off on a cool phone, choose Fail.',
+);
+
+function judgeLenses(rear: IosCamera[] | undefined, { model, sure }: Expectation) {
+  const judge = (lens: ExtraLens) => {
+    const part = CAMERA_PARTS[lens];
+    const listed = rear?.some(({ type }) => type === lens);
+    if (!model && listed === false) {
+      return worthTrying(`The phone doesn’t report ${part}, and this app doesn’t know the model.`);
+    }
+    return weigh(part, { expected: model?.lenses.includes(lens), listed, sure });
+  };
+
+  const lenses = { ultraWide: judge('ultraWide'), telephoto: judge('telephoto') };
+  if (Object.values(lenses).some(({ kind }) => kind !== 'not_fitted')) return lenses;
+  return { ultraWide: notFitted(EITHER_LENS), telephoto: notFitted(EITHER_LENS) };
+}
+
+export function judgeCameras(evidence: IosEvidence, expectation: Expectation): CameraVerdicts {
+  const mayBeHidden = isWithheld(evidence, 'camera') && evidence.cameras?.length === 0;
+  const cameras = mayBeHidden ? undefined : evidence.cameras;
+  // Some front cameras are of the ultra-wide type, so a lens counts only on the back.
+  const rear = cameras?.filter(({ position }) => position === 'back');
+  const judge = (part: CameraPart, among: typeof cameras, has: (camera: IosCamera) => boolean) =>
+    weigh(CAMERA_PARTS[part], { ...expectation, listed: among?.some(has) });
+
+  const torch = judge('torch', rear, (camera) => camera.hasTorch);
+  const torchRests = torch.kind === 'ready' && !rear?.some((camera) => camera.torchAvailable);
+  const verdicts = {
+    // With the main lens gone, another rear lens would take its place in the preview.
+    rearCamera: judge('rearCamera', rear, (camera) => camera.type === 'wide'),
+    frontCamera: judge('frontCamera', cameras, (camera) => camera.position === 'front'),
+    ...judgeLenses(rear, expectation),
+    autofocus: judge('autofocus', rear, (camera) => camera.autofocus),
+    flash: judge('flash', rear, (camera) => camera.hasFlash),
+    torch: torchRests && !isWithheld(evidence, 'camera') ? TORCH_RESTING : torch,
+  };
+  return reviseCameras(verdicts, (verdict) => behindAccess(evidence, 'camera', verdict));
+}

@@ -1,0 +1,56 @@
+import type { Destination } from '@/lib/phone/phone';
+
+import type { Verdict } from './verdict';
+
+/** A part as a sentence names it, with its article if it takes one: "a compass", "NFC". */
+export type PartName = string;
+
+export const AVAILABLE = 'Available';
+export const READY: Verdict = { kind: 'ready', reason: AVAILABLE };
+
+export const readyWith = (remark: string): Verdict => ({
+  kind: 'ready',
+  reason: `${AVAILABLE}. ${remark}`,
+});
+
+export const needsSetup = (title: string, remedy: string, destination?: Destination): Verdict => ({
+  kind: 'needs_setup',
+  reason: `${title}.`,
+  setup: { title, remedy, destination },
+});
+
+/** A switch that will not stay on is how a dead radio looks. */
+export const switchedOff = (name: string, destination: Destination) =>
+  needsSetup(
+    `${name} is switched off`,
+    'Switch it on and come back: the check starts by itself. If it won’t stay on, choose Fail.',
+    destination,
+  );
+
+export const suspect = (finding: string): Verdict => ({
+  kind: 'not_reported',
+  reason: `${finding} That can mean a fault.`,
+});
+
+/** Feature flags are sometimes wrong, so only a sure witness may say that the model has the part. */
+export const notReported = (part: PartName, sure = false) =>
+  suspect(`This model ${sure ? 'has' : 'should have'} ${part}, but the phone doesn’t report it.`);
+
+export const worthTrying = (doubt: string): Verdict => ({
+  kind: 'could_not_tell',
+  reason: `${doubt} You can still try the test.`,
+});
+
+export const couldNotTell = (part: PartName) => worthTrying(`Couldn’t check for ${part}.`);
+
+export const notFitted = (part: PartName): Verdict => ({
+  kind: 'not_fitted',
+  reason: `This phone has no ${part.replace(/^an? /, '')}.`,
+});
+
+export const notExposed = (reason: string): Verdict => ({ kind: 'not_exposed', reason });
+
+export const notInBuild = (task: string): Verdict => ({
+  kind: 'not_in_build',
+  reason: `This build of the app can’t ${task}.`,
+});
