@@ -7,7 +7,6 @@ import { Card } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { Text } from '@/components/ui/text';
 import { radius, space, stroke } from '@/constants/tokens';
-import { useApp } from '@/contexts/app-context';
 import { useHistory } from '@/hooks/use-history';
 import { usePalette } from '@/hooks/use-palette';
 import { useStacked } from '@/hooks/use-stacked';
@@ -20,51 +19,66 @@ import { SwipeToDelete } from './swipe-to-delete';
 /** A screen reader cannot swipe, so it gets this among the row's actions. */
 const SPOKEN_ACTIONS = [{ name: 'delete', label: 'Delete' }];
 
-export function HistoryRow({ summary }: { summary: ScanSummary }) {
+interface ScanCardProps {
+  summary: ScanSummary;
+  swiping: boolean;
+  onDelete(): void;
+}
+
+function ScanCard({ summary, swiping, onDelete }: ScanCardProps) {
   const { id, score } = summary;
-  const { history } = useApp();
   const navigation = useNavigation();
   const palette = usePalette();
   const stacked = useStacked();
   const selected = useHistory((state) => state.selected.includes(id));
-  const remove = () => history.getState().remove(id);
+  const toggleSelected = useHistory((state) => state.toggleSelected);
   const figure = score !== null && <Text variant="reading">{score}</Text>;
 
   return (
-    <SwipeToDelete onDelete={remove}>
-      <Card testID="history-row" lead={selected} style={[styles.card, !selected && styles.quiet]}>
-        <ChoiceRow
-          label={`Select ${speakName(summary)}`}
-          checked={selected}
-          onPress={() => history.getState().toggleSelected(id)}
-          style={styles.choice}
-        />
-        <Pressable
-          role="button"
-          aria-label={speakSummary(summary)}
-          accessibilityActions={SPOKEN_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            nativeEvent.actionName === 'delete' && remove()
-          }
-          onPress={() => navigation.navigate('ScanDetail', { scanId: id })}
-          style={({ pressed }) => [styles.body, pressed && { backgroundColor: palette.brandWash }]}
-        >
-          <View style={styles.line}>
-            <Text variant="strong" style={styles.name}>
-              {nameOf(summary)}
-            </Text>
-            {!stacked && figure}
-          </View>
-          <View style={[styles.line, styles.wrapping]}>
-            <Text variant="small" tone="muted" style={stacked && styles.wholeLine}>
-              {formatDateTime(summary.startedAt)}
-            </Text>
-            {stacked && figure}
-            <GradeBadge grade={summary.grade} />
-          </View>
-          <Coverage summary={summary} />
-        </Pressable>
-      </Card>
+    <Card testID="history-row" lead={selected} style={[styles.card, !selected && styles.quiet]}>
+      <ChoiceRow
+        label={`Select ${speakName(summary)}`}
+        checked={selected}
+        onPress={() => !swiping && toggleSelected(id)}
+        style={styles.choice}
+      />
+      <Pressable
+        role="button"
+        disabled={swiping}
+        aria-label={speakSummary(summary)}
+        accessibilityActions={SPOKEN_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          nativeEvent.actionName === 'delete' && onDelete()
+        }
+        onPress={() => navigation.navigate('ScanDetail', { scanId: id })}
+        style={({ pressed }) => [styles.body, pressed && { backgroundColor: palette.brandWash }]}
+      >
+        <View style={styles.line}>
+          <Text variant="strong" style={styles.name}>
+            {nameOf(summary)}
+          </Text>
+          {!stacked && figure}
+        </View>
+        <View style={[styles.line, styles.wrapping]}>
+          <Text variant="small" tone="muted" style={stacked && styles.wholeLine}>
+            {formatDateTime(summary.startedAt)}
+          </Text>
+          {stacked && figure}
+          <GradeBadge grade={summary.grade} />
+        </View>
+        <Coverage summary={summary} />
+      </Pressable>
+    </Card>
+  );
+}
+
+export function HistoryRow({ summary }: { summary: ScanSummary }) {
+  const remove = useHistory((state) => state.remove);
+  const onDelete = () => remove(summary.id);
+
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      {(swiping) => <ScanCard summary={summary} swiping={swiping} onDelete={onDelete} />}
     </SwipeToDelete>
   );
 }
@@ -76,12 +90,13 @@ const styles = StyleSheet.create({
   choice: { justifyContent: 'center', borderRadius: radius.control },
   body: {
     flex: 1,
-    paddingVertical: space.sm,
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
     paddingRight: space.md,
     borderRadius: radius.control,
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
-  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  name: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: 2 },
+  name: { flex: 1, alignSelf: 'flex-end' },
   wholeLine: { width: '100%' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -19,16 +19,26 @@ const renderUnderside = () => (
   </View>
 );
 
-export function SwipeToDelete({ onDelete, children }: { onDelete(): void; children: ReactNode }) {
+interface SwipeToDeleteProps {
+  onDelete(): void;
+  /** The row must ignore presses while `swiping`: a swipe with a mouse ends in a click. */
+  children(swiping: boolean): ReactNode;
+}
+
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+  const [swiping, setSwiping] = useState(false);
+
   return (
     <Swipeable
       renderRightActions={renderUnderside}
       rightThreshold={DELETING_SWIPE}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableOpen={() => onDelete()}
       containerStyle={styles.unclipped}
     >
-      {children}
+      {children(swiping)}
     </Swipeable>
   );
 }
