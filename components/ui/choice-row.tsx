@@ -14,6 +14,7 @@ interface ChoiceRowProps {
   checked: boolean | 'mixed';
   onPress(): void;
   disabled?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -36,6 +37,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
       aria-label={label}
       aria-checked={checked}
       disabled={disabled}
+      testID={props.testID}
       onPress={() => props.onPress()}
       style={({ pressed }) => [
         styles.row,
