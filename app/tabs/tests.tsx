@@ -1,6 +1,82 @@
+import { useRef, useState } from 'react';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useStore } from 'zustand';
+
+import { CategoryCard } from '@/components/tests/category-card';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHead } from '@/components/ui/screen-head';
+import { space } from '@/constants/tokens';
+import { useApp } from '@/contexts/app-context';
+import { CATEGORY_IDS } from '@/data/categories';
+import { useStartScan } from '@/hooks/use-start-scan';
+import { tally } from '@/lib/availability/describe';
+import type { Availability } from '@/lib/availability/verdict';
+import type { Category } from '@/lib/scan/check';
+
+function subtitleOf(availability: Availability | null) {
+  if (!availability) return 'Checking this phone…';
+  const { available, total } = tally(Object.values(availability));
+  return `${available} of ${total} available on this phone`;
+}
 
 export function TestsScreen() {
-  return <Screen head={<ScreenHead title="Tests" />}>{null}</Screen>;
+  const { detection, selection } = useApp();
+  const availability = useStore(detection, (state) => state.availability);
+  const picked = useStore(selection, (state) => state.picked);
+  const startScan = useStartScan();
+  const animated = !useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
+  const justOpened = useRef<Category>(null);
+  /** In the order opened. The newest is the screen's leading card. */
+  const [open, setOpen] = useState<Category[]>([]);
+
+  const toggle = (category: Category) => {
+    const closing = open.includes(category);
+    justOpened.current = closing ? null : category;
+    setOpen(closing ? open.filter((other) => other !== category) : [...open, category]);
+  };
+
+  // Otherwise a category low on the screen would open out of sight.
+  const reveal = (category: Category, { nativeEvent }: LayoutChangeEvent) => {
+    if (justOpened.current !== category) return;
+    justOpened.current = null;
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.xs, animated });
+  };
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      head={<ScreenHead title="Tests" subtitle={subtitleOf(availability)} />}
+      foot={
+        <Button
+          label={`Run selected (${picked.length})`}
+          disabled={picked.length === 0}
+          onPress={() => startScan(picked)}
+        />
+      }
+    >
+      {availability ? (
+        CATEGORY_IDS.map((category) => (
+          <CategoryCard
+            key={category}
+            category={category}
+            availability={availability}
+            expanded={open.includes(category)}
+            lead={open.at(-1) === category}
+            onToggle={() => toggle(category)}
+            onLayout={(event) => reveal(category, event)}
+          />
+        ))
+      ) : (
+        <EmptyState
+          icon="magnify-scan"
+          title="One moment"
+          detail="Onceover is asking the phone which parts it has."
+        />
+      )}
+    </Screen>
+  );
 }

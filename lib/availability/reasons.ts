@@ -5,7 +5,7 @@ import type { Verdict } from './verdict';
 /** A part as a sentence names it, with its article if it takes one: "a compass", "NFC". */
 export type PartName = string;
 
-export const AVAILABLE = 'Available';
+const AVAILABLE = 'Available';
 export const READY: Verdict = { kind: 'ready', reason: AVAILABLE };
 
 export const readyWith = (remark: string): Verdict => ({

@@ -1,0 +1,81 @@
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { space, TOUCH_TARGET } from '@/constants/tokens';
+import { CATEGORIES } from '@/data/categories';
+import { usePalette } from '@/hooks/use-palette';
+import { useStacked } from '@/hooks/use-stacked';
+import { tally } from '@/lib/availability/describe';
+import type { CheckVerdict } from '@/lib/availability/verdict';
+import type { Category } from '@/lib/scan/check';
+
+const ICON_ROOM = 24 + space.md;
+
+interface CategoryHeadProps {
+  category: Category;
+  verdicts: CheckVerdict[];
+  selected: number;
+  expanded: boolean;
+  onPress(): void;
+}
+
+export function CategoryHead({
+  category,
+  verdicts,
+  selected,
+  expanded,
+  onPress,
+}: CategoryHeadProps) {
+  const palette = usePalette();
+  const stacked = useStacked();
+  const { title, icon } = CATEGORIES[category];
+  const { total, available, needingSetup, notReported } = tally(verdicts);
+
+  const counts = [
+    available === total ? `${total} available` : `${available} of ${total} available`,
+    needingSetup > 0 && `${needingSetup} ${needingSetup === 1 ? 'needs' : 'need'} set-up`,
+    selected > 0 && `${selected} selected`,
+  ].filter(Boolean);
+  const warning = notReported > 0 && `${notReported} not reported`;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={[title, ...counts, warning].filter(Boolean).join(', ')}
+      aria-expanded={expanded}
+      onPress={onPress}
+      style={({ pressed }) => [styles.head, pressed && { backgroundColor: palette.brandWash }]}
+    >
+      {!stacked && <Icon name={icon} />}
+      <View style={styles.words}>
+        <Text
+          variant="section"
+          fitInset={2 * (space.page + space.lg) + (stacked ? 1 : 2) * ICON_ROOM}
+        >
+          {title}
+        </Text>
+        <Text variant="small" tone="muted">
+          {counts.join(' · ')}
+        </Text>
+        {warning && (
+          <Text variant="smallStrong" tone="warning">
+            {warning}
+          </Text>
+        )}
+      </View>
+      <Icon name={expanded ? 'chevron-up' : 'chevron-down'} tone="ink" />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+  },
+  words: { flex: 1 },
+});
