@@ -1,10 +1,12 @@
+import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
+import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
+import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
 import type { View } from 'react-native';
 
 import { formatDate } from '@/utils/format';
 
 import type { Exporter } from './exporter';
 import { renderDocument } from './pdf/document';
-import { embedFonts } from './pdf/embed-fonts';
 import type { Report } from './report';
 
 const MODEL_MAX_LENGTH = 40;
@@ -16,7 +18,11 @@ function baseName(kind: string, { deviceModel, startedAt }: Report) {
 }
 
 export async function sharePdfReport(exporter: Exporter, report: Report) {
-  const html = renderDocument(report, await embedFonts(exporter.readAsset));
+  const html = renderDocument(report, {
+    500: await exporter.readAsset(Archivo_500Medium),
+    700: await exporter.readAsset(Archivo_700Bold),
+    900: await exporter.readAsset(Archivo_900Black),
+  });
   await exporter.sharePdf(html, `${baseName('report', report)}.pdf`);
 }
 

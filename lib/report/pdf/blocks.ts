@@ -1,6 +1,14 @@
 import html from 'html-template-tag';
 
-import { BODY_TYPE, FULL_WIDTH, type PrintType, ROW_PADDING, ROW_RULE, TAG_WIDTH } from './layout';
+import {
+  BODY_TYPE,
+  FULL_WIDTH,
+  type PrintType,
+  QUOTE_GAP,
+  ROW_PADDING,
+  ROW_RULE,
+  TAG_WIDTH,
+} from './layout';
 import type { Block } from './paginate';
 import { textHeight } from './text-height';
 
@@ -32,7 +40,7 @@ export function quote(tag: string, text: string | null, type: PrintType): Block 
       <span class="tag">${tag}</span>
       <p dir="auto">${text}</p>
     </div>`,
-    height: textHeight(text, FULL_WIDTH - TAG_WIDTH, type),
+    height: QUOTE_GAP + textHeight(text, FULL_WIDTH - TAG_WIDTH, type),
   };
 }
 

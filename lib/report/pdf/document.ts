@@ -8,7 +8,7 @@ import { formatDateTime } from '@/utils/format';
 import type { Report } from '../report';
 import { type PagePart, paginate } from './paginate';
 import { sectionsOf } from './sections';
-import { STYLES } from './styles';
+import { type FontFiles, fontFaces, STYLES } from './styles';
 
 const { brand, brandShadow, onBrand } = palettes.light;
 
@@ -30,7 +30,7 @@ function renderPart({ title, continued, blocks }: PagePart) {
  * The whole report as one self-contained page of HTML. It is split into sheets here because iOS
  * draws no running footer, and every sheet must carry the disclaimer.
  */
-export function renderDocument(report: Report, fontFaces: string): string {
+export function renderDocument(report: Report, fonts: FontFiles): string {
   const sheets = paginate(sectionsOf(report)).map(
     (parts, index, pages) =>
       html`<div class="page">
@@ -46,7 +46,7 @@ export function renderDocument(report: Report, fontFaces: string): string {
         </footer>
       </div>`,
   );
-  const style = `<style>${fontFaces}${STYLES}</style>`;
+  const style = `<style>${fontFaces(fonts)}${STYLES}</style>`;
 
   return html`<!doctype html>
     <html lang="en-GB">

@@ -31,3 +31,4 @@ export const HEADING_HEIGHT = 46;
 export const SCORE_HEIGHT = 136;
 /** The room for the word "Note" or "Label" before the user's own text. */
 export const TAG_WIDTH = 52;
+export const QUOTE_GAP = 4;

@@ -6,6 +6,7 @@ import {
   HEADING_HEIGHT,
   PAGE,
   PAPER,
+  QUOTE_GAP,
   ROW_PADDING,
   ROW_RULE,
   SCORE_HEIGHT,
@@ -17,6 +18,18 @@ import {
 
 const { ground, line, ink, muted, brand, pass, warning, fail } = palettes.light;
 
+/** Archivo in base64, by weight. A print engine cannot open the app's bundled files. */
+export type FontFiles = Record<number, string>;
+
+/** iOS does not wait for fonts, so `swap` makes a late one give the system's type, not blanks. */
+export const fontFaces = (fonts: FontFiles) =>
+  Object.entries(fonts)
+    .map(
+      ([weight, file]) => `@font-face { font-family: Archivo; font-weight: ${weight};
+        font-display: swap; src: url(data:font/ttf;base64,${file}); }`,
+    )
+    .join('');
+
 const sized = (type: PrintType) => `font-size: ${type.size}px; line-height: ${type.line}px;`;
 
 /**
@@ -27,10 +40,10 @@ export const STYLES = `
 @page { size: ${PAPER.width}pt ${PAPER.height}pt; margin: 0; }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body { width: ${PAGE.width}px; background: ${ground}; color: ${ink}; ${sized(BODY_TYPE)}
-  font-family: Archivo, Helvetica, Roboto, Arial, sans-serif; font-weight: 500;
+  font-family: Archivo, Helvetica, Roboto, Arial, sans-serif; font-weight: 500; text-rendering: geometricPrecision;
   font-variant-ligatures: no-common-ligatures; overflow-wrap: break-word; -webkit-text-size-adjust: none; }
 .strong { font-weight: 700; }
-h1, h2, .brand, .badge, .figure, .score { font-weight: 900; text-transform: uppercase; }
+h1, h2, .brand, .badge, .figure, .score { font-weight: 900; text-transform: uppercase; word-spacing: 0.12em; }
 h1 { ${sized(TITLE_TYPE)} }
 h2 { height: ${HEADING_HEIGHT}px; padding-top: 20px; font-size: 15px; line-height: 20px; border-bottom: ${stroke.quiet}px solid ${ink}; }
 .tag { font-size: 10px; font-weight: 700; text-transform: uppercase; color: ${muted}; }
@@ -60,6 +73,7 @@ footer { height: ${PAGE.foot - 14}px; margin-top: 14px; padding-top: 8px; displa
 
 .row { padding: ${ROW_PADDING}px 0; border-bottom: ${ROW_RULE}px solid ${line}; page-break-inside: avoid; }
 .cells, .quote { display: flex; }
+.quote { padding-top: ${QUOTE_GAP}px; }
 .quote .tag { flex: none; width: ${TAG_WIDTH}px; }
 .quote p { min-width: 0; }
 .row .quote .tag { padding-left: 6px; border-left: ${stroke.button}px solid ${brand}; }
