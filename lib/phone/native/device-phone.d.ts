@@ -1,0 +1,3 @@
+import type { Phone } from '../phone';
+
+export declare const devicePhone: Phone;

@@ -1,0 +1,18 @@
+import { openBluetooth } from './bluetooth';
+import { openMicrophone } from './microphone';
+import { readMemory, readStorage, tryStorage } from './readings';
+import { openAwake } from './screen';
+import { openBarometer, openGyroscope, openProximity } from './sensors';
+
+/** The part of a phone that is the same on both platforms. */
+export const shared = {
+  read: { storage: readStorage, storageTrial: tryStorage, memory: readMemory },
+  open: {
+    gyroscope: openGyroscope,
+    barometer: openBarometer,
+    proximity: openProximity,
+    microphone: openMicrophone,
+    bluetooth: openBluetooth,
+    awake: openAwake,
+  },
+};

@@ -1,0 +1,48 @@
+import type { AudioRoute } from '../readings';
+import type { Clip } from '../sessions';
+import type { Scope } from './session';
+
+const POLL_MS = 100;
+const OVERRUN_MS = 5000;
+
+export interface Progress {
+  /** Null while the system does not say. */
+  route: AudioRoute | null;
+  finished: boolean;
+}
+
+export const frameCount = ({ samples, channels }: Clip) => samples.length / channels;
+
+export const durationMs = (clip: Clip) => (1000 * frameCount(clip)) / clip.sampleRate;
+
+export const bytesOf = ({ samples }: Clip) =>
+  new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);
+
+/** Reports the route that the system reads back, and never the one that was asked for. */
+export function followSound(
+  { options, emit, fail, isHeld, onRelease }: Scope<'sound'>,
+  progress: (elapsedMs: number) => Promise<Progress>,
+) {
+  const startedAt = Date.now();
+  let reported: AudioRoute | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function look() {
+    const elapsedMs = Date.now() - startedAt;
+    const now = await progress(elapsedMs);
+    const route = now.route ?? reported;
+    if (now.finished) return emit({ route: route ?? 'other', finished: true });
+
+    if (route && route !== reported) emit({ route, finished: false });
+    reported = route;
+    if (elapsedMs > durationMs(options.clip) + OVERRUN_MS) throw new Error('The sound stalled.');
+    if (isHeld()) lookSoon();
+  }
+
+  function lookSoon() {
+    timer = setTimeout(() => look().catch(fail), POLL_MS);
+  }
+
+  onRelease(() => clearTimeout(timer));
+  lookSoon();
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'expo-crypto';
+import { NavigationBar } from 'expo-navigation-bar';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { AccessibilityInfo, Appearance, AppState, BackHandler, Platform } from 'react-native';
+
+import type { System } from '@/lib/services';
+
+/** Holds the splash until `hideSplash`, so it must be called before the first render. */
+export function createDeviceSystem(): System {
+  preventAutoHideAsync();
+  // Android colours its navigation buttons only once, at launch.
+  if (Platform.OS === 'android') Appearance.addChangeListener(() => NavigationBar.setStyle('auto'));
+
+  return {
+    onForegroundChange(listener) {
+      let inForeground = AppState.currentState !== 'background';
+      const subscription = AppState.addEventListener('change', (state) => {
+        const was = inForeground;
+        inForeground = state !== 'background';
+        if (inForeground !== was) listener(inForeground);
+      });
+      return () => subscription.remove();
+    },
+    onBack(handler) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', handler);
+      return () => subscription.remove();
+    },
+    applyAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
+    announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+    hideSplash: () => hide(),
+    newId: () => randomUUID(),
+  };
+}
