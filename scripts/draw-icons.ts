@@ -1,0 +1,51 @@
+import { chromium } from '@playwright/test';
+
+import { MARK } from '../constants/mark';
+import { palettes, type Palette } from '../constants/palettes';
+import { launchOptions } from '../test/support/chromium';
+
+const { light, dark } = palettes;
+
+const rect = ({ x, y, width, height, rx }: Record<string, number>, paint: string) =>
+  `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" ${paint}/>`;
+
+const tick = (colour: string) =>
+  `<path d="${MARK.tick.d}" stroke-width="${MARK.tick.strokeWidth}" stroke="${colour}" fill="none"/>`;
+
+const coloured = ({ brand, brandShadow, onBrand }: Palette) =>
+  rect(MARK.shadow, `fill="${brandShadow}"`) + rect(MARK.phone, `fill="${brand}"`) + tick(onBrand);
+
+/** Android tints this one, so the tick and the edge of the shadow are cut out of it. */
+const stencil = `<mask id="cut">
+    ${rect(MARK.shadow, 'fill="white"')}
+    ${rect(MARK.phone, 'fill="white" stroke="black" stroke-width="3" paint-order="stroke"')}
+    ${tick('black')}
+  </mask>
+  <rect width="100%" height="100%" mask="url(#cut)"/>`;
+
+/** `share` is how much of the width the mark's box takes. Android may crop to the middle 61%. */
+const PICTURES = [
+  { name: 'icon', size: 1024, share: 0.8, art: coloured(light), ground: light.ground },
+  { name: 'icon-dark', size: 1024, share: 0.8, art: coloured(dark), ground: dark.ground },
+  { name: 'adaptive-icon', size: 1024, share: 0.54, art: coloured(light) },
+  { name: 'adaptive-icon-monochrome', size: 1024, share: 0.54, art: stencil },
+  { name: 'splash', size: 1024, share: 1, art: coloured(light) },
+  { name: 'splash-dark', size: 1024, share: 1, art: coloured(dark) },
+  { name: 'favicon', size: 48, share: 1, art: coloured(light) },
+];
+
+async function drawAll() {
+  const browser = await chromium.launch(launchOptions);
+  const page = await browser.newPage();
+  for (const { name, size, share, art, ground } of PICTURES) {
+    await page.setViewportSize({ width: size, height: size });
+    await page.setContent(`
+      <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${ground ?? 'none'}">
+        <svg viewBox="${MARK.viewBox}" width="${size * share}">${art}</svg>
+      </body>`);
+    await page.screenshot({ path: `assets/${name}.png`, omitBackground: !ground });
+  }
+  await browser.close();
+}
+
+drawAll();
