@@ -1,5 +1,10 @@
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import {
+  ActivityIndicator,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { fills, ON_FILL, type Palette, type Tone } from '@/constants/palettes';
@@ -67,7 +72,7 @@ export function Button(props: ButtonProps) {
         props.style,
       ]}
     >
-      {busy && <ActivityIndicator size={18} color={look.text} aria-hidden />}
+      {busy && <ActivityIndicator color={look.text} aria-hidden />}
       {icon && !busy && !stacked && <Icon name={icon} size={20} colour={iconColour} />}
       <Text variant="button" centred style={[styles.label, { color: look.text }]}>
         {label}
