@@ -14,7 +14,7 @@ import { useLatestScan } from '@/hooks/use-latest-scan';
 import { useStartScan } from '@/hooks/use-start-scan';
 import { visibleScans } from '@/lib/history/history-store';
 
-const PROMPTS = ['Select two scans to compare', 'Select one more to compare', '2 selected'];
+const PROMPTS = ['Select two scans to compare', 'Select one more', '2 selected'];
 
 function SavedScans() {
   const navigation = useNavigation();
@@ -65,7 +65,7 @@ export function HistoryScreen() {
         <EmptyState
           icon="history"
           title="Run your first scan"
-          detail="Scans that you save are kept here, to share or compare later."
+          detail="Save it here to share or compare later."
         />
       )}
     </Screen>

@@ -3,13 +3,14 @@ import { Text } from '@/components/ui/text';
 import { CATEGORIES } from '@/data/categories';
 import { type ComparedCategory, mapPair } from '@/lib/compare/compare-scans';
 import { speakChange } from '@/lib/compare/wording';
+import { NOT_TESTED } from '@/lib/report/report';
 
 import { ChangeMark } from './change-mark';
 import { Columns, Row, speakPair, Table } from './table';
 
 function CategoryRow({ category, scores, change }: ComparedCategory) {
   const { shortTitle } = CATEGORIES[category];
-  const shown = mapPair(scores, (score) => score ?? 'Not tested');
+  const shown = mapPair(scores, (score) => score ?? NOT_TESTED);
   const values = mapPair(shown, (value) => {
     const scored = typeof value === 'number';
     return (

@@ -43,7 +43,7 @@ function Side({ title, summary, scoreStyle }: SideProps) {
       </Text>
       <GradeBadge grade={summary.grade} />
       <View style={styles.words}>
-        <Coverage summary={summary} centred />
+        <Coverage summary={summary} centred narrow />
         <Text variant="smallStrong" centred style={styles.name}>
           {nameOf(summary)}
         </Text>
@@ -56,12 +56,12 @@ function Side({ title, summary, scoreStyle }: SideProps) {
 }
 
 export function TotalsCard({ comparison }: { comparison: Comparison }) {
-  const { summaries, change, counts } = comparison;
+  const { summaries, change, checks } = comparison;
   const palette = usePalette();
   const stacked = useStacked();
   const scoreStyle = useTypeStyle('score', useWindowDimensions().width * SCORE_SHARE);
   const levelWithScores = { top: useTypeStyle('label').lineHeight, height: scoreStyle.lineHeight };
-  const overlap = describeOverlap(counts);
+  const overlap = describeOverlap(checks);
 
   return (
     <Card lead testID="compare-totals" style={styles.card}>
@@ -87,14 +87,14 @@ export function TotalsCard({ comparison }: { comparison: Comparison }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, paddingHorizontal: space.sm },
-  row: { flexDirection: 'row', gap: space.md },
+  card: { gap: space.sm },
+  row: { flexDirection: 'row', gap: space.xl },
   stack: { gap: space.md },
   side: { alignItems: 'center' },
   half: { flex: 1 },
   words: { alignSelf: 'stretch', marginTop: space.xs },
-  name: { marginTop: space.sm },
+  name: { marginTop: space.xs },
   change: { alignItems: 'center', justifyContent: 'center' },
   between: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  overlap: { borderTopWidth: stroke.quiet, paddingTop: space.md },
+  overlap: { borderTopWidth: stroke.quiet, paddingTop: space.sm },
 });

@@ -66,7 +66,7 @@ function ScanCard({ summary, swiping, onDelete }: ScanCardProps) {
           {stacked && figure}
           <GradeBadge grade={summary.grade} />
         </View>
-        <Coverage summary={summary} />
+        <Coverage summary={summary} narrow={stacked} />
       </Pressable>
     </Card>
   );

@@ -1,10 +1,18 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
 
 export function LoadingScans() {
-  return <ActivityIndicator aria-label="Loading scans" style={styles.spinner} />;
+  const palette = usePalette();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={palette.brand}
+      aria-label="Loading scans"
+      style={styles.spinner}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

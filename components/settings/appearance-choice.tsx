@@ -13,7 +13,7 @@ import { usePalette } from '@/hooks/use-palette';
 import type { Appearance } from '@/lib/storage/repository';
 
 const OPTIONS: { value: Appearance; title: string; icon: IconName }[] = [
-  { value: 'system', title: 'System', icon: 'theme-light-dark' },
+  { value: 'system', title: 'System', icon: 'cellphone-cog' },
   { value: 'light', title: 'Light', icon: 'white-balance-sunny' },
   { value: 'dark', title: 'Dark', icon: 'weather-night' },
 ];
@@ -58,7 +58,7 @@ export function AppearanceChoice() {
 
 const styles = StyleSheet.create({
   block: { gap: space.md },
-  card: { paddingVertical: 0 },
-  row: { paddingVertical: space.md },
+  card: { padding: 0 },
+  row: { padding: space.md },
   title: { flex: 1 },
 });

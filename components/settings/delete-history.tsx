@@ -56,7 +56,7 @@ export function DeleteHistory() {
       {step === 'asking' && (
         <Dialog
           title="Delete all history?"
-          message="This deletes every scan, and the app’s copies of reports and cards. You can’t undo it."
+          message="Every scan will be deleted for good, with the app’s copies of your reports."
           onDismiss={() => setStep('idle')}
           actions={[
             { label: 'Delete all', kind: 'danger', onPress: deleteAll },

@@ -6,7 +6,8 @@ import { SAMPLE_GAP_MS, sampleScans } from './sample-scans';
 
 /** What differs in a copy, as SQL. `round` counts the times that the samples have been repeated. */
 const changesOf = (roundMs: number): Record<string, Record<string, string>> => {
-  const renamed = (column: string) => `printf('%05d-%s', round, ${column})`;
+  // Each id sorts after those before it, which is the quickest order to insert.
+  const renamed = (column: string) => `printf('series-%05d-%s', round, ${column})`;
   const earlier = (column: string) => `${column} - round * ${roundMs}`;
   return {
     scans: {
@@ -46,6 +47,8 @@ export async function seedHistory(database: Database, size: number, now: number)
   const samples = sampleScans(now).slice(0, size);
   const ids = samples.map(({ id }) => id);
   await prepareDatabase(database);
+  // Checking each copied row is slow. The repository turns this back on when it takes over.
+  await database.execAsync('PRAGMA foreign_keys = OFF');
   await database.withTransactionAsync(async () => {
     for (const sample of samples) await writeScan(database, sample);
     if (size > ids.length) await repeatSamples(database, ids, size);

@@ -48,7 +48,6 @@ export interface Comparison {
   categories: ComparedCategory[];
   /** Every check that either scan evaluated, the ones that matter most first. */
   checks: ComparedCheck[];
-  counts: Record<Trend, number>;
 }
 
 function trendOf([older, newer]: ComparedCheck['outcomes']): Trend {
@@ -99,8 +98,6 @@ export function compareScans(one: Scan, other: Scan): Comparison {
   const checks = CHECKS.map((check) => compareCheck(check, scans))
     .filter(({ outcomes }) => outcomes.some((outcome) => outcome !== null))
     .sort((a, b) => rankOf(a) - rankOf(b));
-  const counts = { worse: 0, better: 0, same: 0, one_only: 0 };
-  for (const { trend } of checks) counts[trend] += 1;
 
   const categories = CATEGORY_IDS.map((category) => {
     const scores = mapPair(
@@ -116,6 +113,5 @@ export function compareScans(one: Scan, other: Scan): Comparison {
     change: changeOf(totals, checks),
     categories,
     checks,
-    counts,
   };
 }

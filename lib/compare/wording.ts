@@ -1,17 +1,25 @@
 import { countOf } from '@/utils/format';
 
-import type { Comparison, ScoreChange } from './compare-scans';
+import type { ComparedCheck, ScoreChange } from './compare-scans';
+
+function describeMoves(checks: ComparedCheck[]) {
+  return (['worse', 'better'] as const).flatMap((way) => {
+    const [first, ...others] = checks.filter(({ trend }) => trend === way);
+    if (!first) return [];
+    return `${others.length === 0 ? first.check.title : others.length + 1} got ${way}.`;
+  });
+}
 
 /** Says how far the two scores can be held against each other. */
-export function describeOverlap({ worse, better, same, one_only: apart }: Comparison['counts']) {
-  const common = worse + better + same;
+export function describeOverlap(checks: ComparedCheck[]) {
+  const apart = checks.filter(({ trend }) => trend === 'one_only').length;
+  const common = checks.length - apart;
   if (common === 0) {
     return { title: 'No checks in common', detail: 'These scans can’t show what has changed.' };
   }
 
-  const moves = [worse > 0 && `${worse} got worse`, better > 0 && `${better} got better`];
-  const steady = common === 1 ? 'It didn’t change' : 'None of them changed';
-  const changes = `${moves.filter(Boolean).join(' and ') || steady}.`;
+  const steady = common === 1 ? 'It didn’t change.' : 'None of them changed.';
+  const changes = describeMoves(checks).join(' ') || steady;
   const caveat = `${apart} more ${apart === 1 ? 'was' : 'were'} tested in only one scan, so the scores aren’t like for like.`;
 
   return {
