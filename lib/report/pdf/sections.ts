@@ -38,22 +38,37 @@ const identity = ({ deviceModel, systemAndDate, label }: Report) =>
     quote('Label', label, SUBTITLE_TYPE),
   ]);
 
-function scorePanel({ score, grade, coverage, failures }: Report): Block {
+function categoryRow({ title, tested, bar }: CategoryReport) {
+  const outcome = bar
+    ? `<td><div class="track"><div style="width: ${bar.score}%; background: ${bar.fill}"></div></div></td>
+       <td class="figure">${bar.score}</td>`
+    : `<td class="muted" colspan="2">${NOT_TESTED}</td>`;
+  return html`<tr>
+    <th scope="row">${title}</th>
+    <td class="tested muted">${tested}</td>
+    $${outcome}
+  </tr>`;
+}
+
+function scorePanel({ score, grade, coverage, failures, categories }: Report): Block {
   const { title, fill } = grade ? GRADES[grade] : { title: NOT_ENOUGH_TESTS, fill: 'none' };
-  const figure = score === null ? '' : `<p class="score">${score}</p>`;
-  const card = html`<div class="card">
-    $${figure}
-    <div class="verdict subtitle">
-      <span class="badge" style="background: ${fill}">${title}</span>
-      <p class="strong ${failures.length > 0 ? 'fail' : ''}">${coverage.failed}</p>
-      <p class="muted">${coverage.extent}</p>
+  const markup = html`<div class="lead">
+    <div class="shadow">
+      <div class="card">
+        <div class="verdict">
+          <div class="score">${String(score ?? '')}</div>
+          <span class="badge" style="background: ${fill}">${title}</span>
+          <p class="subtitle strong ${failures.length > 0 ? 'fail' : ''}">${coverage.failed}</p>
+          <p class="muted">${coverage.extent}</p>
+        </div>
+        <table>
+          ${categories.map(categoryRow)}
+        </table>
+      </div>
     </div>
     <p class="scale">${HOW_SCORED}</p>
   </div>`;
-  return {
-    markup: `<div class="lead"><div class="shadow">${card}</div></div>`,
-    height: SCORE_HEIGHT,
-  };
+  return { markup, height: SCORE_HEIGHT };
 }
 
 const failureRow = ({ check, isKeyPart, readings, note }: Failure) =>
@@ -73,22 +88,6 @@ const warningRow = ({ title, names, meaning }: Warning) =>
   row([
     textCell(COLUMNS.name, title, 'strong warning'),
     stack('', [textCell(COLUMNS.wide, names.join(', ')), textCell(COLUMNS.wide, meaning, 'muted')]),
-  ]);
-
-const barCell = ({ score, fill }: NonNullable<CategoryReport['bar']>) =>
-  markupCell(
-    COLUMNS.detail,
-    `<div class="bar">
-      <div class="track"><div style="width: ${score}%; background: ${fill}"></div></div>
-      <p class="figure">${score}</p>
-    </div>`,
-  );
-
-const categoryRow = ({ title, tested, bar }: CategoryReport) =>
-  row([
-    nameCell(title),
-    textCell(COLUMNS.status, tested, 'muted'),
-    bar ? barCell(bar) : textCell(COLUMNS.detail, NOT_TESTED, 'muted'),
   ]);
 
 function checkRow({ check, status, basis, readings, note }: CheckLine) {
@@ -112,7 +111,6 @@ export const sectionsOf = (report: Report): Group[] => [
   { title: null, blocks: [identity(report), scorePanel(report)] },
   { title: 'Failed checks', blocks: report.failures.map(failureRow) },
   { title: 'Worth knowing', blocks: report.warnings.map(warningRow) },
-  { title: 'By category', blocks: [stack('', report.categories.map(categoryRow))] },
   ...report.categories.map(({ title, lines }) => ({ title, blocks: lines.map(checkRow) })),
   {
     title: 'What no app can check',

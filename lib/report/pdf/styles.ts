@@ -60,12 +60,20 @@ footer { height: ${PAGE.foot - 14}px; margin-top: 14px; padding-top: 8px; displa
 
 .subtitle { ${sized(SUBTITLE_TYPE)} }
 .lead { height: ${SCORE_HEIGHT}px; padding: 20px 0 0 ${SHADOW_OFFSET}px; }
-.shadow { height: 100%; background: ${brand}; border-radius: ${radius.card}px; }
-.card { height: 100%; position: relative; top: -${SHADOW_OFFSET}px; left: -${SHADOW_OFFSET}px; padding: 0 22px; display: flex; align-items: center;
+.shadow { height: 212px; display: flex; background: ${brand}; border-radius: ${radius.card}px; }
+.card { flex: 1; margin: -${SHADOW_OFFSET}px ${SHADOW_OFFSET}px ${SHADOW_OFFSET}px -${SHADOW_OFFSET}px;
+  padding: 0 20px; display: flex; align-items: center;
   background: ${ground}; border: ${stroke.lead}px solid ${brand}; border-radius: ${radius.card}px; }
-.score { margin-right: 22px; font-size: 80px; line-height: 84px; }
 .verdict { flex: 1; }
-.scale { width: 176px; font-size: 10.5px; line-height: 15px; color: ${muted}; }
+.score { font-size: 92px; line-height: 92px; }
+.scale { margin: 10px 0 0 -${SHADOW_OFFSET}px; font-size: 10.5px; color: ${muted}; }
+table { width: 424px; border-collapse: collapse; line-height: 24px; }
+th, td { padding: 0; text-align: left; white-space: nowrap; }
+th { width: 144px; }
+.tested { width: 90px; }
+.track { background: ${line}; border-radius: 2px; }
+.track div { height: 10px; border-radius: 2px; }
+.figure { width: 40px; font-size: 14px; text-align: right; }
 .badge { display: inline-block; vertical-align: top; padding: 0 6px; font-size: 9.5px; line-height: 13px; white-space: nowrap;
   color: ${ON_FILL}; border: ${stroke.quiet}px solid ${ON_FILL}; border-radius: 3px; }
 .verdict .badge { margin-bottom: 6px; padding: 0 10px; font-size: 13px; line-height: 23px; }
@@ -77,8 +85,4 @@ footer { height: ${PAGE.foot - 14}px; margin-top: 14px; padding-top: 8px; displa
 .quote .tag { flex: none; width: ${TAG_WIDTH}px; }
 .quote p { min-width: 0; }
 .row .quote .tag { padding-left: 6px; border-left: ${stroke.button}px solid ${brand}; }
-.bar { display: flex; align-items: center; }
-.track { flex: 1; background: ${line}; border-radius: 2px; }
-.track div { height: 10px; border-radius: 2px; }
-.figure { width: 44px; font-size: 14px; text-align: right; }
 `;
