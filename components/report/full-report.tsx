@@ -3,29 +3,12 @@ import { View } from 'react-native';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { DISCLAIMER } from '@/constants/wording';
-import { type CheckLine, STATUSES } from '@/lib/report/check-line';
 import { buildReport } from '@/lib/report/report';
 import type { Scan } from '@/lib/scan/scan';
 
-import { CheckRow } from './check-row';
 import { Quote } from './quote';
 import { ReportBody } from './report-body';
-
-function OutcomeRow({ line }: { line: CheckLine }) {
-  const { title, tone } = STATUSES[line.status];
-  return (
-    <CheckRow
-      testID={`outcome-${line.check.id}`}
-      line={line}
-      tag={
-        <Text variant="smallStrong" tone={tone}>
-          {title}
-        </Text>
-      }
-      remark={line.basis}
-    />
-  );
-}
+import { OutcomeRow } from './rows';
 
 /** The phone that was scanned, its result, and then every check. */
 export function FullReport({ scan }: { scan: Scan }) {

@@ -1,13 +1,10 @@
-import { Badge } from '@/components/ui/badge';
 import { Section } from '@/components/ui/section';
-import { fills } from '@/constants/palettes';
 import { buildReport } from '@/lib/report/report';
 import type { Scan } from '@/lib/scan/scan';
 
 import { CategoryBar } from './category-bar';
-import { CheckRow } from './check-row';
+import { FailureRow, WarningRow } from './rows';
 import { ScorePanel } from './score-panel';
-import { WarningCard } from './warning-card';
 
 /** What Result and Scan detail both show of a concluded scan. */
 export function ReportBody({ scan }: { scan: Scan }) {
@@ -20,20 +17,14 @@ export function ReportBody({ scan }: { scan: Scan }) {
       {failures.length > 0 && (
         <Section title="Failed checks">
           {failures.map((failure) => (
-            <CheckRow
-              key={failure.check.id}
-              testID={`failed-${failure.check.id}`}
-              line={failure}
-              tag={failure.isKeyPart && <Badge label="Key part" fill={fills.red} />}
-              remark={failure.check.advice}
-            />
+            <FailureRow key={failure.check.id} failure={failure} />
           ))}
         </Section>
       )}
       {warnings.length > 0 && (
         <Section title="Worth knowing">
           {warnings.map((warning) => (
-            <WarningCard key={warning.id} warning={warning} />
+            <WarningRow key={warning.id} warning={warning} />
           ))}
         </Section>
       )}

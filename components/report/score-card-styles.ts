@@ -54,13 +54,13 @@ export const styles = StyleSheet.create({
   muted: { color: muted },
   fail: { color: fail },
   warning: { color: warning },
-  fill: { flex: 1 },
 
   head: { ...across(space.xs), marginLeft: scaled(-6) },
   brand: { ...type('black', 16), ...capitals, flex: 1 },
   tag: { ...type('bold', 12), ...capitals, lineHeight: scaled(19), color: muted },
-  model: { ...type('black', 21, 1.2), textTransform: 'uppercase' },
+  model: { ...type('black', 21, 1.2), ...capitals },
   label: { ...across(space.sm), alignItems: 'flex-start', marginTop: scaled(space.xs) },
+  labelText: { flex: 1, minWidth: 0 },
 
   verdict: across(space.lg),
   score: type('black', 84, 1.05),

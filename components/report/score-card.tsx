@@ -75,8 +75,8 @@ function Findings({ report: { failures, warnings, untested } }: { report: Report
         <Finding key={id} title={title} names={names} tint={styles.warning} />
       ))}
       <Finding
-        title={NOT_TESTED}
-        names={tooMany ? [`${countOf(untested.length, 'check')} in all`] : untested}
+        title={warnings.length > 0 ? 'Also not tested' : NOT_TESTED}
+        names={tooMany ? [countOf(untested.length, 'check')] : untested}
       />
       <Words style={styles.disclaimer}>{DISCLAIMER}</Words>
     </View>
@@ -112,7 +112,7 @@ export function ScoreCard({ report, onDrawn }: { report: Report; onDrawn(card: V
               {report.label !== null && (
                 <View style={styles.label}>
                   <Words style={styles.tag}>Label</Words>
-                  <Words style={styles.fill}>{report.label}</Words>
+                  <Words style={styles.labelText}>{report.label}</Words>
                 </View>
               )}
             </View>

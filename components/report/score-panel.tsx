@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GradeBadge } from '@/components/score/grade-badge';
 import { Card } from '@/components/ui/card';
@@ -8,6 +8,9 @@ import { NOT_ENOUGH_TESTS } from '@/constants/wording';
 import { useCountUp } from '@/hooks/use-count-up';
 import { useStacked } from '@/hooks/use-stacked';
 import type { Report } from '@/lib/report/report';
+
+/** With less room than this beside the score, the grade goes under it. */
+const VERDICT_WIDTH = 110;
 
 /** The final figure is there from the start, to hold its room and to be read out. */
 function CountingScore({ score }: { score: number }) {
@@ -28,6 +31,7 @@ function CountingScore({ score }: { score: number }) {
 }
 
 export function ScorePanel({ report: { score, grade, coverage, failures } }: { report: Report }) {
+  const { fontScale } = useWindowDimensions();
   const stacked = useStacked() || score === null;
   return (
     <Card lead testID="score-panel" style={stacked ? styles.stack : styles.row}>
@@ -39,7 +43,9 @@ export function ScorePanel({ report: { score, grade, coverage, failures } }: { r
       ) : (
         <CountingScore score={score} />
       )}
-      <View style={[styles.verdict, !stacked && styles.beside]}>
+      <View
+        style={[styles.verdict, !stacked && { flexGrow: 1, flexBasis: VERDICT_WIDTH * fontScale }]}
+      >
         {grade !== null && <GradeBadge grade={grade} />}
         <View style={styles.coverage}>
           <Text variant="strong" tone={failures.length > 0 ? 'fail' : 'ink'}>
@@ -58,7 +64,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
   stack: { alignItems: 'flex-start', gap: space.xs },
   verdict: { maxWidth: '100%', alignItems: 'flex-start', gap: space.sm },
-  beside: { flexGrow: 1, flexBasis: 136 },
   coverage: { alignSelf: 'stretch' },
   unseen: { color: 'transparent' },
   counter: { position: 'absolute', right: 0 },

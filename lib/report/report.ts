@@ -25,6 +25,7 @@ export interface Failure extends CheckLine {
   isKeyPart: boolean;
   /** The check's title, with the parts of it that failed. */
   name: string;
+  nextStep: string;
 }
 
 /** All that Result, Scan detail, the score card and the PDF say about a scan. */
@@ -41,7 +42,7 @@ export interface Report extends Pick<
   /** Key parts first. */
   failures: Failure[];
   warnings: Warning[];
-  /** The titles of the checks that the phone could have run, and that have no pass or fail. */
+  /** The checks that were skipped or not run, less those that a warning names. */
   untested: string[];
   categories: CategoryReport[];
 }
@@ -73,14 +74,24 @@ function listFailures(scan: Scan, lines: CheckLine[]): Failure[] {
       ...line,
       isKeyPart: isKeyPart(line.check),
       name: qualify(line.check.title, namePartsThat(scan, line.check, 'fail')),
+      nextStep: `What to try: ${line.check.advice}`,
     }));
   return [...failures.filter((one) => one.isKeyPart), ...failures.filter((one) => !one.isKeyPart)];
+}
+
+function listUntested(lines: CheckLine[], warnings: Warning[]) {
+  const named = warnings.flatMap(({ names }) => names);
+  return lines
+    .filter(({ status }) => status === 'skipped' || status === 'not_run')
+    .map(({ check }) => check.title)
+    .filter((title) => !named.some((name) => name === title || name.startsWith(`${title} (`)));
 }
 
 /** Takes a concluded scan. Its scores are shown as stored, never worked out again. */
 export function buildReport(scan: Scan): Report {
   const { deviceModel, osVersion, startedAt, label, score, grade } = scan;
   const { failed, tested, qualifiers } = describeCoverage(summarise(scan));
+  const warnings = findWarnings(scan);
   const lines = CHECKS.map((check) => describeCheck(scan, check));
 
   return {
@@ -93,10 +104,8 @@ export function buildReport(scan: Scan): Report {
     systemAndDate: `${osVersion} · ${formatDateTime(startedAt)}`,
     coverage: { failed, extent: [tested, ...qualifiers].join(' · ') },
     failures: listFailures(scan, lines),
-    warnings: findWarnings(scan),
-    untested: lines
-      .filter(({ status }) => status === 'skipped' || status === 'not_run')
-      .map(({ check }) => check.title),
+    warnings,
+    untested: listUntested(lines, warnings),
     categories: CATEGORY_IDS.map((id) => describeCategory(scan, id, lines)),
   };
 }

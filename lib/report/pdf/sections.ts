@@ -71,14 +71,14 @@ function scorePanel({ score, grade, coverage, failures, categories }: Report): B
   return { markup, height: SCORE_HEIGHT };
 }
 
-const failureRow = ({ check, isKeyPart, readings, note }: Failure) =>
+const failureRow = ({ check, isKeyPart, readings, nextStep, note }: Failure) =>
   row(
     [
       textCell(COLUMNS.name, check.title, 'strong fail'),
       markupCell(COLUMNS.status, isKeyPart ? alarmBadge('Key part') : ''),
       stack('', [
         textCell(COLUMNS.detail, readings.join(' · ')),
-        textCell(COLUMNS.detail, check.advice, 'muted'),
+        textCell(COLUMNS.detail, nextStep, 'muted'),
       ]),
     ],
     note,

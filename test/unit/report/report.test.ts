@@ -58,6 +58,10 @@ test('each warning names its parts, and a frozen reading differs from none', () 
   });
 });
 
+test('a skipped check that no warning names is still listed as untested', () => {
+  expect(buildReport(troubledScan()).untested).toEqual(['Wired headphones']);
+});
+
 test('a frozen sensor that was failed is a failure, not a gap', () => {
   const frozen = { outcome: 'fail', measured: { unusable: 'frozen' } };
   expect(warningsOf(savedScan({ ...allPassed(), 'sensors.compass': frozen }))).toEqual({});
