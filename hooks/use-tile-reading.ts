@@ -8,10 +8,12 @@ import type { Readings } from '@/lib/phone/readings';
 
 import { useScreenVisible } from './use-screen-visible';
 
-/** A read has until the next one starts, so a slow answer never replaces a newer one. */
+/** Ends before the next read starts, so that a slow answer never replaces a newer one. */
+const READ_LIMIT_MS = 0.8 * TILE_REFRESH_MS;
+
 async function readOrNull<Value>(read: () => Answer<Value>) {
   try {
-    const answer = await pTimeout(read(), { milliseconds: TILE_REFRESH_MS });
+    const answer = await pTimeout(read(), { milliseconds: READ_LIMIT_MS });
     return isRefusal(answer) ? null : answer;
   } catch {
     // The tile says "Not reported", and the next refresh tries again.

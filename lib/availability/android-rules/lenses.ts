@@ -26,7 +26,7 @@ export const canFocus = (camera: AndroidCamera) => camera.autofocusModes.some((m
 
 /** Judges each lens against the phone's own main one, since main lenses run from 23 to 37 mm. */
 export function findLenses(rear: AndroidCamera[]) {
-  const main = rear.find((camera) => !camera.parentId) ?? rear[0];
+  const main = rear.find((camera) => !camera.parentId && equivalentMm(camera) > 0) ?? rear[0];
   if (!main) return { ultraWide: false, telephoto: false };
 
   const ratio = (camera: AndroidCamera) => equivalentMm(camera) / equivalentMm(main);

@@ -22,9 +22,8 @@ const ERROR = { noPasscode: -5, refusedOrFaulty: -6, notEnrolled: -7, lockedOut:
 
 /** An iPhone has one method. Once Face ID is refused it can claim Touch ID, so the model decides. */
 function methodOf({ type, error }: Biometry, { model }: Expectation): Method | undefined {
-  if (type === 'none') return model?.biometric;
-  if (error !== ERROR.refusedOrFaulty) return type;
-  return model?.biometric ?? (type === 'faceId' ? type : undefined);
+  const doubtful = type === 'none' || (type === 'touchId' && error === ERROR.refusedOrFaulty);
+  return doubtful ? model?.biometric : type;
 }
 
 function judgeOwn(method: Method, { type, error }: Biometry, sure: boolean): Verdict {

@@ -19,6 +19,8 @@ const TORCH_RESTING = needsSetup(
   'iOS switches it off when the phone is hot, so let it cool. If it stays off on a cool phone, choose Fail.',
 );
 
+const UNLISTED = worthTrying('Couldn’t check the cameras without access to them.');
+
 function judgeLenses(rear: IosCamera[] | undefined, { model, sure }: Expectation) {
   const judge = (lens: ExtraLens) => {
     const part = CAMERA_PARTS[lens];
@@ -35,8 +37,8 @@ function judgeLenses(rear: IosCamera[] | undefined, { model, sure }: Expectation
 }
 
 export function judgeCameras(evidence: IosEvidence, expectation: Expectation): CameraVerdicts {
-  const mayBeHidden = isWithheld(evidence, 'camera') && evidence.cameras?.length === 0;
-  const cameras = mayBeHidden ? undefined : evidence.cameras;
+  const { cameras } = evidence;
+  const withheld = isWithheld(evidence, 'camera');
   // Some front cameras are of the ultra-wide type, so a lens counts only on the back.
   const rear = cameras?.filter(({ position }) => position === 'back');
   const judge = (part: CameraPart, among: typeof cameras, has: (camera: IosCamera) => boolean) =>
@@ -51,7 +53,11 @@ export function judgeCameras(evidence: IosEvidence, expectation: Expectation): C
     ...judgeLenses(rear, expectation),
     autofocus: judge('autofocus', rear, (camera) => camera.autofocus),
     flash: judge('flash', rear, (camera) => camera.hasFlash),
-    torch: torchRests && !isWithheld(evidence, 'camera') ? TORCH_RESTING : torch,
+    torch: torchRests && !withheld ? TORCH_RESTING : torch,
   };
-  return reviseCameras(verdicts, (verdict) => behindAccess(evidence, 'camera', verdict));
+
+  return reviseCameras(verdicts, (verdict) => {
+    const mayBeHidden = withheld && cameras?.length === 0 && verdict.kind === 'not_reported';
+    return behindAccess(evidence, 'camera', mayBeHidden ? UNLISTED : verdict);
+  });
 }

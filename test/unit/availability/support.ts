@@ -1,5 +1,6 @@
 import { PHONES } from '@/dev/phones';
 import { flags } from '@/dev/phones/android-parts';
+import { createDetection } from '@/lib/availability/create-detection';
 import { detect } from '@/lib/availability/detect';
 import { isAvailable } from '@/lib/availability/verdict';
 
@@ -27,3 +28,36 @@ export const idsWhere = (availability, test) =>
 export const idsOfKind = (availability, wanted) =>
   idsWhere(availability, ({ kind }) => kind === wanted);
 export const unavailableIds = (availability) => idsWhere(availability, (one) => !isAvailable(one));
+
+/** Detection on a phone whose `values` a test can change, and whose `probes` it can replace. */
+export function launch(name, probes = {}) {
+  const { platform, ...values } = factsOf(name);
+  const each = {
+    ...Object.fromEntries(Object.keys(values).map((fact) => [fact, async () => values[fact]])),
+    ...probes,
+  };
+  const asked = new Set();
+  const phone = new Proxy(
+    { probes: { platform, each } },
+    {
+      get(target, member) {
+        asked.add(member);
+        return target[member];
+      },
+    },
+  );
+  const system = { onForegroundChange: jest.fn() };
+  const { detection, selection } = createDetection({ phone, system });
+
+  return {
+    detection,
+    selection,
+    values,
+    probes: each,
+    /** The members of the phone that detection has touched. */
+    asked,
+    setForeground: system.onForegroundChange.mock.calls[0][0],
+    refresh: detection.getState().refresh,
+    verdicts: () => detection.getState().availability,
+  };
+}

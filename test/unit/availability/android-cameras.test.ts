@@ -1,0 +1,143 @@
+import { CAMERAS } from '@/dev/phones/android-parts';
+import { explain } from '@/lib/availability/describe';
+
+import { android, flagsWithout, idsOfKind } from './support';
+
+const { main, front, ultraWide, telephoto, macro, depth } = CAMERAS;
+const ON_THE_REAR = ['rear', 'lenses', 'autofocus', 'flash', 'torch'].map(
+  (name) => `camera.${name}`,
+);
+
+const PHANTOM = {
+  id: '99',
+  parentId: null,
+  facing: null,
+  focalLengthsMm: [],
+  sensorWidthMm: null,
+  sensorHeightMm: null,
+  pixelWidth: null,
+  pixelHeight: null,
+  autofocusModes: [],
+  hasFlash: null,
+  minZoom: null,
+  capabilities: [],
+  colourFilter: null,
+};
+
+const listing = (list, facts) => android({ cameras: { list, disabledByPolicy: false }, ...facts });
+
+function lensesFound(...rear) {
+  const { parts } = listing([front, ...rear])['camera.lenses'];
+  return Object.keys(parts).filter((lens) => parts[lens].kind === 'ready');
+}
+
+describe('a declared rear camera that is not listed', () => {
+  test('keeps all that hangs on it selectable, as not reported', () => {
+    const verdicts = listing([front]);
+    expect(idsOfKind(verdicts, 'not_reported')).toEqual(ON_THE_REAR);
+    expect(verdicts['camera.front'].kind).toBe('ready');
+  });
+
+  test('does so even with no flash or autofocus declared', () => {
+    const features = flagsWithout('camera.flash', 'camera.autofocus');
+    expect(idsOfKind(listing([front], { features }), 'not_reported')).toEqual(ON_THE_REAR);
+  });
+
+  test('blocks both lenses without claiming that the phone has either', () => {
+    const blocked = {
+      kind: 'not_reported',
+      reason: 'This needs the rear camera, but the phone doesn’t report it. That can mean a fault.',
+    };
+    expect(listing([front])['camera.lenses'].parts).toEqual({
+      ultraWide: blocked,
+      telephoto: blocked,
+    });
+  });
+
+  test.each([
+    ['a depth sensor', depth],
+    ['a camera that takes no pictures', { ...main, capabilities: [8] }],
+    ['a camera that says nothing of itself', PHANTOM],
+  ])('is not made up for by %s', (_, other) => {
+    expect(listing([front, other])['camera.rear'].kind).toBe('not_reported');
+  });
+});
+
+test('a device built with no rear camera has nothing that hangs on one', () => {
+  const features = flagsWithout('camera', 'camera.flash', 'camera.autofocus');
+  expect(idsOfKind(listing([front], { features }), 'not_fitted')).toEqual(ON_THE_REAR);
+  expect(idsOfKind(listing([front, PHANTOM], { features }), 'not_fitted')).toEqual([]);
+});
+
+test('a flash and autofocus each have two witnesses', () => {
+  const ids = ['camera.autofocus', 'camera.flash', 'camera.torch'];
+  const plain = [{ ...main, hasFlash: false, autofocusModes: [0] }, front];
+  const silent = [{ ...main, hasFlash: null, autofocusModes: [] }, front];
+  const features = flagsWithout('camera.flash', 'camera.autofocus');
+
+  expect(idsOfKind(listing(plain), 'not_reported')).toEqual(ids);
+  expect(idsOfKind(listing(plain, { features }), 'not_fitted')).toEqual(ids);
+  expect(idsOfKind(listing(silent, { features }), 'could_not_tell')).toEqual(
+    expect.arrayContaining(ids),
+  );
+});
+
+test('cameras hidden by a work profile need set-up, and are not suspected', () => {
+  const verdicts = android({ cameras: { list: [], disabledByPolicy: true } });
+  expect(idsOfKind(verdicts, 'needs_setup').sort()).toEqual(
+    [...ON_THE_REAR, 'camera.front'].sort(),
+  );
+});
+
+describe('extra lenses', () => {
+  test('lenses that the maker hides are not exposed, and never said to be absent', () => {
+    const verdict = listing([main, front])['camera.lenses'];
+    expect(verdict.kind).toBe('not_exposed');
+    expect(explain(verdict)).toBe(
+      'If this phone has an ultra-wide or telephoto lens, it doesn’t show it to apps.',
+    );
+  });
+
+  test('one logical camera that zooms out to 0.6 has an ultra-wide', () => {
+    expect(lensesFound({ ...main, minZoom: 0.6 })).toEqual(['ultraWide']);
+  });
+
+  test('lenses are found under their own ids, or inside a logical camera in any order', () => {
+    const inside = [telephoto, ultraWide].map((lens) => ({ ...lens, parentId: main.id }));
+    expect(lensesFound(main, ultraWide, telephoto)).toEqual(['ultraWide', 'telephoto']);
+    expect(lensesFound(...inside, main)).toEqual(['ultraWide', 'telephoto']);
+  });
+
+  test.each([1.2, 1.9, 4])(
+    '2 MP fixed-focus macro and depth cameras of %s mm are neither lens',
+    (mm) => {
+      const helpers = [macro, { ...depth, colourFilter: 0 }];
+      expect(
+        lensesFound(main, ...helpers.map((one) => ({ ...one, focalLengthsMm: [mm] }))),
+      ).toEqual([]);
+    },
+  );
+
+  test('the main lens on half its sensor is a crop, not a telephoto', () => {
+    const crop = { ...main, id: '7', sensorWidthMm: 4, sensorHeightMm: 3 };
+    expect(lensesFound(main, crop)).toEqual([]);
+  });
+
+  test('a lone 37 mm lens is the main one, not a telephoto', () => {
+    expect(lensesFound({ ...main, focalLengthsMm: [8.55] })).toEqual([]);
+  });
+
+  test('a small-sensor telephoto may have a shorter focal length than the main lens', () => {
+    const small = { ...telephoto, focalLengthsMm: [5.2], sensorWidthMm: 3.6, sensorHeightMm: 2.7 };
+    expect(lensesFound(main, small)).toEqual(['telephoto']);
+  });
+
+  test.each([0, -1, NaN, Infinity])(
+    'a phantom camera full of %s is no lens and spoils none',
+    (junk) => {
+      const phantom = { ...main, id: '99', focalLengthsMm: [junk], minZoom: junk };
+      expect(lensesFound(main, phantom)).toEqual([]);
+      expect(lensesFound(phantom, main, telephoto)).toEqual(['telephoto']);
+    },
+  );
+});
