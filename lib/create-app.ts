@@ -1,10 +1,17 @@
 import { createDetection } from './availability/create-detection';
 import { createRecords } from './history/create-records';
+import { createRunner } from './runner/create-runner';
+import { createCurrentScan } from './runner/current-scan';
 import type { Services } from './services';
 
 /** Builds the stores on the services that an entry point hands in. */
 export function createApp(services: Services) {
-  return { ...services, ...createRecords(services), ...createDetection(services) };
+  const records = createRecords(services);
+  const availability = createDetection(services);
+  const currentScan = createCurrentScan(services.repository, records.history.getState().reload);
+  const runner = createRunner(services, availability.detection, currentScan);
+
+  return { ...services, ...records, ...availability, currentScan, runner };
 }
 
 export type App = ReturnType<typeof createApp>;

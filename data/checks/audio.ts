@@ -1,4 +1,6 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { meterMicrophone, recordAndPlay } from '@/lib/trials/microphone';
+import { playTone } from '@/lib/trials/tone';
 
 export const AUDIO_CHECKS: CheckDef[] = [
   {
@@ -12,6 +14,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 3,
     requires: ['speaker'],
+    trial: playTone('speaker', 'Were both tones clear?'),
   },
   {
     id: 'audio.earpiece',
@@ -24,6 +27,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['earpiece'],
+    trial: playTone('earpiece', 'Were the tones clear at your ear?'),
   },
   {
     id: 'audio.microphone',
@@ -36,6 +40,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     weight: 3,
     requires: ['microphone'],
     permission: 'microphone',
+    trial: meterMicrophone,
   },
   {
     id: 'audio.playback',
@@ -49,6 +54,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['microphone', 'speaker'],
     permission: 'microphone',
+    trial: recordAndPlay,
   },
   {
     id: 'audio.wired',
@@ -62,6 +68,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 1,
     requires: ['wiredAudio'],
+    trial: playTone('wired', 'Was each side clear?'),
   },
   {
     id: 'audio.bluetooth',
@@ -75,5 +82,6 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 1,
     requires: ['bluetoothAudio'],
+    trial: playTone('bluetooth', 'Were both tones clear?'),
   },
 ];

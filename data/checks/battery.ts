@@ -1,4 +1,7 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { readCharge, readTemperature, readVoltage } from '@/lib/trials/battery';
+import { connectComputer, detectChargers } from '@/lib/trials/plugs';
+import { readMemory, tryStorage } from '@/lib/trials/system';
 
 export const BATTERY_CHECKS: CheckDef[] = [
   {
@@ -11,6 +14,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['battery'],
+    trial: readCharge,
   },
   {
     id: 'battery.temperature',
@@ -23,6 +27,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['batteryTemperature'],
+    trial: readTemperature,
   },
   {
     id: 'battery.voltage',
@@ -36,6 +41,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['batteryVoltage'],
+    trial: readVoltage,
   },
   {
     id: 'battery.charging',
@@ -53,6 +59,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
       { id: 'cable', requires: 'cableCharging' },
       { id: 'pad', requires: 'wirelessCharging' },
     ],
+    trial: detectChargers,
   },
   {
     id: 'battery.usb',
@@ -66,6 +73,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: [],
+    trial: connectComputer,
   },
   {
     id: 'battery.storage',
@@ -78,6 +86,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: [],
+    trial: tryStorage,
   },
   {
     id: 'battery.memory',
@@ -90,5 +99,6 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['memory'],
+    trial: readMemory,
   },
 ];

@@ -1,4 +1,6 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { fireFlash, previewCamera } from '@/lib/trials/camera';
+import { tryLenses } from '@/lib/trials/lenses';
 
 export const CAMERA_CHECKS: CheckDef[] = [
   {
@@ -13,6 +15,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 3,
     requires: ['rearCamera'],
     permission: 'camera',
+    trial: previewCamera('main', 'Is the picture sharp and clean?'),
   },
   {
     id: 'camera.front',
@@ -25,6 +28,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['frontCamera'],
     permission: 'camera',
+    trial: previewCamera('front', 'Is the picture sharp and clean?'),
   },
   {
     id: 'camera.lenses',
@@ -42,6 +46,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
       { id: 'telephoto', requires: 'telephoto' },
     ],
     permission: 'camera',
+    trial: tryLenses,
   },
   {
     id: 'camera.autofocus',
@@ -55,6 +60,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['rearCamera', 'autofocus'],
     permission: 'camera',
+    trial: previewCamera('main', 'Did both near and far turn sharp?'),
   },
   {
     id: 'camera.flash',
@@ -68,6 +74,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 1,
     requires: ['rearCamera', 'flash'],
     permission: 'camera',
+    trial: fireFlash,
   },
   {
     id: 'camera.torch',
@@ -81,5 +88,6 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 1,
     requires: ['rearCamera', 'torch'],
     permission: 'camera',
+    trial: previewCamera('main', 'Is the light bright and steady?', { torch: true }),
   },
 ];

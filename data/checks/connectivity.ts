@@ -1,4 +1,7 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { findPosition } from '@/lib/trials/gps';
+import { discoverBluetooth, findTag } from '@/lib/trials/nearby';
+import { joinNetwork, offerHotspot } from '@/lib/trials/networks';
 
 export const CONNECTIVITY_CHECKS: CheckDef[] = [
   {
@@ -14,6 +17,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: ['wifi'],
+    trial: joinNetwork('wifi', { partner: 'router-wireless', name: 'a Wi-Fi network' }),
   },
   {
     id: 'connectivity.mobile',
@@ -27,6 +31,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: ['mobileNetwork'],
+    trial: joinNetwork('mobile', { partner: 'radio-tower', name: 'a mobile network' }),
   },
   {
     id: 'connectivity.hotspot',
@@ -40,6 +45,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'manual',
     weight: 1,
     requires: ['hotspot'],
+    trial: offerHotspot,
   },
   {
     id: 'connectivity.bluetooth',
@@ -54,6 +60,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['bluetooth'],
     permission: 'bluetooth',
+    trial: discoverBluetooth,
   },
   {
     id: 'connectivity.gps',
@@ -68,6 +75,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['gps'],
     permission: 'location',
+    trial: findPosition,
   },
   {
     id: 'connectivity.nfc',
@@ -82,5 +90,6 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['nfc'],
+    trial: findTag,
   },
 ];

@@ -1,4 +1,7 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { unlockWith } from '@/lib/trials/biometrics';
+import { pulseMotor, watchButtons } from '@/lib/trials/controls';
+import { readCard, readThermalState } from '@/lib/trials/system';
 
 export const CONTROLS_CHECKS: CheckDef[] = [
   {
@@ -11,6 +14,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['vibration'],
+    trial: pulseMotor,
   },
   {
     id: 'controls.buttons',
@@ -28,6 +32,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
       { id: 'volumeDown', requires: 'volumeButtons' },
       { id: 'power', requires: 'powerButton' },
     ],
+    trial: watchButtons,
   },
   {
     id: 'controls.fingerprint',
@@ -42,6 +47,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['fingerprint'],
+    trial: unlockWith('fingerprint'),
   },
   {
     id: 'controls.face',
@@ -55,6 +61,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['face'],
+    trial: unlockWith('face'),
   },
   {
     id: 'controls.sdcard',
@@ -66,6 +73,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['sdCard'],
+    trial: readCard,
   },
   {
     id: 'controls.thermal',
@@ -77,5 +85,6 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['thermalState'],
+    trial: readThermalState,
   },
 ];

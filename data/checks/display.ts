@@ -1,4 +1,7 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { sweepBrightness } from '@/lib/trials/brightness';
+import { plainFill, showFills } from '@/lib/trials/fills';
+import { countFingers, traceEdges } from '@/lib/trials/touch';
 
 export const DISPLAY_CHECKS: CheckDef[] = [
   {
@@ -12,6 +15,13 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'manual',
     weight: 3,
     requires: [],
+    trial: showFills('Show the colours', 'Was every colour clean?', [
+      plainFill('Red', '#FF0000'),
+      plainFill('Green', '#00FF00'),
+      plainFill('Blue', '#0000FF'),
+      plainFill('White', '#FFFFFF'),
+      plainFill('Black', '#000000'),
+    ]),
   },
   {
     id: 'display.edges',
@@ -24,6 +34,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: [],
+    trial: traceEdges,
   },
   {
     id: 'display.multitouch',
@@ -35,6 +46,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['multitouch'],
+    trial: countFingers,
   },
   {
     id: 'display.brightness',
@@ -47,6 +59,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: [],
+    trial: sweepBrightness,
   },
   {
     id: 'display.uniformity',
@@ -59,5 +72,11 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'manual',
     weight: 2,
     requires: [],
+    trial: showFills('Show the greys', 'Was every screen even?', [
+      plainFill('Light grey', '#C8C8C8'),
+      plainFill('Mid grey', '#808080'),
+      plainFill('Dark grey', '#303030'),
+      { name: 'Fade', colours: ['#FFFFFF', '#000000'] },
+    ]),
   },
 ];

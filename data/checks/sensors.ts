@@ -1,4 +1,6 @@
 import type { CheckDef } from '@/lib/scan/check';
+import { feelTilt, feelTurning, followNorth } from '@/lib/trials/motion';
+import { senseLight, senseNearness, sensePressure } from '@/lib/trials/surroundings';
 
 export const SENSORS_CHECKS: CheckDef[] = [
   {
@@ -12,6 +14,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['accelerometer'],
+    trial: feelTilt,
   },
   {
     id: 'sensors.gyroscope',
@@ -24,6 +27,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['gyroscope'],
+    trial: feelTurning,
   },
   {
     id: 'sensors.compass',
@@ -35,6 +39,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['compass'],
+    trial: followNorth,
   },
   {
     id: 'sensors.proximity',
@@ -47,6 +52,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['proximity'],
+    trial: senseNearness,
   },
   {
     id: 'sensors.light',
@@ -59,6 +65,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['light'],
+    trial: senseLight,
   },
   {
     id: 'sensors.barometer',
@@ -72,5 +79,6 @@ export const SENSORS_CHECKS: CheckDef[] = [
     weight: 1,
     requires: ['barometer'],
     permission: 'motion',
+    trial: sensePressure,
   },
 ];

@@ -2,6 +2,7 @@ import type { IconName } from '@/constants/icons';
 import type { Capability } from '@/lib/availability/capability';
 import type { Permission } from '@/lib/phone/phone';
 import type { HardwareButton } from '@/lib/phone/sessions';
+import type { Trial } from '@/lib/runner/trial';
 
 /** Stored with every result, so an id never changes. */
 export type CheckId = string;
@@ -33,6 +34,7 @@ export interface CheckDef {
   /** Any one of these is enough. */
   parts?: Part[];
   permission?: Permission;
+  trial: Trial;
 }
 
 export const isKeyPart = (check: CheckDef) => check.weight === 3;

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { cardStyle } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { TextDialog } from '@/components/ui/text-dialog';
+import { LABEL_MAX_LENGTH } from '@/constants/limits';
+import { space } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+const EXAMPLE = 'Such as “Seller’s phone”';
+
+interface LabelFieldProps {
+  label: string | null;
+  onChange(label: string | null): void;
+}
+
+/** Typed in a dialog, because this far down the page the keyboard would cover a field. */
+export function LabelField({ label, onChange }: LabelFieldProps) {
+  const palette = usePalette();
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={`Label: ${label ?? 'none'}`}
+        onPress={() => setEditing(true)}
+        style={({ pressed }) => [cardStyle(palette), styles.row, pressed && { backgroundColor: palette.brandWash }]}
+      >
+        <View style={styles.words}>
+          <Text variant="label" tone="muted">
+            Label (optional)
+          </Text>
+          <Text tone={label === null ? 'muted' : 'ink'}>{label ?? EXAMPLE}</Text>
+        </View>
+        <Icon name="pencil" />
+      </Pressable>
+      {editing && (
+        <TextDialog
+          title="Label this phone"
+          label="Label"
+          placeholder={EXAMPLE}
+          limit={LABEL_MAX_LENGTH}
+          initial={label}
+          onCancel={() => setEditing(false)}
+          onSubmit={(text) => {
+            setEditing(false);
+            onChange(text);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.sm },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceRow } from '@/components/ui/choice-row';
+import { Dialog } from '@/components/ui/dialog';
+import { Text } from '@/components/ui/text';
+import { MEASURES } from '@/data/measures';
+import type { PartId } from '@/lib/scan/check';
+
+interface FailedPartsDialogProps {
+  parts: PartId[];
+  onConfirm(failed: PartId[]): void;
+  onCancel(): void;
+}
+
+/** A report blames only the parts that the user names. */
+export function FailedPartsDialog({ parts, onConfirm, onCancel }: FailedPartsDialogProps) {
+  const [failed, setFailed] = useState<PartId[]>([]);
+  const toggle = (toggled: PartId) =>
+    setFailed(parts.filter((part) => (part === toggled) !== failed.includes(part)));
+
+  return (
+    <Dialog
+      title="Which part failed?"
+      message="Tick each one that didn’t work."
+      onDismiss={onCancel}
+      actions={[
+        { label: 'Record failure', kind: 'danger', disabled: failed.length === 0, onPress: () => onConfirm(failed) },
+        { label: 'Cancel', kind: 'link', onPress: onCancel },
+      ]}
+    >
+      <View>
+        {parts.map((part) => (
+          <ChoiceRow
+            key={part}
+            label={MEASURES[part].label}
+            checked={failed.includes(part)}
+            onPress={() => toggle(part)}
+          >
+            <Text variant="strong" style={styles.label}>
+              {MEASURES[part].label}
+            </Text>
+          </ChoiceRow>
+        ))}
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { fills } from '@/constants/palettes';
+import { usePalette } from '@/hooks/use-palette';
+import type { CheckId } from '@/lib/scan/check';
+import { resultOf, type Scan } from '@/lib/scan/scan';
+
+/** One block a check. Height as well as colour tells the outcomes apart. */
+export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId }) {
+  const palette = usePalette();
+  const unscored = { backgroundColor: palette.muted, height: 4 };
+  const looks = {
+    current: { backgroundColor: palette.brand, height: 10 },
+    ahead: { backgroundColor: palette.line, height: 10 },
+    pass: { backgroundColor: fills.green, height: 10 },
+    fail: { backgroundColor: fills.red, height: 16 },
+    skipped: unscored,
+    unavailable: unscored,
+  };
+
+  return (
+    <View aria-hidden style={styles.strip}>
+      {scan.plan.map((id) => (
+        <View
+          key={id}
+          style={[styles.block, looks[id === checkId ? 'current' : (resultOf(scan, id)?.outcome ?? 'ahead')]]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { height: 16, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  block: { flex: 1, borderRadius: 1 },
+});

@@ -1,0 +1,66 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { radius, space, stroke } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Cover } from './cover';
+import type { SurfaceProps } from './surface-props';
+
+const HINT_MS = 1_200;
+
+export function Fills({ fills, cover }: SurfaceProps<'fills'>) {
+  const palette = usePalette();
+  const showing = cover && fills[cover.index];
+
+  return (
+    <View aria-hidden style={styles.swatches}>
+      {fills.map(({ name, colours }) => (
+        <LinearGradient key={name} colors={colours} style={[styles.swatch, { borderColor: palette.ink }]} />
+      ))}
+      {showing && (
+        <Cover onBack={cover.onLeave}>
+          <LinearGradient colors={showing.colours} style={StyleSheet.absoluteFill} />
+          <Hint key={cover.index} title={`${showing.name} · ${cover.index + 1} of ${fills.length}`} />
+          <Pressable
+            testID="fill"
+            role="button"
+            aria-label={`${showing.name} screen. Next`}
+            onPress={cover.onNext}
+            style={StyleSheet.absoluteFill}
+          />
+        </Cover>
+      )}
+    </View>
+  );
+}
+
+/** Soon gone, so that it hides no dead pixel. */
+function Hint({ title }: { title: string }) {
+  const [shown, setShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setShown(false), HINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  if (!shown) return null;
+  return (
+    <Card aria-hidden style={styles.hint}>
+      <Text variant="button" centred>
+        {title}
+      </Text>
+      <Text variant="small" tone="muted" centred>
+        Tap to go on
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  swatches: { flexDirection: 'row', gap: space.sm, paddingVertical: space.sm },
+  swatch: { flex: 1, height: 124, borderWidth: stroke.button, borderRadius: radius.card },
+  hint: { margin: space.page },
+});

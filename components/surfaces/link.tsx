@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '@/constants/tokens';
+import { usePalette } from '@/hooks/use-palette';
+
+import { Caption } from './stage';
+import type { SurfaceProps } from './surface-props';
+import { Token, TOKEN_SIZE } from './token';
+
+const DASHES = [0, 1, 2, 3];
+
+export function Link({ contact, partner, caption }: SurfaceProps<'link'>) {
+  const palette = usePalette();
+  const found = contact === 'found';
+
+  return (
+    <>
+      <View aria-hidden style={styles.row}>
+        <Token icon="cellphone" lit ripple={contact === 'seeking' && TOKEN_SIZE * 1.5} />
+        <View style={[styles.wire, !found && styles.broken]}>
+          {DASHES.map((dash) => (
+            <View key={dash} style={[styles.dash, { backgroundColor: found ? palette.brand : palette.line }]} />
+          ))}
+        </View>
+        <Token icon={partner} lit={found} />
+      </View>
+      <Caption>{caption}</Caption>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingVertical: space.lg },
+  wire: { width: 72, flexDirection: 'row' },
+  broken: { gap: 6, paddingHorizontal: 6 },
+  dash: { flex: 1, height: 6 },
+});

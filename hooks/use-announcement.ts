@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+
+import { useApp } from '@/contexts/app-context';
+
+/** Has the screen reader say the message now, and whenever it changes. */
+export function useAnnouncement(message: string) {
+  const { system } = useApp();
+  useEffect(() => system.announce(message), [system, message]);
+}

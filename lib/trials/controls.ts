@@ -1,0 +1,43 @@
+import type { HardwareButton } from '@/lib/phone/sessions';
+import { wasTried } from '@/lib/runner/parts';
+import type { Trial } from '@/lib/runner/trial';
+
+import { asking, waiting } from './findings';
+
+const THREE_PULSES_MS = [0, 500, 250, 500, 250, 500];
+const BUTTONS: HardwareButton[] = ['volumeUp', 'volumeDown', 'power'];
+
+export const pulseMotor: Trial = {
+  idle: { surface: 'handset', buzzing: false, caption: 'Still' },
+  async run(rig) {
+    const motor = await rig.open('vibration', { pattern: THREE_PULSES_MS });
+    rig.show({ surface: 'handset', buzzing: true, caption: 'Sending three pulses' });
+    rig.report(waiting('Feel the phone'));
+    await rig.wait(THREE_PULSES_MS.reduce((sum, ms) => sum + ms));
+    await motor.release();
+
+    rig.show({ surface: 'handset', buzzing: false, caption: 'Three pulses sent' });
+    rig.report(
+      asking('Did you feel all three?', 'If so, choose Pass.', { again: 'Vibrate again' }),
+    );
+  },
+};
+
+export const watchButtons: Trial = {
+  idle: { surface: 'handset', pressed: [] },
+  async run(rig) {
+    const ifDead = 'If you press one and it isn’t ticked, choose Fail.';
+    rig.report(waiting('Waiting for a button', ifDead));
+
+    await rig.open('buttons', null, (button) => {
+      rig.measure({ [button]: 'tried' });
+      const pressed = BUTTONS.filter((each) => wasTried(rig.measured(), each));
+      rig.show({ surface: 'handset', pressed });
+      rig.report(
+        pressed.length === BUTTONS.length
+          ? asking('Did each one click cleanly?', 'The phone noticed all three.')
+          : asking(`${pressed.length} of ${BUTTONS.length} noticed so far`, ifDead),
+      );
+    });
+  },
+};

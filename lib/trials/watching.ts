@@ -1,0 +1,47 @@
+import { SENSOR_LIMIT_MS } from '@/constants/limits';
+import type { Readings } from '@/lib/phone/readings';
+import type { SessionName, Sessions } from '@/lib/phone/sessions';
+import type { Rig } from '@/lib/runner/trial';
+
+export const POLL_MS = 300;
+
+export type SensorName = Extract<
+  SessionName,
+  'accelerometer' | 'gyroscope' | 'compass' | 'light' | 'barometer' | 'proximity' | 'microphone'
+>;
+
+/** Listens to a sensor, and times the check out if it gives nothing once listening has begun. */
+export async function listen<Name extends SensorName>(
+  rig: Rig,
+  name: Name,
+  onSample: (sample: Sessions[Name]['event']) => void,
+) {
+  let heard = false;
+  const hold = await rig.open(name, null, (sample) => {
+    heard = true;
+    return onSample(sample);
+  });
+  rig.after(SENSOR_LIMIT_MS, () => {
+    if (!heard) rig.end('timeout');
+  });
+  return hold;
+}
+
+/** Reads again and again until `isDone` says so. */
+export async function pollUntil<Name extends keyof Readings>(
+  rig: Rig,
+  name: Name,
+  isDone: (reading: Readings[Name]) => boolean,
+) {
+  while (!isDone(await rig.read(name))) await rig.wait(POLL_MS);
+}
+
+/** Work that never finishes is a software error, not a finding about the part. */
+export async function within<Value>(rig: Rig, ms: number, work: Promise<Value>) {
+  const callOff = rig.after(ms, () => {
+    throw new Error(`The phone did not finish within ${ms} ms.`);
+  });
+  const value = await work;
+  callOff();
+  return value;
+}
