@@ -73,7 +73,11 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
       {asking && (
         <Dialog
           title="Save this scan?"
-          message={scan.status === 'in_progress' ? 'It isn’t in History yet.' : 'Its new label isn’t in History yet.'}
+          message={
+            scan.status === 'in_progress'
+              ? 'It isn’t in History yet.'
+              : 'Its new label isn’t in History yet.'
+          }
           onDismiss={() => setAsking(false)}
           actions={[
             { label: 'Save', onPress: () => save(onLeave) },

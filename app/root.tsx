@@ -2,9 +2,10 @@ import { Archivo_500Medium } from '@expo-google-fonts/archivo/500Medium';
 import { Archivo_700Bold } from '@expo-google-fonts/archivo/700Bold';
 import { Archivo_900Black } from '@expo-google-fonts/archivo/900Black';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type NavigationContainerRef } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import type { Ref } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -14,6 +15,7 @@ import { themes } from '@/constants/themes';
 import { AppContext } from '@/contexts/app-context';
 import type { App } from '@/lib/create-app';
 
+import type { StackRoutes } from './routes';
 import { Screens } from './screens';
 
 const FONT_FILES = {
@@ -23,7 +25,12 @@ const FONT_FILES = {
   ...MaterialCommunityIcons.font,
 };
 
-export function Root({ app }: { app: App }) {
+interface RootProps {
+  app: App;
+  navigationRef?: Ref<NavigationContainerRef<StackRoutes>>;
+}
+
+export function Root({ app, navigationRef }: RootProps) {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const appearance = useStore(app.prefs, (prefs) => prefs.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -38,6 +45,7 @@ export function Root({ app }: { app: App }) {
         <PaperProvider theme={themes[scheme].paper}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
           <NavigationContainer
+            ref={navigationRef}
             theme={themes[scheme].navigation}
             documentTitle={{ enabled: false }}
             onReady={app.system.hideSplash}

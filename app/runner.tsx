@@ -62,7 +62,9 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
         <CheckHeading check={check} place={placeIn(scan, checkId)} />
         <CheckBody check={check} earlier={earlier} />
       </Fragment>
-      {note !== null && <Banner icon="note-text-outline" tone="muted" title="Your note" detail={note} />}
+      {note !== null && (
+        <Banner icon="note-text-outline" tone="muted" title="Your note" detail={note} />
+      )}
 
       {notingId !== null && (
         <TextDialog
@@ -86,7 +88,13 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
           onDismiss={() => setStopping(false)}
           actions={[
             { label: 'Save partial', onPress: () => runner.savePartial(scan) },
-            { label: 'Discard', kind: 'quiet', icon: 'delete', iconTone: 'fail', onPress: onDiscard },
+            {
+              label: 'Discard',
+              kind: 'quiet',
+              icon: 'delete',
+              iconTone: 'fail',
+              onPress: onDiscard,
+            },
             { label: 'Keep going', kind: 'link', onPress: () => setStopping(false) },
           ]}
         />

@@ -1,6 +1,41 @@
-import { Screen } from '@/components/ui/screen';
-import { ScreenHead } from '@/components/ui/screen-head';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useStore } from 'zustand';
 
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { useApp } from '@/contexts/app-context';
+import { useSystemBack } from '@/hooks/use-system-back';
+
+import { Result } from './result';
+import { Runner } from './runner';
+
+/** Holds a scan from its first check to its result, so that Back never lands between them. */
 export function ScanScreen() {
-  return <Screen head={<ScreenHead title="Scan" />}>{null}</Screen>;
+  const { runner, currentScan } = useApp();
+  const navigation = useNavigation();
+  const scan = useStore(currentScan.store, (state) => state.scan);
+  const checkId = useStore(runner.store, (state) => state.checkId);
+  const [left, setLeft] = useState(false);
+
+  // Detection takes two seconds at most, and its scan needs this screen to arrive on.
+  useSystemBack(() => {}, !scan && !left);
+
+  function leave() {
+    setLeft(true);
+    runner.close();
+    navigation.goBack();
+  }
+
+  if (!scan || left) {
+    return (
+      <Screen head={null}>
+        {!left && (
+          <EmptyState icon="radar" title="One moment" detail="Finding out what this phone has." />
+        )}
+      </Screen>
+    );
+  }
+  if (checkId === null) return <Result scan={scan} onLeave={leave} />;
+  return <Runner scan={scan} checkId={checkId} onDiscard={leave} />;
 }

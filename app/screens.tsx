@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { UndoToast } from '@/components/history/undo-toast';
+import { ResumePrompt } from '@/components/runner/resume-prompt';
 import { useScreensCovered } from '@/hooks/use-cover-screens';
 
 import { CompareScreen } from './compare';
@@ -27,6 +28,7 @@ export function Screens() {
         <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>
       <UndoToast />
+      <ResumePrompt />
     </View>
   );
 }

@@ -11,7 +11,9 @@ export function useSettingsLink(destination: Destination) {
   const onPress = () =>
     phone
       .visit(destination)
-      .catch(() => setFailure('That page wouldn’t open. Use the phone’s own Settings app, then come back.'));
+      .catch(() =>
+        setFailure('That page wouldn’t open. Use the phone’s own Settings app, then come back.'),
+      );
 
   return { button: { label: DESTINATION_LABELS[destination], onPress }, failure };
 }

@@ -27,7 +27,11 @@ export function LabelField({ label, onChange }: LabelFieldProps) {
         role="button"
         aria-label={`Label: ${label ?? 'none'}`}
         onPress={() => setEditing(true)}
-        style={({ pressed }) => [cardStyle(palette), styles.row, pressed && { backgroundColor: palette.brandWash }]}
+        style={({ pressed }) => [
+          cardStyle(palette),
+          styles.row,
+          pressed && { backgroundColor: palette.brandWash },
+        ]}
       >
         <View style={styles.words}>
           <Text variant="label" tone="muted">

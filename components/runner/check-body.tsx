@@ -34,7 +34,8 @@ export function CheckHeading({ check, place }: { check: CheckDef; place: string 
 
 export function CheckBody({ check, earlier }: { check: CheckDef; earlier?: CheckResult }) {
   const step = useStore(useApp().runner.host.step);
-  const mayNeedToSkip = step.name !== 'review' && step.name !== 'missing' && stanceOf(step) !== 'pass';
+  const mayNeedToSkip =
+    step.name !== 'review' && step.name !== 'missing' && stanceOf(step) !== 'pass';
 
   return (
     <>
@@ -43,7 +44,10 @@ export function CheckBody({ check, earlier }: { check: CheckDef; earlier?: Check
       ) : step.name === 'missing' ? (
         <MissingCard {...step} />
       ) : (
-        <LiveCard check={check} startLabel={step.name === 'idle' ? check.trial.startLabel : undefined} />
+        <LiveCard
+          check={check}
+          startLabel={step.name === 'idle' ? check.trial.startLabel : undefined}
+        />
       )}
       {step.name === 'running' && <FindingBanner finding={step.finding} />}
       {step.name === 'review' && earlier && <ReviewBanner result={earlier} />}

@@ -25,7 +25,12 @@ export function FailedPartsDialog({ parts, onConfirm, onCancel }: FailedPartsDia
       message="Tick each one that didn’t work."
       onDismiss={onCancel}
       actions={[
-        { label: 'Record failure', kind: 'danger', disabled: failed.length === 0, onPress: () => onConfirm(failed) },
+        {
+          label: 'Record failure',
+          kind: 'danger',
+          disabled: failed.length === 0,
+          onPress: () => onConfirm(failed),
+        },
         { label: 'Cancel', kind: 'link', onPress: onCancel },
       ]}
     >

@@ -23,7 +23,9 @@ export function Notices() {
     <Notice
       key={interruption}
       interruption={interruption}
-      checkIds={notices.filter((each) => each.interruption === interruption).map((each) => each.checkId)}
+      checkIds={notices
+        .filter((each) => each.interruption === interruption)
+        .map((each) => each.checkId)}
     />
   ));
 }

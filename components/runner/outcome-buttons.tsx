@@ -29,7 +29,9 @@ export function OutcomeButtons({ check, earlier }: { check: CheckDef; earlier?: 
       <Button
         label="Pass"
         icon="check-bold"
-        {...(choices.prefilled === 'pass' ? { kind: 'positive' } : { kind: 'quiet', iconTone: 'pass' })}
+        {...(choices.prefilled === 'pass'
+          ? { kind: 'positive' }
+          : { kind: 'quiet', iconTone: 'pass' })}
         disabled={!choices.pass}
         resting={resting}
         onPress={() => runner.answer('pass')}
@@ -38,7 +40,9 @@ export function OutcomeButtons({ check, earlier }: { check: CheckDef; earlier?: 
         <Button
           label="Fail"
           icon="close-thick"
-          {...(choices.prefilled === 'fail' ? { kind: 'danger' } : { kind: 'quiet', iconTone: 'fail' })}
+          {...(choices.prefilled === 'fail'
+            ? { kind: 'danger' }
+            : { kind: 'quiet', iconTone: 'fail' })}
           resting={resting}
           onPress={fail}
           style={styles.half}
@@ -56,7 +60,10 @@ export function OutcomeButtons({ check, earlier }: { check: CheckDef; earlier?: 
       {suspects && (
         <FailedPartsDialog
           parts={suspects}
-          onConfirm={(failed) => { setSuspects(null); runner.answer('fail', failed); }}
+          onConfirm={(failed) => {
+            setSuspects(null);
+            runner.answer('fail', failed);
+          }}
           onCancel={() => setSuspects(null)}
         />
       )}

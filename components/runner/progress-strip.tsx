@@ -23,7 +23,10 @@ export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId 
       {scan.plan.map((id) => (
         <View
           key={id}
-          style={[styles.block, looks[id === checkId ? 'current' : (resultOf(scan, id)?.outcome ?? 'ahead')]]}
+          style={[
+            styles.block,
+            looks[id === checkId ? 'current' : (resultOf(scan, id)?.outcome ?? 'ahead')],
+          ]}
         />
       ))}
     </View>

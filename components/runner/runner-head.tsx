@@ -42,6 +42,11 @@ export function RunnerHead({ scan, checkId, onStop, onNote }: RunnerHeadProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -space.md, marginTop: -space.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: -space.md,
+    marginTop: -space.sm,
+  },
   place: { flex: 1, textTransform: 'none', letterSpacing: 0 },
 });

@@ -6,7 +6,8 @@ import { useApp } from '@/contexts/app-context';
 const WORDS = {
   progress: {
     title: 'Progress isn’t being stored',
-    detail: 'The phone’s storage may be full. Your answers are safe for as long as the app stays open.',
+    detail:
+      'The phone’s storage may be full. Your answers are safe for as long as the app stays open.',
   },
   save: {
     title: 'Couldn’t save the scan',
@@ -16,5 +17,7 @@ const WORDS = {
 
 export function UnwrittenBanner() {
   const unwritten = useStore(useApp().currentScan.store, (state) => state.unwritten);
-  return unwritten && <Banner role="alert" icon="content-save-alert" tone="fail" {...WORDS[unwritten]} />;
+  return (
+    unwritten && <Banner role="alert" icon="content-save-alert" tone="fail" {...WORDS[unwritten]} />
+  );
 }

@@ -9,7 +9,13 @@ export const CHART_WIDTH = 300;
 export function Chart({ children }: { children: ReactNode }) {
   const viewBox = `0 ${-STAGE_HEIGHT / 2} ${CHART_WIDTH} ${STAGE_HEIGHT}`;
   return (
-    <Svg width="100%" height={STAGE_HEIGHT} viewBox={viewBox} preserveAspectRatio="none" aria-hidden>
+    <Svg
+      width="100%"
+      height={STAGE_HEIGHT}
+      viewBox={viewBox}
+      preserveAspectRatio="none"
+      aria-hidden
+    >
       {children}
     </Svg>
   );

@@ -9,7 +9,9 @@ import type { SurfaceProps } from './surface-props';
 const RIM = 84;
 
 const ticks = (count: number, length: number) =>
-  Array.from({ length: count }, (_, at) => spoke(RIM - 6 - length, RIM - 6, (360 * at) / count)).join('');
+  Array.from({ length: count }, (_, at) =>
+    spoke(RIM - 6 - length, RIM - 6, (360 * at) / count),
+  ).join('');
 
 const FINE_TICKS = ticks(36, 7);
 const QUARTER_TICKS = ticks(4, 13);

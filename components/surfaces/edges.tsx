@@ -43,10 +43,14 @@ export function Edges({ hit, ended, cover }: SurfaceProps<'edges'>) {
       {!cover && <Grid width={MAP_WIDTH} height={MAP_HEIGHT} hit={hit} markMisses={ended} />}
       {cover && (
         <Cover onBack={ignoreBack}>
-          <View style={StyleSheet.absoluteFill}>{screen.width > 0 && <Grid {...screen} hit={hit} />}</View>
+          <View style={StyleSheet.absoluteFill}>
+            {screen.width > 0 && <Grid {...screen} hit={hit} />}
+          </View>
           <TouchArea
             testID="edge-grid"
-            onLayout={({ nativeEvent: { layout } }) => setScreen({ width: layout.width, height: layout.height })}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setScreen({ width: layout.width, height: layout.height })
+            }
             onFingers={(fingers) =>
               fingers.forEach(({ x, y }) => cover.onTouch(x / screen.width, y / screen.height))
             }
@@ -85,7 +89,10 @@ function Grid({ width, height, hit, markMisses }: GridProps) {
   const missed = EDGE_CELLS.filter((cell) => !hit.includes(cell));
 
   const inEach = (cells: number[], shape: string) =>
-    cells.map(placeOf).map(({ column, row }) => `M${column * across} ${row * down}${shape}`).join('');
+    cells
+      .map(placeOf)
+      .map(({ column, row }) => `M${column * across} ${row * down}${shape}`)
+      .join('');
   const box = `h${across}v${down}h${-across}z`;
   const cross = `m${across / 4} ${down / 4}l${across / 2} ${down / 2}m0 ${-down / 2}l${-across / 2} ${down / 2}`;
   const seams = { stroke: palette.ground, strokeWidth: Math.max(1, across / 24) };

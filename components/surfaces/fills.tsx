@@ -19,12 +19,19 @@ export function Fills({ fills, cover }: SurfaceProps<'fills'>) {
   return (
     <View aria-hidden style={styles.swatches}>
       {fills.map(({ name, colours }) => (
-        <LinearGradient key={name} colors={colours} style={[styles.swatch, { borderColor: palette.ink }]} />
+        <LinearGradient
+          key={name}
+          colors={colours}
+          style={[styles.swatch, { borderColor: palette.ink }]}
+        />
       ))}
       {showing && (
         <Cover onBack={cover.onLeave}>
           <LinearGradient colors={showing.colours} style={StyleSheet.absoluteFill} />
-          <Hint key={cover.index} title={`${showing.name} · ${cover.index + 1} of ${fills.length}`} />
+          <Hint
+            key={cover.index}
+            title={`${showing.name} · ${cover.index + 1} of ${fills.length}`}
+          />
           <Pressable
             testID="fill"
             role="button"

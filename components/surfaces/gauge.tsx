@@ -23,7 +23,8 @@ function arcTo(share: number) {
   return `M${from.x} ${from.y}A${RADIUS} ${RADIUS} 0 ${share * SWEEP > 180 ? 1 : 0} 1 ${to.x} ${to.y}`;
 }
 
-const notch = (share: number, reach: number) => spoke(RADIUS - reach, RADIUS + reach, degreesAt(share));
+const notch = (share: number, reach: number) =>
+  spoke(RADIUS - reach, RADIUS + reach, degreesAt(share));
 const SEAMS = Array.from({ length: 19 }, (_, index) => notch((index + 1) / 20, 11)).join('');
 
 export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
@@ -42,7 +43,9 @@ export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
               <Path d={arcTo(1)} stroke={palette.line} />
               <Path d={arcTo(share)} stroke={overLimit ? fills.red : palette.brand} />
               <Path d={SEAMS} stroke={palette.ground} strokeWidth={2} />
-              {limit !== undefined && <Path d={notch(limit, 16)} stroke={palette.ink} strokeWidth={4} />}
+              {limit !== undefined && (
+                <Path d={notch(limit, 16)} stroke={palette.ink} strokeWidth={4} />
+              )}
             </G>
           }
         />

@@ -27,12 +27,28 @@ export function Handset({ pressed, covered, buzzing, caption, icon }: SurfacePro
           <>
             {pressed &&
               KEYS.map(({ button, ...place }) => (
-                <Rect key={button} {...place} width={10} rx={3} fill={colourOf(pressed.includes(button))} />
+                <Rect
+                  key={button}
+                  {...place}
+                  width={10}
+                  rx={3}
+                  fill={colourOf(pressed.includes(button))}
+                />
               ))}
             {buzzing !== undefined && (
-              <Path d={SHAKES} fill="none" stroke={colourOf(buzzing)} strokeWidth={5} strokeLinejoin="round" />
+              <Path
+                d={SHAKES}
+                fill="none"
+                stroke={colourOf(buzzing)}
+                strokeWidth={5}
+                strokeLinejoin="round"
+              />
             )}
-            <Rect {...PHONE_BODY} fill={covered ? palette.brand : palette.panel} stroke={palette.ink} />
+            <Rect
+              {...PHONE_BODY}
+              fill={covered ? palette.brand : palette.panel}
+              stroke={palette.ink}
+            />
             <Circle cy={-70} r={4} fill={palette.ink} />
           </>
         }

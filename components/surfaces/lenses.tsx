@@ -17,7 +17,14 @@ export function Lenses({ tried }: SurfaceProps<'lenses'>) {
     <View aria-hidden style={styles.centre}>
       <Svg width={width} height={HEIGHT}>
         <G stroke={palette.ink} strokeWidth={4}>
-          <Rect x={2} y={2} width={width - 4} height={HEIGHT - 4} rx={HEIGHT / 2} fill={palette.panel} />
+          <Rect
+            x={2}
+            y={2}
+            width={width - 4}
+            height={HEIGHT - 4}
+            rx={HEIGHT / 2}
+            fill={palette.panel}
+          />
           {tried.map((done, index) => (
             <G key={index} transform={`translate(${HEIGHT / 2 + index * PITCH} ${HEIGHT / 2})`}>
               <Circle r={30} fill={done ? palette.brand : palette.line} />

@@ -19,7 +19,10 @@ export function Link({ contact, partner, caption }: SurfaceProps<'link'>) {
         <Token icon="cellphone" lit ripple={contact === 'seeking' && TOKEN_SIZE * 1.5} />
         <View style={[styles.wire, !found && styles.broken]}>
           {DASHES.map((dash) => (
-            <View key={dash} style={[styles.dash, { backgroundColor: found ? palette.brand : palette.line }]} />
+            <View
+              key={dash}
+              style={[styles.dash, { backgroundColor: found ? palette.brand : palette.line }]}
+            />
           ))}
         </View>
         <Token icon={partner} lit={found} />
@@ -30,7 +33,12 @@ export function Link({ contact, partner, caption }: SurfaceProps<'link'>) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingVertical: space.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: space.lg,
+  },
   wire: { width: 72, flexDirection: 'row' },
   broken: { gap: 6, paddingHorizontal: 6 },
   dash: { flex: 1, height: 6 },

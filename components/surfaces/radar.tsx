@@ -32,7 +32,11 @@ export function Radar({ contact, blips, readouts, icon }: SurfaceProps<'radar'>)
           </>
         }
       >
-        <Token icon={icon} lit={contact === 'found'} ripple={contact === 'seeking' && STAGE_HEIGHT} />
+        <Token
+          icon={icon}
+          lit={contact === 'found'}
+          ripple={contact === 'seeking' && STAGE_HEIGHT}
+        />
       </Stage>
       <Readouts readouts={readouts} />
     </>

@@ -22,7 +22,9 @@ export function Ripple({ size }: { size: number }) {
   }));
 
   useEffect(() => {
-    spread.set(withRepeat(withTiming(1, { duration: RIPPLE_MS, easing: Easing.out(Easing.quad) }), -1));
+    spread.set(
+      withRepeat(withTiming(1, { duration: RIPPLE_MS, easing: Easing.out(Easing.quad) }), -1),
+    );
   }, [spread]);
 
   return (

@@ -12,7 +12,9 @@ interface TouchAreaProps extends Pick<ViewProps, 'testID' | 'onLayout'> {
 /** An empty sheet over its parent, so that every touch is measured from the same corner. */
 export function TouchArea({ onFingers, ...rest }: TouchAreaProps) {
   function report({ nativeEvent }: GestureResponderEvent) {
-    onFingers(nativeEvent.touches.map(({ locationX, locationY }) => ({ x: locationX, y: locationY })));
+    onFingers(
+      nativeEvent.touches.map(({ locationX, locationY }) => ({ x: locationX, y: locationY })),
+    );
     // On Android, true keeps a scroll view from taking the gesture.
     return true;
   }

@@ -23,7 +23,10 @@ export function TouchPad({ peak, onTouches, icon }: SurfaceProps<'touchPad'>) {
       <View style={[styles.pad, { backgroundColor: palette.panel, borderColor: palette.muted }]}>
         {fingers.length === 0 && <Icon name={icon} size={72} />}
         {fingers.map(({ x, y }, index) => (
-          <View key={index} style={[styles.ring, ring, { left: x - RING / 2, top: y - RING / 2 }]} />
+          <View
+            key={index}
+            style={[styles.ring, ring, { left: x - RING / 2, top: y - RING / 2 }]}
+          />
         ))}
         <TouchArea
           testID="touch-pad"

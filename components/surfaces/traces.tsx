@@ -15,10 +15,15 @@ const SMALLEST_SCALE = 1.5;
 
 export function Traces({ samples }: SurfaceProps<'traces'>) {
   const palette = usePalette();
-  const peak = Math.max(SMALLEST_SCALE, ...samples.flatMap(({ x, y, z }) => [x, y, z].map(Math.abs)));
+  const peak = Math.max(
+    SMALLEST_SCALE,
+    ...samples.flatMap(({ x, y, z }) => [x, y, z].map(Math.abs)),
+  );
   const heightOf = (value: number) => (-value / peak) * (STAGE_HEIGHT / 2 - 4);
   const traceOf = (axis: keyof Vector) =>
-    samples.map((each, index) => `${index ? 'L' : 'M'}${index * STEP} ${heightOf(each[axis])}`).join('');
+    samples
+      .map((each, index) => `${index ? 'L' : 'M'}${index * STEP} ${heightOf(each[axis])}`)
+      .join('');
 
   return (
     <>

@@ -21,7 +21,10 @@ export function Viewfinder({ caption, icon }: SurfaceProps<'viewfinder'>) {
       <View
         role="img"
         aria-label="The camera’s picture"
-        style={[styles.picture, { backgroundColor: palette.panel, marginBottom: caption ? 0 : BLEED }]}
+        style={[
+          styles.picture,
+          { backgroundColor: palette.panel, marginBottom: caption ? 0 : BLEED },
+        ]}
       >
         <Icon name={icon} size={72} tone="line" />
         <View style={StyleSheet.absoluteFill}>
