@@ -19,12 +19,24 @@ export const troubledScan = (fields = {}) =>
       'audio.wired': { outcome: 'skipped', skipReason: 'user' },
       'battery.temperature': { outcome: 'fail', source: 'phone', measured: { tempC: 47.5 } },
       'battery.voltage': { outcome: 'pass', source: 'phone', measured: { voltageMv: 4012 } },
-      'battery.charging': { outcome: 'pass', source: 'phone', measured: { cable: 'pass', pad: 'not_tried' } },
-      'sensors.accelerometer': { outcome: 'skipped', skipReason: 'user', measured: { unusable: 'frozen' } },
+      'battery.charging': {
+        outcome: 'pass',
+        source: 'phone',
+        measured: { cable: 'pass', pad: 'not_tried' },
+      },
+      'sensors.accelerometer': {
+        outcome: 'skipped',
+        skipReason: 'user',
+        measured: { unusable: 'frozen' },
+      },
       'sensors.gyroscope': { outcome: 'skipped', skipReason: 'timeout' },
       'sensors.compass': { outcome: 'skipped', skipReason: 'user' },
       'sensors.barometer': { outcome: 'unavailable', reason: 'This phone has no pressure sensor.' },
-      'controls.buttons': { outcome: 'fail', source: 'user', measured: { volumeUp: 'pass', volumeDown: 'fail', power: 'pass' } },
+      'controls.buttons': {
+        outcome: 'fail',
+        source: 'user',
+        measured: { volumeUp: 'pass', volumeDown: 'fail', power: 'pass' },
+      },
     },
     {
       label: 'Seller’s phone',
