@@ -46,9 +46,9 @@ export async function seedHistory(database: Database, size: number, now: number)
 
   const samples = sampleScans(now).slice(0, size);
   const ids = samples.map(({ id }) => id);
+  // A browser is slow for each page that it writes, whatever the page's size.
+  await database.execAsync('PRAGMA page_size = 32768; PRAGMA temp_store = MEMORY');
   await prepareDatabase(database);
-  // Checking each copied row is slow. The repository turns this back on when it takes over.
-  await database.execAsync('PRAGMA foreign_keys = OFF');
   await database.withTransactionAsync(async () => {
     for (const sample of samples) await writeScan(database, sample);
     if (size > ids.length) await repeatSamples(database, ids, size);
