@@ -25,7 +25,7 @@ function CategoryRow({ category, scores, change }: ComparedCategory) {
       <Columns
         title={<Text variant="smallStrong">{shortTitle}</Text>}
         values={values}
-        mark={change && <ChangeMark change={change} variant="smallStrong" />}
+        mark={change && <ChangeMark change={change} />}
       />
     </Row>
   );

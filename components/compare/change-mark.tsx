@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palettes';
-import type { TypeVariant } from '@/constants/tokens';
 import { useTypeStyle } from '@/hooks/use-type-style';
 import type { ScoreChange } from '@/lib/compare/compare-scans';
 import { speakChange } from '@/lib/compare/wording';
@@ -17,14 +16,19 @@ export function Arrow({ down, tone }: { down: boolean; tone?: Tone }) {
 }
 
 /** An arrow and the points gained or lost. It is grey when no check changed that way. */
-export function ChangeMark({ change, variant }: { change: ScoreChange; variant: TypeVariant }) {
+export function ChangeMark({ change, large }: { change: ScoreChange; large?: boolean }) {
   const { points, fromCoverage } = change;
   const tone = points === 0 || fromCoverage ? 'muted' : toneOf(points < 0);
 
   return (
-    <View accessible role="img" aria-label={speakChange(change)} style={styles.mark}>
+    <View
+      accessible
+      role="img"
+      aria-label={speakChange(change)}
+      style={[styles.mark, !large && styles.inline]}
+    >
       {points !== 0 && <Arrow down={points < 0} tone={tone} />}
-      <Text variant={variant} tone={tone}>
+      <Text variant={large ? 'section' : 'smallStrong'} tone={tone}>
         {points === 0 ? '=' : Math.abs(points)}
       </Text>
     </View>
@@ -32,5 +36,6 @@ export function ChangeMark({ change, variant }: { change: ScoreChange; variant: 
 }
 
 const styles = StyleSheet.create({
-  mark: { flexDirection: 'row', alignItems: 'center' },
+  mark: { alignItems: 'center' },
+  inline: { flexDirection: 'row' },
 });

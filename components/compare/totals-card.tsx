@@ -69,7 +69,7 @@ export function TotalsCard({ comparison }: { comparison: Comparison }) {
         <Side title={SIDES[0]} summary={summaries[0]} scoreStyle={scoreStyle} />
         {change && (
           <View style={[styles.change, !stacked && [styles.between, levelWithScores]]}>
-            <ChangeMark change={change} variant="section" />
+            <ChangeMark change={change} large />
           </View>
         )}
         <Side title={SIDES[1]} summary={summaries[1]} scoreStyle={scoreStyle} />

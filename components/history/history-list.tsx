@@ -1,8 +1,8 @@
-import { FlatList, type ListRenderItem, StyleSheet } from 'react-native';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import { screenContentStyle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { TOUCH_TARGET } from '@/constants/tokens';
+import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { useHistory } from '@/hooks/use-history';
 import type { ScanSummary } from '@/lib/scan/summary';
 
@@ -10,7 +10,11 @@ import { HistoryRow } from './history-row';
 import { LoadingScans } from './loading-scans';
 import { StorageNotice } from './storage-notice';
 
-const renderRow: ListRenderItem<ScanSummary> = ({ item }) => <HistoryRow summary={item} />;
+const renderRow: ListRenderItem<ScanSummary> = ({ item }) => (
+  <View style={styles.cell}>
+    <HistoryRow summary={item} />
+  </View>
+);
 
 function ListEnd() {
   const hasMore = useHistory((state) => state.hasMore);
@@ -39,12 +43,15 @@ export function HistoryList({ scans }: { scans: ScanSummary[] }) {
       onEndReached={() => loadMore()}
       ListFooterComponent={ListEnd}
       ListFooterComponentStyle={styles.end}
-      contentContainerStyle={screenContentStyle}
+      contentContainerStyle={[screenContentStyle, styles.gapless]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // The list estimates unmounted rows from its cells' heights, so the spacing must be inside them.
+  gapless: { gap: 0 },
+  cell: { paddingBottom: space.md },
   // As tall as the undo toast, so that the last row can be scrolled clear of it.
   end: { minHeight: TOUCH_TARGET },
 });
