@@ -8,13 +8,22 @@ import {
   reviseCameras,
 } from '../camera-parts';
 import type { AndroidEvidence } from '../evidence';
-import { couldNotTell, needsSetup, notExposed, type PartName, READY, suspect } from '../reasons';
+import {
+  couldNotTell,
+  needsSetup,
+  notExposed,
+  notReported,
+  type PartName,
+  READY,
+  suspect,
+} from '../reasons';
 import { isAvailable, type Verdict } from '../verdict';
 import { anyOf, weigh } from '../witnesses';
 import { declares } from './flags';
 import { canFocus, findLenses } from './lenses';
 
 const FACING = { front: 0, back: 1, external: 2 };
+const MAIN_ID = '0';
 const BACKWARD_COMPATIBLE = 0;
 const MONOCHROME = 5;
 const INFRARED = 6;
@@ -31,6 +40,15 @@ const takesPictures = ({ capabilities, colourFilter }: AndroidCamera) =>
   colourFilter !== INFRARED;
 
 const saysItsFacing = ({ facing }: AndroidCamera) => Object.values(FACING).includes(facing ?? NaN);
+
+const focuses = (camera: AndroidCamera) =>
+  camera.autofocusModes.length === 0 ? undefined : canFocus(camera);
+
+/** With the main camera gone, a macro or ultra-wide lens would take its place in the preview. */
+const listsOnlySideLenses = (evidence: AndroidEvidence, rear: AndroidCamera[]) =>
+  rear.length > 0 &&
+  declares(evidence, 'camera.autofocus') &&
+  rear.every((camera) => camera.id !== MAIN_ID && focuses(camera) === false);
 
 /** No flag declares a lens and many makers hide theirs, so an unlisted one is never "not fitted". */
 const hidden = (lens: PartName) =>
@@ -61,8 +79,6 @@ function judgeRearParts(evidence: AndroidEvidence, rear: AndroidCamera[]): RearP
     if (found[lens]) return READY;
     return hidden(found.ultraWide || found.telephoto ? CAMERA_PARTS[lens] : EITHER_LENS);
   };
-  const focuses = (camera: AndroidCamera) =>
-    camera.autofocusModes.length === 0 ? undefined : canFocus(camera);
   const lamp = {
     expected: declares(evidence, 'camera.flash'),
     listed: anyOf(...rear.map((camera) => camera.hasFlash ?? undefined)),
@@ -93,12 +109,15 @@ export function judgeCameras(evidence: AndroidEvidence): CameraVerdicts {
       listed: cameras && facing(side).length > 0,
     });
 
-  const rearCamera = judgeSide(CAMERA_PARTS.rearCamera, FACING.back, 'camera');
+  const rear = facing(FACING.back);
+  const rearCamera = listsOnlySideLenses(evidence, rear)
+    ? notReported('a main rear camera')
+    : judgeSide(CAMERA_PARTS.rearCamera, FACING.back, 'camera');
   const verdicts = {
     rearCamera,
     frontCamera: judgeSide(CAMERA_PARTS.frontCamera, FACING.front, 'camera.front'),
     ...(rearCamera.kind === 'ready'
-      ? judgeRearParts(evidence, facing(FACING.back))
+      ? judgeRearParts(evidence, rear)
       : withoutRearCamera(rearCamera)),
   };
 

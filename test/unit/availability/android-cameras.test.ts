@@ -56,6 +56,8 @@ describe('a declared rear camera that is not listed', () => {
 
   test.each([
     ['a depth sensor', depth],
+    ['a macro lens', macro],
+    ['a fixed-focus ultra-wide', ultraWide],
     ['a camera that takes no pictures', { ...main, capabilities: [8] }],
     ['a camera that says nothing of itself', PHANTOM],
   ])('is not made up for by %s', (_, other) => {
