@@ -26,6 +26,7 @@ export const typeStyles = {
   score: { font: 'black', size: 80, leading: 1.05, maxScale: 1 },
   reading: { font: 'black', size: 28, leading: 1.15, maxScale: 1.5 },
   title: { font: 'black', size: 32, leading: 1.1, maxScale: 1.3, capitals: true, tracking: 0.3 },
+  longTitle: { font: 'black', size: 26, leading: 1.1, maxScale: 1.4, capitals: true },
   section: { font: 'black', size: 17, leading: 1.25, maxScale: 1.8, capitals: true, tracking: 0.5 },
   button: { font: 'black', size: 15, leading: 1.2, maxScale: 1.5, capitals: true, tracking: 1 },
   badge: { font: 'black', size: 12, leading: 1.3, maxScale: 1.7, capitals: true, tracking: 0.9 },

@@ -6,7 +6,7 @@ import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { CATEGORIES } from '@/data/categories';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { stanceOf } from '@/lib/runner/step';
+import { hasGrounds } from '@/lib/runner/step';
 import type { CheckDef } from '@/lib/scan/check';
 import type { CheckResult } from '@/lib/scan/scan';
 
@@ -15,6 +15,8 @@ import { LiveCard } from './live-card';
 import { MissingCard, SetupCard } from './obstacle-card';
 import { ReviewBanner } from './review-banner';
 
+const ONE_LINE_TITLE = 15;
+
 export function CheckHeading({ check, place }: { check: CheckDef; place: string }) {
   useAnnouncement(`${place}. ${check.title}. ${check.instructions}`);
   return (
@@ -22,7 +24,12 @@ export function CheckHeading({ check, place }: { check: CheckDef; place: string 
       <Text variant="label" tone="muted">
         {CATEGORIES[check.category].title}
       </Text>
-      <Text variant="title" role="heading" testID="check-title" fitInset={2 * space.page}>
+      <Text
+        variant={check.title.length > ONE_LINE_TITLE ? 'longTitle' : 'title'}
+        role="heading"
+        testID="check-title"
+        fitInset={2 * space.page}
+      >
         {check.title}
       </Text>
       <Text variant="instruction" testID="instructions">
@@ -35,7 +42,9 @@ export function CheckHeading({ check, place }: { check: CheckDef; place: string 
 export function CheckBody({ check, earlier }: { check: CheckDef; earlier?: CheckResult }) {
   const step = useStore(useApp().runner.host.step);
   const mayNeedToSkip =
-    step.name !== 'review' && step.name !== 'missing' && stanceOf(step) !== 'pass';
+    step.name !== 'review' &&
+    step.name !== 'missing' &&
+    (check.kind === 'manual' || !hasGrounds(step));
 
   return (
     <>

@@ -14,6 +14,8 @@ const ENDINGS: Record<Interruption, string> = {
   unavailable: 'unavailable on this phone',
 };
 
+const SILENCE = 'No reading came in time. If you know that the part is dead, go back and fail it.';
+
 /** Names the checks that the runner moved on from by itself. */
 export function Notices() {
   const notices = useStore(useApp().runner.store, (state) => state.notices);
@@ -43,7 +45,7 @@ function Notice({ interruption, checkIds }: { interruption: Interruption; checkI
       icon="skip-next-circle"
       tone="warning"
       title={title}
-      detail={settings.failure}
+      detail={interruption === 'timeout' ? SILENCE : settings.failure}
       actions={interruption === 'permission_denied' ? [settings.button, tryAgain] : [tryAgain]}
     />
   );

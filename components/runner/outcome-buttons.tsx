@@ -29,9 +29,7 @@ export function OutcomeButtons({ check, earlier }: { check: CheckDef; earlier?: 
       <Button
         label="Pass"
         icon="check-bold"
-        {...(choices.prefilled === 'pass'
-          ? { kind: 'positive' }
-          : { kind: 'quiet', iconTone: 'pass' })}
+        kind={choices.prefilled === 'pass' ? 'positive' : 'inviting'}
         disabled={!choices.pass}
         resting={resting}
         onPress={() => runner.answer('pass')}

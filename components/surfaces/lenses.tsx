@@ -5,31 +5,33 @@ import { usePalette } from '@/hooks/use-palette';
 
 import type { SurfaceProps } from './surface-props';
 
-const PITCH = 76;
-const HEIGHT = 96;
+const MAIN_LENS = { cx: 42, cy: 42 };
+const EXTRA_LENSES = [
+  { cx: 42, cy: 86 },
+  { cx: 82, cy: 64 },
+];
 
-/** The phone's camera bump, with a ring for each lens to try. */
+/** The top of the phone's back, where each extra lens lights up once it is tried. */
 export function Lenses({ tried }: SurfaceProps<'lenses'>) {
   const palette = usePalette();
-  const width = Math.max(1, tried.length) * PITCH + HEIGHT - PITCH;
+  const lenses = [
+    { place: MAIN_LENS, fill: palette.muted },
+    ...tried.map((done, at) => ({
+      place: EXTRA_LENSES[at],
+      fill: done ? palette.brand : palette.line,
+    })),
+  ];
 
   return (
     <View aria-hidden style={styles.centre}>
-      <Svg width={width} height={HEIGHT}>
+      <Svg width={200} height={124}>
         <G stroke={palette.ink} strokeWidth={4}>
-          <Rect
-            x={2}
-            y={2}
-            width={width - 4}
-            height={HEIGHT - 4}
-            rx={HEIGHT / 2}
-            fill={palette.panel}
-          />
-          {tried.map((done, index) => (
-            <G key={index} transform={`translate(${HEIGHT / 2 + index * PITCH} ${HEIGHT / 2})`}>
-              <Circle r={30} fill={done ? palette.brand : palette.line} />
-              <Circle r={14} fill={palette.ink} />
-              <Circle cx={-5} cy={-5} r={4} fill={palette.ground} stroke="none" />
+          <Rect x={2} y={2} width={196} height={200} rx={30} fill={palette.panel} />
+          <Rect x={14} y={14} width={98} height={100} rx={22} fill={palette.ground} />
+          {lenses.map(({ place, fill }, index) => (
+            <G key={index}>
+              <Circle {...place} r={17} fill={fill} strokeWidth={3} />
+              <Circle {...place} r={4} fill={palette.ink} />
             </G>
           ))}
         </G>
@@ -39,5 +41,6 @@ export function Lenses({ tried }: SurfaceProps<'lenses'>) {
 }
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center' },
+  // The phone runs on down behind the list of parts.
+  centre: { alignItems: 'center', marginBottom: -12 },
 });

@@ -28,6 +28,7 @@ const looksOf = (p: Palette) =>
     outline: { fill: p.ground, border: p.brand, text: p.brand },
     quiet: { fill: p.ground, border: p.line, text: p.ink },
     link: { fill: 'transparent', border: 'transparent', text: p.brand },
+    inviting: { fill: p.ground, border: p.pass, text: p.pass },
     positive: { fill: fills.green, border: p.ink, text: ON_FILL, shadow: p.ink },
     danger: { fill: fills.red, border: p.ink, text: ON_FILL, shadow: p.ink },
     disabled: { fill: p.panel, border: p.line, text: p.muted },

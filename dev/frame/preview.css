@@ -30,6 +30,7 @@
   flex: none;
   flex-direction: column;
   overflow: clip;
+  user-select: none;
 }
 
 .framed .handset {

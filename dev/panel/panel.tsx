@@ -77,7 +77,12 @@ export function Panel({ phoneName, simulator, onBack }: PanelProps) {
       </header>
 
       <div className="pickers">
-        <Picker label="Phone" value={phoneName} options={PHONE_NAMES} onPick={switchPhone} />
+        <Picker<string>
+          label="Phone"
+          value={phoneName}
+          options={PHONE_NAMES}
+          onPick={switchPhone}
+        />
         <Picker<string>
           label="Text size"
           value={world.fontScale.toFixed(1)}

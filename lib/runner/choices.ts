@@ -1,7 +1,7 @@
 import type { CheckDef } from '@/lib/scan/check';
 import type { CheckResult } from '@/lib/scan/scan';
 
-import { stanceOf, type Step } from './step';
+import { hasGrounds, stanceOf, type Step } from './step';
 
 export type Choice = 'pass' | 'fail' | 'skipped';
 
@@ -17,8 +17,7 @@ export function choicesFor(check: CheckDef, step: Step, earlier?: CheckResult): 
 
   return {
     pass:
-      stance === 'pass' ||
-      stance === 'judge' ||
+      hasGrounds(step) ||
       (step.name === 'review' && earlier?.outcome === 'pass') ||
       (check.kind === 'manual' && step.name !== 'missing'),
     fail: true,

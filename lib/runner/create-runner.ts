@@ -14,6 +14,7 @@ import type { CurrentScan } from './current-scan';
 import { trackForeground } from './foreground';
 import { createHardware } from './hardware';
 import { settleParts } from './parts';
+import { coversScreen } from './scene';
 
 const NOT_OFFERED = 'The phone didn’t offer this part when the check ran.';
 
@@ -55,11 +56,21 @@ export function createRunner(
     }
   }
 
-  function moveTo(checkId: CheckId | null) {
-    const scan = scanInHand();
+  function rest() {
     clearTimeout(restTimer);
     restTimer = setTimeout(() => store.setState({ resting: false }), DOUBLE_PRESS_MS);
-    store.setState({ checkId, resting: true });
+    store.setState({ resting: true });
+  }
+
+  // One tap too many on a full-screen test would land on the buttons beneath it.
+  host.live.subscribe(({ scene }, before) => {
+    if (coversScreen(before.scene) && !coversScreen(scene)) rest();
+  });
+
+  function moveTo(checkId: CheckId | null) {
+    const scan = scanInHand();
+    rest();
+    store.setState({ checkId });
     keepAwake(checkId !== null);
     if (!scan || checkId === null) return host.leave();
 

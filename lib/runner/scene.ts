@@ -40,3 +40,5 @@ export interface Scenes {
 }
 
 export type Scene = { [Name in keyof Scenes]: { surface: Name } & Scenes[Name] }[keyof Scenes];
+
+export const coversScreen = (scene: Scene | null) => scene !== null && 'cover' in scene;

@@ -21,3 +21,5 @@ export function obstacleIn(verdict: Verdict, retried = false): Step | undefined 
 }
 
 export const stanceOf = (step: Step) => (step.name === 'running' ? step.finding.stance : undefined);
+
+export const hasGrounds = (step: Step) => stanceOf(step) === 'pass' || stanceOf(step) === 'judge';

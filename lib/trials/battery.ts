@@ -62,8 +62,8 @@ export const readVoltage = readOnGauge(async (rig) => {
   if (!pack) return implausible(reading);
 
   return {
-    finding: passing('That is normal for a phone battery.'),
-    measured: { ...reading, batteryCells: pack.cells },
+    finding: passing(`That is normal for a ${pack.cells === 1 ? 'phone' : 'two-cell'} battery.`),
+    measured: reading,
     share: voltageMv / pack.cells / GAUGE_TOP_CELL_MV,
   };
 });

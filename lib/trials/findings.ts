@@ -21,7 +21,7 @@ export const failing = finding('fail');
 export const asking = finding('judge');
 
 export const passing = (grounds: string, extras?: Extras) =>
-  finding('pass')('Looks good', `${grounds} Confirm below.`, extras);
+  finding('pass')('Looks good', `${grounds} Confirm\u00A0below.`, extras);
 
 export const linkTo = (rig: Rig, destination: Destination): { actions: Action[] } => ({
   actions: [{ label: DESTINATION_LABELS[destination], onPress: () => rig.visit(destination) }],
