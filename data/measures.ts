@@ -63,7 +63,6 @@ export const MEASURES = {
   tempC: amount('Temperature', '°C', 1),
   voltageMv: amount('Voltage', 'V', 3, (millivolts) => millivolts / 1000),
   coarseVolts: amount('Voltage, roughly', 'V'),
-  batteryCells: amount('Cells'),
   freeBytes: gigabytes('Free'),
   availableBytes: gigabytes('Available'),
   totalBytes: gigabytes('Total'),
