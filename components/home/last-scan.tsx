@@ -33,7 +33,7 @@ function ScanCard({ summary }: { summary: ScanSummary }) {
     >
       <View style={styles.row}>
         <Text variant="label" tone="muted" style={styles.rest}>
-          {`Last scan · ${formatDate(summary.startedAt)}`}
+          {['Last scan', formatDate(summary.startedAt)].join(stacked ? '\n' : ' · ')}
         </Text>
         <Icon name="chevron-right" tone="muted" />
       </View>

@@ -17,6 +17,8 @@ import type { TileContent } from './tile-content';
 
 /** At this share of the screen's width, the widest reading still fits half a row. */
 const LARGEST_FIGURE = 0.078;
+/** On a narrower screen the icon would wrap the label, and put a row's two bars out of line. */
+const NARROWEST_WITH_ICON = 355;
 
 interface TileProps<Name extends keyof Readings> {
   label: string;
@@ -34,10 +36,11 @@ export function Tile<Name extends keyof Readings>({
 }: TileProps<Name>) {
   const reading = useTileReading(reads);
   const stacked = useStacked();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const figureStyle = useTypeStyle('reading', stacked ? undefined : width * LARGEST_FIGURE);
   const captionStyle = useTypeStyle('small');
 
+  const showsIcon = stacked || width / fontScale >= NARROWEST_WITH_ICON;
   const waiting = reading === undefined;
   const { value, share = 0, caption, tooHot }: TileContent = reading ? describe(reading) : {};
   const noValue = waiting ? 'Reading…' : NOT_REPORTED;
@@ -51,7 +54,7 @@ export function Tile<Name extends keyof Readings>({
       style={[styles.tile, !stacked && styles.half]}
     >
       <View style={styles.head}>
-        <Icon name={icon} size={18} tone={tooHot ? 'fail' : 'brand'} />
+        {showsIcon && <Icon name={icon} size={18} tone={tooHot ? 'fail' : 'brand'} />}
         <Text variant="label" tone="muted" style={styles.label}>
           {label}
         </Text>
@@ -84,7 +87,7 @@ const styles = StyleSheet.create({
   tile: { gap: 6, padding: space.md },
   half: { flex: 1 },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  label: { flex: 1 },
+  label: { flex: 1, letterSpacing: 0.2 },
   value: { justifyContent: 'center' },
   figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 2 },
 });

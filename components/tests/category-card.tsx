@@ -44,7 +44,7 @@ export function CategoryCard({
   const allSelected = selected === selectable.length;
 
   return (
-    <Card style={styles.card} {...card}>
+    <Card style={{ paddingVertical: 0 }} {...card}>
       <CategoryHead
         category={category}
         verdicts={rows.map((row) => row.verdict)}
@@ -77,6 +77,5 @@ export function CategoryCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, paddingBottom: 0 },
   all: { borderTopWidth: stroke.quiet },
 });

@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -6,11 +6,14 @@ import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { CATEGORIES } from '@/data/categories';
 import { usePalette } from '@/hooks/use-palette';
 import { useStacked } from '@/hooks/use-stacked';
+import { useTypeStyle } from '@/hooks/use-type-style';
 import { tally } from '@/lib/availability/describe';
 import type { CheckVerdict } from '@/lib/availability/verdict';
 import type { Category } from '@/lib/scan/check';
 
 const ICON_ROOM = 24 + space.md;
+/** "Connectivity", the longest word in a title, is this many times as wide as its font size. */
+const WIDEST_WORD = 8.9;
 
 interface CategoryHeadProps {
   category: Category;
@@ -29,6 +32,9 @@ export function CategoryHead({
 }: CategoryHeadProps) {
   const palette = usePalette();
   const stacked = useStacked();
+  const { width } = useWindowDimensions();
+  const room = width - 2 * (space.page + space.lg) - (stacked ? 1 : 2) * ICON_ROOM;
+  const titleStyle = useTypeStyle('section', room / WIDEST_WORD);
   const { title, icon } = CATEGORIES[category];
   const { total, available, needingSetup, notReported } = tally(verdicts);
 
@@ -49,14 +55,9 @@ export function CategoryHead({
     >
       {!stacked && <Icon name={icon} />}
       <View style={styles.words}>
-        <Text
-          variant="section"
-          fitInset={2 * (space.page + space.lg) + (stacked ? 1 : 2) * ICON_ROOM}
-        >
-          {title}
-        </Text>
+        <Text style={titleStyle}>{title}</Text>
         <Text variant="small" tone="muted">
-          {counts.join(' · ')}
+          {counts.join(stacked ? '\n' : ' · ')}
         </Text>
         {warning && (
           <Text variant="smallStrong" tone="warning">

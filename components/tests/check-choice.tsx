@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { ChoiceRow } from '@/components/ui/choice-row';
@@ -7,10 +7,15 @@ import { fills } from '@/constants/palettes';
 import { space, stroke } from '@/constants/tokens';
 import { NOT_REPORTED } from '@/constants/wording';
 import { usePalette } from '@/hooks/use-palette';
-import { useStacked } from '@/hooks/use-stacked';
+import { useTypeStyle } from '@/hooks/use-type-style';
 import { explain, involves } from '@/lib/availability/describe';
 import { type CheckVerdict, isAvailable } from '@/lib/availability/verdict';
 import type { CheckDef } from '@/lib/scan/check';
+
+/** The screen width that the margins, the card and the check box take. */
+const INSET = 2 * (space.page + space.lg) + 24 + space.md;
+/** "Accelerometer", the longest word in a title, is this many times as wide as its font size. */
+const WIDEST_WORD = 7.3;
 
 function StateBadge({ verdict }: { verdict: CheckVerdict }) {
   if (!isAvailable(verdict)) return <Badge label="Unavailable" />;
@@ -28,7 +33,8 @@ interface CheckChoiceProps {
 
 export function CheckChoice({ check, verdict, checked, onPress }: CheckChoiceProps) {
   const palette = usePalette();
-  const stacked = useStacked();
+  const { width } = useWindowDimensions();
+  const titleStyle = useTypeStyle('strong', (width - INSET) / WIDEST_WORD);
   const available = isAvailable(verdict);
   const reason = explain(verdict);
 
@@ -39,11 +45,11 @@ export function CheckChoice({ check, verdict, checked, onPress }: CheckChoicePro
       checked={checked}
       disabled={!available}
       onPress={onPress}
-      style={[styles.row, stacked && styles.stack, { borderColor: palette.line }]}
+      style={[styles.row, { borderColor: palette.line }]}
     >
-      <View style={[styles.words, !stacked && styles.beside]}>
+      <View style={styles.words}>
         <View style={styles.titleLine}>
-          <Text variant="strong" tone={available ? 'ink' : 'muted'}>
+          <Text style={titleStyle} tone={available ? 'ink' : 'muted'}>
             {check.title}
           </Text>
           <StateBadge verdict={verdict} />
@@ -58,9 +64,7 @@ export function CheckChoice({ check, verdict, checked, onPress }: CheckChoicePro
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 10, borderTopWidth: stroke.quiet },
-  stack: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
-  words: { gap: 2 },
-  beside: { flex: 1 },
+  words: { flex: 1, gap: 2 },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

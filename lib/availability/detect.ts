@@ -15,7 +15,7 @@ import type {
   VerdictKind,
 } from './verdict';
 
-/** How far each kind is from running. "Not fitted" claims the most, so any other part outranks it. */
+/** How far each kind is from running. "Not fitted" comes last because it claims the most. */
 const DISTANCE: Record<VerdictKind, number> = {
   ready: 0,
   could_not_tell: 1,
