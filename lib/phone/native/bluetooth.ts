@@ -1,5 +1,5 @@
 import { NativeModules } from 'react-native';
-import { BleErrorCode, BleManager, ScanMode, State, type BleError } from 'react-native-ble-plx';
+import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
 
 import { probeLinked } from './linked';
 import { session } from './session';
@@ -10,11 +10,6 @@ export const bluetoothLinked = Boolean(NativeModules.BlePlx);
 export const probeBluetoothModule = probeLinked(bluetoothLinked);
 
 export const isSettled = (state: State) => state !== State.Unknown && state !== State.Resetting;
-
-const explain = (error: BleError) =>
-  error.errorCode === BleErrorCode.LocationServicesDisabled
-    ? new Error('This phone finds Bluetooth devices only while location is on.')
-    : error;
 
 export const openBluetooth = session<'bluetooth'>(async (scope) => {
   if (!bluetoothLinked) return 'unsupported';
@@ -43,7 +38,7 @@ export const openBluetooth = session<'bluetooth'>(async (scope) => {
     await manager.startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (error, device) => {
       if (device) emit({ type: 'device', key: device.id });
       // A radio going off is reported as a state, and is no error.
-      if (error && error.errorCode !== BleErrorCode.BluetoothPoweredOff) fail(explain(error));
+      if (error && error.errorCode !== BleErrorCode.BluetoothPoweredOff) fail(error);
     });
   }
 

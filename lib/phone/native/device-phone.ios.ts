@@ -1,6 +1,8 @@
-import { modelName, osName, osVersion } from 'expo-device';
+import { modelId, modelName, osName, osVersion } from 'expo-device';
 import { Accelerometer, MagnetometerUncalibrated } from 'expo-sensors';
 import { Linking } from 'react-native';
+
+import { findIphone } from '@/data/iphone-models';
 
 import type { Phone } from '../phone';
 import { cameraSession, Viewfinder } from './camera';
@@ -20,7 +22,8 @@ import { shared } from './shared';
 export const devicePhone: Phone = {
   identity: {
     platform: 'ios',
-    model: modelName ?? 'iPhone',
+    // The library lacks the newest models, and gives their raw identifier.
+    model: findIphone(modelId)?.name ?? modelName ?? 'iPhone',
     osVersion: `${osName ?? 'iOS'} ${osVersion ?? ''}`.trim(),
   },
   probes,

@@ -22,15 +22,18 @@ function asking(asked: Name[], needed = asked) {
   return requester(look, () => PermissionsAndroid.requestMultiple(asked).then(look));
 }
 
-// Before Android 12 a Bluetooth scan counts as locating the phone.
-const requestBluetooth = asking(Number(Platform.Version) >= ANDROID_12 ? NEARBY : LOCATION);
+async function requestBluetooth(): Answer<'granted'> {
+  if (!bluetoothLinked) return 'unsupported';
+  // Before Android 12 a Bluetooth scan counts as locating the phone.
+  return asking(Number(Platform.Version) >= ANDROID_12 ? NEARBY : LOCATION)();
+}
 
 const REQUESTS: Record<Permission, () => Answer<'granted'>> = {
   camera: requestCamera,
   microphone: requestMicrophone,
   // The location session reports a grant that is only approximate.
   location: asking(LOCATION, [ROUGH_LOCATION]),
-  bluetooth: async () => (bluetoothLinked ? requestBluetooth() : 'unsupported'),
+  bluetooth: requestBluetooth,
   motion: async () => 'granted',
 };
 

@@ -10,14 +10,14 @@ import { toWav } from './wav';
 const END_SLACK_MS = 500;
 
 const ROUTES: Record<string, AudioRoute> = {
-  Speaker: 'speaker',
-  Receiver: 'earpiece',
-  Headphones: 'wired',
-  USBAudio: 'wired',
-  LineOut: 'wired',
-  BluetoothA2DPOutput: 'bluetooth',
-  BluetoothHFP: 'bluetooth',
-  BluetoothLE: 'bluetooth',
+  builtInSpeaker: 'speaker',
+  builtInReceiver: 'earpiece',
+  headphones: 'wired',
+  usbAudio: 'wired',
+  lineOut: 'wired',
+  bluetoothA2DP: 'bluetooth',
+  bluetoothHFP: 'bluetooth',
+  bluetoothLE: 'bluetooth',
 };
 
 const toRoutes = (ports: string[]) => ports.map((port) => ROUTES[port] ?? 'other');
