@@ -4,6 +4,10 @@ const expo = require('eslint-config-expo/flat');
 const NOT_SHIPPED = ['dev/**', 'test/**', 'bench/**', 'scripts/**', 'plugins/**', '*.config.*'];
 const ADAPTERS = ['lib/**/native/**', 'modules/**'];
 const NETWORK = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
+const TRANSFERS =
+  '/^(openURL|sendBeacon|downloadFileAsync|upload(Async)?|create(Download|Upload).*)$/';
+// A namespace at w3.org is a name, and is never fetched.
+const ADDRESS = String.raw`/\b(https?|wss?):\W{2}(?!www\.w3\.org)/`;
 const OFFLINE = 'Onceover never uses the network.';
 
 const standIns = {
@@ -13,7 +17,7 @@ const standIns = {
 const network = { group: ['expo/fetch'], message: OFFLINE };
 const hardware = {
   regex:
-    '^(@/modules/|expo-(audio|battery|brightness|camera|device|file-system|haptics|keep-awake|local-authentication|location|navigation-bar|network|print|sensors|sharing|sqlite)|react-native-(ble-plx|nfc-manager))',
+    '^((@/|(\\.\\.?/)+)modules/|expo-(audio|battery|brightness|camera|device|file-system|haptics|keep-awake|local-authentication|location|navigation-bar|network|print|sensors|sharing|sqlite)|react-native-(ble-plx|nfc-manager))',
   message: 'Only an adapter in a native/ folder imports a hardware library.',
 };
 const views = {
@@ -33,6 +37,14 @@ module.exports = defineConfig([
       'no-restricted-properties': [
         'error',
         ...NETWORK.map((property) => ({ property, message: OFFLINE })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `Identifier[name=${TRANSFERS}], Literal[value=${ADDRESS}], TemplateElement[value.raw=${ADDRESS}]`,
+          message: OFFLINE,
+        },
+        { selector: 'ImportExpression', message: 'The import rules cannot see through import().' },
       ],
     },
   },
