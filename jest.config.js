@@ -1,23 +1,45 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const project = (displayName, platform, testMatch) => ({
+const ALIAS = { '^@/(.*)$': '<rootDir>/$1' };
+
+const project = (displayName, platform, testMatch, setup = []) => ({
   displayName,
   preset: `jest-expo/${platform}`,
   testMatch,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts', ...setup],
   moduleNameMapper: {
-    '^@/(.*)$': '<rootDir>/$1',
+    ...ALIAS,
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  // p-timeout is published as an ES module only.
+  // These two are published as ES modules only.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(p-timeout|'),
+    pattern.replace('(?!(', '(?!(html-element-attributes|p-timeout|'),
   ),
 });
 
+/** The real adapters and libraries, on a fake of what lies below the native boundary. */
+const adapters = (platform) =>
+  project(
+    platform,
+    platform,
+    [`<rootDir>/test/native/(both|${platform})/*.test.ts?(x)`],
+    ['<rootDir>/test/native/support/setup.ts'],
+  );
+
 module.exports = {
-  projects: [project('unit', 'android', ['<rootDir>/test/unit/**/*.test.ts?(x)'])],
+  projects: [
+    project('unit', 'android', ['<rootDir>/test/unit/**/*.test.ts?(x)']),
+    adapters('android'),
+    adapters('ios'),
+    {
+      displayName: 'config',
+      testMatch: ['<rootDir>/test/config/*.test.ts'],
+      moduleNameMapper: ALIAS,
+    },
+  ],
+  // The first render in a file compiles much of React Native.
+  testTimeout: 120_000,
 };

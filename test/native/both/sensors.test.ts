@@ -1,0 +1,55 @@
+import { device, onAndroid } from '../support/device';
+import { sensors } from '../support/expo-modules';
+import { localModule } from '../support/local-module';
+import { open, pass, spyOn } from '../support/sessions';
+
+test.each([
+  ['gyroscope', { x: 1, y: 2, z: 3 }, { x: 1, y: 2, z: 3 }],
+  ['compass', { x: 20, y: -5, z: 40 }, { x: 20, y: -5, z: 40 }],
+  ['barometer', { pressure: 1013.2, relativeAltitude: 0 }, { hPa: 1013.2 }],
+])('the %s passes on its samples', async (name, sample, event) => {
+  const { events } = await open(name);
+  sensors[name].send(sample);
+  expect(events).toEqual([event]);
+});
+
+test('the same tilt reads the same on both platforms', async () => {
+  const { events } = await open('accelerometer');
+  sensors.accelerometer.send(
+    onAndroid ? { x: 0.1, y: 0.2, z: 0.9 } : { x: -0.1, y: -0.2, z: -0.9 },
+  );
+  expect(events).toEqual([{ x: 0.1, y: 0.2, z: 0.9 }]);
+});
+
+test('the compass is asked for 20 samples a second, in the unit that each side takes', async () => {
+  const setInterval = spyOn(sensors.compass.module, 'setUpdateInterval');
+  await open('compass');
+  expect(setInterval).toHaveBeenCalledWith(onAndroid ? 50 : 0.05);
+});
+
+test('a sensor that the phone does not list is unsupported', async () => {
+  device.facts.sensors = onAndroid ? [] : { barometer: false };
+  expect((await open('barometer')).hold).toBe('unsupported');
+});
+
+test('proximity gives the present distance first', async () => {
+  const { events } = await open('proximity');
+  localModule.emit('onProximity', { distance: 0 });
+  expect(events).toEqual([{ distance: onAndroid ? 5 : 1 }, { distance: 0 }]);
+});
+
+test('proximity that is stuck at near gives the screen back', async () => {
+  const { errors } = await open('proximity');
+  await pass(60_000);
+  expect(device.held.has('proximity')).toBe(true);
+
+  localModule.emit('onProximity', { distance: 0 });
+  await pass(20_000);
+  expect(device.held.has('proximity')).toBe(false);
+  expect(errors).toHaveLength(1);
+});
+
+test('proximity that will not switch on is unsupported', async () => {
+  spyOn(localModule, 'startProximity').mockResolvedValue(false);
+  expect((await open('proximity')).hold).toBe('unsupported');
+});

@@ -1,0 +1,197 @@
+import { render } from '@testing-library/react-native';
+import { Vibration } from 'react-native';
+
+import { IOS_CAMERAS } from '@/dev/phones/iphones';
+import { devicePhone } from '@/lib/phone/native/device-phone';
+
+import { moveApp } from '../support/app-state';
+import { device, stillHeld } from '../support/device';
+import { sendFix } from '../support/expo-modules';
+import { localModule, moveVolume, pressVolume } from '../support/local-module';
+import { closeNfcSheet, switchBluetooth, tapTag } from '../support/radio-modules';
+import { ONE_SECOND, open, pass } from '../support/sessions';
+
+test('a charging iPhone names no plug, temperature or voltage', async () => {
+  device.charge.state = 2;
+  expect(await devicePhone.read.battery()).toEqual({
+    level: 0.8,
+    state: 'charging',
+    plug: 'hidden',
+    temperatureC: null,
+    rawVoltage: null,
+  });
+});
+
+describe('sound', () => {
+  test('is handed over as a WAV', async () => {
+    const clip = { samples: Int16Array.of(1, -1), sampleRate: 44_100, channels: 2 };
+    await open('sound', { clip, earpiece: false });
+    expect(Buffer.from(device.sound.bytes).toString('hex')).toBe(
+      '524946462800000057415645' +
+        '666d7420100000000100020044ac000010b1020004001000' +
+        '64617461040000000100ffff',
+    );
+  });
+
+  test('that a call cuts short has not finished', async () => {
+    const { events, errors } = await open('sound', { clip: ONE_SECOND, earpiece: false });
+    device.sound.lengthMs = 200;
+    await pass(2000);
+    expect(events).toEqual([{ route: 'speaker', finished: false }]);
+    expect(errors).toEqual([new Error('The sound was interrupted.')]);
+  });
+});
+
+describe('lenses', () => {
+  const { main, front, ultraWide, telephoto } = IOS_CAMERAS;
+  const openLens = (lens, torch = false) => open('camera', { lens, torch });
+
+  beforeEach(() => void render(<devicePhone.Viewfinder />));
+
+  test.each(['ultraWide', 'telephoto'])(
+    '%s is picked by its name in any language',
+    async (lens) => {
+      device.facts.cameras = [main, { ...IOS_CAMERAS[lens], name: 'Rückseitige Kamera 2' }];
+      const { events } = await openLens(lens);
+      await pass(500);
+      expect(events).toEqual(['ready']);
+      expect(device.camera.showing).toBe('Rückseitige Kamera 2');
+    },
+  );
+
+  test.each([
+    ['telephoto', [main, ultraWide, front]],
+    ['main', [ultraWide, telephoto, front]],
+    ['ultraWide', [main, { ...front, type: 'ultraWide' }]],
+    ['front', [main]],
+  ])('no other camera stands in for a missing %s', async (lens, cameras) => {
+    device.facts.cameras = cameras;
+    expect((await openLens(lens)).hold).toBe('unsupported');
+  });
+
+  test.each([
+    ['drops out', [main]],
+    ['shares its name', [{ ...main, name: telephoto.name }, telephoto]],
+  ])('one that %s as the view opens is never "ready"', async (_what, cameras) => {
+    const { events, errors } = await openLens('telephoto');
+    device.facts.cameras = cameras;
+    await pass(500);
+    expect(events).toEqual([]);
+    expect(errors).toHaveLength(1);
+  });
+
+  test('a torch that is too hot is an error, and not absent', async () => {
+    device.facts.cameras = [{ ...main, torchAvailable: false }];
+    await expect(openLens('main', true)).rejects.toThrow('Let the phone cool');
+  });
+});
+
+describe('radios', () => {
+  test('an invalid fix is dropped', async () => {
+    device.granted.add('location');
+    const { events } = await open('location');
+    sendFix({ accuracyM: -1 });
+    expect(events).toEqual([]);
+  });
+
+  test('the Bluetooth request waits for the user’s answer', async () => {
+    device.bluetoothState = 'Unknown';
+    const answered = jest.fn();
+    devicePhone.request('bluetooth').then(answered);
+    await pass(30_000);
+    expect(answered).not.toHaveBeenCalled();
+
+    switchBluetooth('Unauthorized');
+    await pass();
+    expect(answered).toHaveBeenCalledWith('denied');
+  });
+
+  test('the NFC sheet closes on a tag', async () => {
+    await open('nfc');
+    tapTag();
+    await pass();
+    expect(stillHeld()).toEqual([]);
+  });
+
+  test.each([
+    ['cancelled', 200, ['closed'], 0],
+    ['timed out', 201, ['closed'], 0],
+    ['busy', 203, [], 1],
+  ])('an NFC sheet that ends as %s finds no tag', async (_how, code, results, errorCount) => {
+    const { events, errors } = await open('nfc');
+    closeNfcSheet(code);
+    await pass();
+    expect(events).toEqual(results);
+    expect(errors).toHaveLength(errorCount);
+  });
+});
+
+describe('buttons', () => {
+  test.each([
+    [1, 'up', 'volumeUp'],
+    [0, 'down', 'volumeDown'],
+  ])('at volume %d, %s is seen, and the volume is put back', async (volume, direction, button) => {
+    device.volume = volume;
+    const { events, release } = await open('buttons');
+    await pass(500);
+    expect(events).toEqual([]);
+
+    pressVolume(direction);
+    await release();
+    await pass(500);
+    expect(events).toEqual([button]);
+    expect(device.volume).toBe(volume);
+  });
+
+  test('the slider in Control Centre is no button', async () => {
+    const { events } = await open('buttons');
+    moveApp('inactive');
+    moveVolume(0.55);
+    expect(events).toEqual([]);
+  });
+
+  test('a screenshot shows the power button', async () => {
+    const { events } = await open('buttons');
+    localModule.emit('onScreenshot', {});
+    expect(events).toEqual(['power']);
+  });
+});
+
+test('vibration buzzes at the start of each pulse, until release', async () => {
+  const { release } = await open('vibration', { pattern: [0, 500, 300, 500, 300, 500] });
+  await pass(799);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
+  await pass(1);
+  await release();
+  await pass(5000);
+  expect(Vibration.vibrate).toHaveBeenCalledTimes(2);
+});
+
+test('brightness is put back while the app is inactive, and the user’s new level kept', async () => {
+  const { hold, release } = await open('brightness');
+  await hold.setLevel(1);
+  moveApp('inactive');
+  await hold.setLevel(0.9);
+  await pass();
+  expect(device.brightness).toBe(0.4);
+
+  device.brightness = 0.6;
+  moveApp('active');
+  await hold.setLevel(0.1);
+  await release();
+  expect(device.brightness).toBe(0.6);
+});
+
+describe('biometrics', () => {
+  test('a face cannot pass the fingerprint check', async () => {
+    expect((await open('biometric', { method: 'fingerprint' })).hold).toBe('unsupported');
+  });
+
+  test('refused Face ID is a denial, even when iOS then calls it Touch ID', async () => {
+    device.facts.biometry = { type: 'touchId', error: -6 };
+    device.unlock = 'not_available';
+    const { events } = await open('biometric', { method: 'face' });
+    await pass();
+    expect(events).toEqual(['denied']);
+  });
+});
