@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm },
   wrapping: { flexWrap: 'wrap', justifyContent: 'space-between', marginBottom: 2 },
-  name: { flex: 1, alignSelf: 'flex-end' },
+  name: { flex: 1, minWidth: 0, alignSelf: 'flex-end', textAlign: 'left' },
   wholeLine: { width: '100%' },
 });

@@ -125,7 +125,9 @@ export function createHistoryStore(services: Pick<Services, 'repository' | 'expo
         if (undoable.includes(id) || erasing.includes(id)) return;
         const timer = setTimeout(() => erase(id), UNDO_WINDOW_MS);
         undoTimers.set(id, timer);
-        set({ undoable: [...undoable, id], selected: without(selected, id), deleteFailed: false });
+        // A failure still waiting behind an undo toast has not been seen yet.
+        const deleteFailed = get().deleteFailed && undoable.length > 0;
+        set({ undoable: [...undoable, id], selected: without(selected, id), deleteFailed });
         if (visibleScans(get()).length === 0) loadMore();
       },
 

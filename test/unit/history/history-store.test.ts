@@ -130,6 +130,17 @@ describe('deleting', () => {
     expect(state().deleteFailed).toBe(true);
   });
 
+  test('later deletes do not hide that an earlier one failed', async () => {
+    const { state, repository } = await launch(3);
+    jest.spyOn(repository, 'remove').mockRejectedValueOnce(DISK_FULL);
+    for (const id of ['0', '1', '2']) {
+      state().remove(id);
+      await wait(UNDO_WINDOW_MS - 1000);
+    }
+    await wait(1000);
+    expect(state()).toMatchObject({ undoable: [], deleteFailed: true });
+  });
+
   test('deleting a whole page brings up the next', async () => {
     const { state, shown } = await launch(PAGE_SIZE + 1);
     shown().forEach((id) => state().remove(id));
