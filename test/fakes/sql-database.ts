@@ -30,8 +30,10 @@ export async function openSqlDatabase(bytes?, beforeStatement = (_sql, _values) 
         .then(task)
         .then(() => execAsync('COMMIT'))
         .catch((error) => execAsync('ROLLBACK').then(() => Promise.reject(error))),
-    /** Drops the connection, open transaction and all, and gives the file that is left. */
+    /** Drops the connection, and gives the file that the next launch would find. */
     kill() {
+      // sql.js exports only between transactions, so undo any open one as SQLite's recovery would.
+      sqlite.exec('SAVEPOINT killed; ROLLBACK');
       const file = sqlite.export();
       sqlite.close();
       return file;
