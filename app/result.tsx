@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { ExportButtons } from '@/components/report/export-buttons';
 import { ReportBody } from '@/components/report/report-body';
-import { LabelField } from '@/components/result/label-field';
+import { LabelField } from '@/components/report/label-field';
 import { Notices } from '@/components/runner/notices';
 import { UnwrittenBanner } from '@/components/runner/unwritten-banner';
 import { Button } from '@/components/ui/button';

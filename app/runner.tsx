@@ -34,7 +34,6 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
   const [notingId, setNotingId] = useState<CheckId | null>(null);
 
   const check = checkById(checkId);
-  const earlier = resultOf(scan, checkId);
   const note = noteOf(scan, drafts, checkId);
   const hasLooseNote = scan.plan.some((id) => drafts[id] && !resultOf(scan, id));
 
@@ -54,13 +53,13 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
           onNote={() => setNotingId(checkId)}
         />
       }
-      foot={<OutcomeButtons check={check} earlier={earlier} />}
+      foot={<OutcomeButtons check={check} earlier={resultOf(scan, checkId)} />}
     >
       <UnwrittenBanner />
       <Notices />
       <Fragment key={checkId}>
         <CheckHeading check={check} place={placeIn(scan, checkId)} />
-        <CheckBody check={check} earlier={earlier} />
+        <CheckBody check={check} scan={scan} />
       </Fragment>
       {note !== null && (
         <Banner icon="note-text-outline" tone="muted" title="Your note" detail={note} />

@@ -65,7 +65,12 @@ export function ScanDetailScreen({
       )}
       {loaded && <FullReport scan={loaded} />}
       {loaded && renaming && (
-        <RenameDialog label={loaded.label} rename={rename} onClose={() => setRenaming(false)} />
+        <RenameDialog
+          title="Rename scan"
+          label={loaded.label}
+          rename={rename}
+          onClose={() => setRenaming(false)}
+        />
       )}
     </Screen>
   );

@@ -40,7 +40,7 @@ export const MEASURES = {
 
   screensViewed: amount('Test screens viewed'),
   cellsHit: amount('Edge cells touched'),
-  cellsMissed: amount('Edge cells missed'),
+  cellsMissed: amount('Edge cells left'),
   peakTouches: amount('Fingers at once'),
   route: choice('Played through', {
     speaker: 'Speaker',

@@ -39,7 +39,8 @@ export function launch(phoneName: PhoneName) {
   addSecondFinger(world);
   lendHelpingHands(simulator, app);
   // The browser tests run at phone width, where there is no panel.
-  Object.assign(window, { simulatedPhone: { ...simulator, pressBack } });
+  const untilStored = () => app.repository.readPrefs();
+  Object.assign(window, { simulatedPhone: { ...simulator, pressBack, untilStored } });
 
   const panel = <Panel phoneName={phoneName} simulator={simulator} onBack={pressBack} />;
   return (

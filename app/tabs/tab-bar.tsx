@@ -17,8 +17,8 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog',
 };
 
-/** "Settings", the longest label, is this many times as wide as its font size. */
-const WIDEST_LABEL = 6.2;
+/** "Settings", with a margin, is this many times as wide as its font size. */
+const WIDEST_LABEL = 6.8;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const palette = usePalette();

@@ -4,13 +4,14 @@ import { TextDialog } from '@/components/ui/text-dialog';
 import { LABEL_MAX_LENGTH } from '@/constants/limits';
 
 interface RenameDialogProps {
+  title: string;
   label: string | null;
   rename(label: string | null): Promise<void>;
   onClose(): void;
 }
 
 /** Stays open, with what was typed, until the label is stored. */
-export function RenameDialog({ label, rename, onClose }: RenameDialogProps) {
+export function RenameDialog({ title, label, rename, onClose }: RenameDialogProps) {
   const [error, setError] = useState<string>();
 
   function submit(text: string | null) {
@@ -22,7 +23,7 @@ export function RenameDialog({ label, rename, onClose }: RenameDialogProps) {
 
   return (
     <TextDialog
-      title="Rename scan"
+      title={title}
       label="Label"
       placeholder="Seller’s phone"
       limit={LABEL_MAX_LENGTH}

@@ -6,9 +6,10 @@ import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { CATEGORIES } from '@/data/categories';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { describeCheck } from '@/lib/report/check-line';
 import { hasGrounds } from '@/lib/runner/step';
 import type { CheckDef } from '@/lib/scan/check';
-import type { CheckResult } from '@/lib/scan/scan';
+import type { Scan } from '@/lib/scan/scan';
 
 import { FindingBanner } from './finding-banner';
 import { LiveCard } from './live-card';
@@ -39,7 +40,7 @@ export function CheckHeading({ check, place }: { check: CheckDef; place: string 
   );
 }
 
-export function CheckBody({ check, earlier }: { check: CheckDef; earlier?: CheckResult }) {
+export function CheckBody({ check, scan }: { check: CheckDef; scan: Scan }) {
   const step = useStore(useApp().runner.host.step);
   const mayNeedToSkip =
     step.name !== 'review' &&
@@ -59,7 +60,7 @@ export function CheckBody({ check, earlier }: { check: CheckDef; earlier?: Check
         />
       )}
       {step.name === 'running' && <FindingBanner finding={step.finding} />}
-      {step.name === 'review' && earlier && <ReviewBanner result={earlier} />}
+      {step.name === 'review' && <ReviewBanner line={describeCheck(scan, check)} />}
       {check.skipHint !== undefined && mayNeedToSkip && (
         <Text variant="small" tone="muted" centred>
           {`${check.skipHint} Skipping never lowers the score.`}

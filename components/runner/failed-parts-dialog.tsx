@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
+import { space } from '@/constants/tokens';
 import { MEASURES } from '@/data/measures';
 import type { PartId } from '@/lib/scan/check';
 
@@ -53,5 +54,5 @@ export function FailedPartsDialog({ parts, onConfirm, onCancel }: FailedPartsDia
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: space.sm },
 });

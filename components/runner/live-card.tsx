@@ -15,7 +15,7 @@ export function LiveCard({ check, startLabel }: { check: CheckDef; startLabel?: 
   const showsPicture = useStore(host.live, ({ scene }) => scene?.surface === 'viewfinder');
 
   return (
-    <Card lead style={[styles.card, showsPicture && styles.grown]}>
+    <Card lead testID="live-card" style={[styles.card, showsPicture && styles.grown]}>
       <LiveSurface check={check} />
       <PartsList check={check} />
       {startLabel !== undefined && (

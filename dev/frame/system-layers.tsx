@@ -10,7 +10,7 @@ const PLACES: Record<string, string> = {
 
 /** What the simulated system puts over the app. */
 export function SystemLayers({ simulator }: { simulator: Simulator }) {
-  const { away, asking, brightness, announcement } = useStore(simulator.world);
+  const { away, asking, brightness, spoken } = useStore(simulator.world);
 
   return (
     <>
@@ -30,7 +30,7 @@ export function SystemLayers({ simulator }: { simulator: Simulator }) {
           <button onClick={() => simulator.set({ away: null })}>Return to Onceover</button>
         </div>
       )}
-      <div className="spoken" aria-live="polite" aria-label={announcement} role="status" />
+      <div className="spoken" aria-live="polite" aria-label={spoken.at(-1)} role="status" />
     </>
   );
 }

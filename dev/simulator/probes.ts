@@ -31,6 +31,14 @@ function androidValuesIn(world: World, values: AndroidValues): AndroidValues {
 const iosValuesIn = (world: World, values: IosValues): IosValues => ({
   ...values,
   location: { on: world.location },
+  access: {
+    ...values.access,
+    ...Object.fromEntries(
+      Object.entries(world.permissions).flatMap(([name, answer]) =>
+        answer === 'deny' ? [[name, 'denied']] : [],
+      ),
+    ),
+  },
   biometry: { ...values.biometry, error: world.enrolled ? null : -7 },
 });
 
@@ -42,7 +50,11 @@ export function simulateProbes(
   function probesOf<Values extends object>(current: () => Values) {
     const probe = (name: string) => async () => {
       if (name === timing.hungProbe) await new Promise(() => {});
-      if (timing.probeDelayMs) await pause(timing.probeDelayMs);
+      if (timing.probeDelayMs) {
+        const start = performance.now();
+        await pause(timing.probeDelayMs);
+        performance.measure('probe', { start });
+      }
       return current()[name as keyof Values];
     };
     const names = Object.keys(current());

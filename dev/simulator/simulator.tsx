@@ -57,7 +57,8 @@ export function createSimulator(profile: PhoneProfile, options: Options = {}) {
       backHandlers.add(handler);
       return () => backHandlers.delete(handler);
     },
-    announce: (announcement) => world.setState({ announcement }),
+    announce: (message) =>
+      world.setState(({ spoken }) => ({ spoken: [...spoken.slice(-9), message] })),
     newId: () => crypto.randomUUID(),
     // A browser has no system sheets to theme, and no splash.
     applyAppearance() {},

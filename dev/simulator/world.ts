@@ -28,7 +28,8 @@ export interface World extends Record<Switch, boolean> {
   held: SessionName[];
   camera: { lens: Lens; lit: boolean } | null;
   brightness: number | null;
-  announcement: string;
+  /** The screen reader's latest announcements. */
+  spoken: string[];
 }
 
 function switchesOf(profile: PhoneProfile): Record<Switch, boolean> {
@@ -66,7 +67,7 @@ export const createWorld = (profile: PhoneProfile) =>
     held: [],
     camera: null,
     brightness: null,
-    announcement: '',
+    spoken: [],
   }));
 
 export type WorldStore = ReturnType<typeof createWorld>;

@@ -104,7 +104,7 @@ function playOut(story: Story, place: number, now: number): Scan {
   const begun = beginScan({
     id: `sample-${String(place).padStart(2, '0')}`,
     now: now - 95 * MINUTE_MS - place * SAMPLE_GAP_MS,
-    identity: { platform: 'android', model: 'Galaxy A54 5G', osVersion: 'Android 15' },
+    identity: { platform: 'android', model: 'Midrange A5', osVersion: 'Android 15' },
     availability,
     picked: story.picked,
   });

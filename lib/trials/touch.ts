@@ -54,8 +54,7 @@ export const traceEdges: Trial = {
 
     const missed = EDGE_CELLS.length - hit.size;
     rig.show({ surface: 'edges', hit: [...hit], ended: true });
-    // Cells that the user never got to were not missed by the screen.
-    rig.measure({ cellsHit: hit.size, cellsMissed: ending === 'out_of_time' ? missed : undefined });
+    rig.measure({ cellsHit: hit.size, cellsMissed: missed });
     rig.report(
       ending === 'complete'
         ? passing('Every edge cell felt your finger.')

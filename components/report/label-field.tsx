@@ -4,10 +4,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { cardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { TextDialog } from '@/components/ui/text-dialog';
-import { LABEL_MAX_LENGTH } from '@/constants/limits';
 import { space } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
+
+import { RenameDialog } from './rename-dialog';
 
 const EXAMPLE = 'Such as “Seller’s phone”';
 
@@ -42,17 +42,11 @@ export function LabelField({ label, onChange }: LabelFieldProps) {
         <Icon name="pencil" />
       </Pressable>
       {editing && (
-        <TextDialog
+        <RenameDialog
           title="Label this phone"
-          label="Label"
-          placeholder={EXAMPLE}
-          limit={LABEL_MAX_LENGTH}
-          initial={label}
-          onCancel={() => setEditing(false)}
-          onSubmit={(text) => {
-            setEditing(false);
-            onChange(text);
-          }}
+          label={label}
+          rename={async (text) => onChange(text)}
+          onClose={() => setEditing(false)}
         />
       )}
     </>
