@@ -1,18 +1,19 @@
 import { DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+// Paper's Babel plugin lacks the `MD3…Theme` names, so importing one bundles all of Paper.
+import { configureFonts, DefaultTheme as paper } from 'react-native-paper';
 
 import { palettes } from './palettes';
 import { fonts } from './tokens';
 
 function buildTheme(scheme: keyof typeof palettes) {
   const palette = palettes[scheme];
-  const [paper, navigation] =
-    scheme === 'dark' ? [MD3DarkTheme, DarkTheme] : [MD3LightTheme, DefaultTheme];
+  const navigation = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const shared = { primary: palette.brand, background: palette.ground };
 
   return {
     paper: {
       ...paper,
+      dark: navigation.dark,
       palette,
       fonts: configureFonts({ config: { fontFamily: fonts.medium } }),
       colors: {
