@@ -23,7 +23,11 @@ export function Screens() {
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* Swiping back would fight the touch grid and skip "Stop scan?". */}
-        <Stack.Screen name="Scan" component={ScanScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen
+          name="Scan"
+          component={ScanScreen}
+          options={{ gestureEnabled: false, autoHideHomeIndicator: true }}
+        />
         <Stack.Screen name="ScanDetail" component={ScanDetailScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
       </Stack.Navigator>

@@ -1,6 +1,6 @@
-import type { Destination } from '@/lib/phone/phone';
+import type { Destination, Identity } from '@/lib/phone/phone';
 
-export const DESTINATION_LABELS: Record<Destination, string> = {
+const LABELS: Record<Destination, string> = {
   appSettings: 'Open settings',
   wifi: 'Open Wi-Fi settings',
   mobile: 'Open network settings',
@@ -11,3 +11,7 @@ export const DESTINATION_LABELS: Record<Destination, string> = {
   security: 'Open security settings',
   cameraApp: 'Open the camera',
 };
+
+/** An iPhone lets an app open only its own page of Settings. */
+export const labelFor = (destination: Destination, platform: Identity['platform']) =>
+  LABELS[platform === 'ios' ? 'appSettings' : destination];

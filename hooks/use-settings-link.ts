@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useApp } from '@/contexts/app-context';
-import { DESTINATION_LABELS } from '@/data/destinations';
+import { labelFor } from '@/data/destinations';
 import type { Destination } from '@/lib/phone/phone';
 
 /** A button to a page of the system's settings, and what to say if the phone would not open it. */
@@ -15,5 +15,5 @@ export function useSettingsLink(destination: Destination) {
         setFailure('That page wouldn’t open. Use the phone’s own Settings app, then come back.'),
       );
 
-  return { button: { label: DESTINATION_LABELS[destination], onPress }, failure };
+  return { button: { label: labelFor(destination, phone.identity.platform), onPress }, failure };
 }

@@ -31,19 +31,19 @@ const PICTURES = [
   { name: 'adaptive-icon-monochrome', size: 1024, share: 0.54, art: stencil },
   { name: 'splash', size: 1024, share: 1, art: coloured(light) },
   { name: 'splash-dark', size: 1024, share: 1, art: coloured(dark) },
-  { name: 'favicon', size: 48, share: 1, art: coloured(light) },
+  { path: 'dev/public/favicon.ico', size: 48, share: 1, art: coloured(light) },
 ];
 
 async function drawAll() {
   const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
-  for (const { name, size, share, art, ground } of PICTURES) {
+  for (const { name, path = `assets/${name}.png`, size, share, art, ground } of PICTURES) {
     await page.setViewportSize({ width: size, height: size });
     await page.setContent(`
       <body style="margin: 0; height: 100vh; display: grid; place-items: center; background: ${ground ?? 'none'}">
         <svg viewBox="${MARK.viewBox}" width="${size * share}">${art}</svg>
       </body>`);
-    await page.screenshot({ path: `assets/${name}.png`, omitBackground: !ground });
+    await page.screenshot({ path, type: 'png', omitBackground: !ground });
   }
   await browser.close();
 }

@@ -1,6 +1,7 @@
 import type { CheckDef } from '@/lib/scan/check';
 import { feelTilt, feelTurning, followNorth } from '@/lib/trials/motion';
-import { senseLight, senseNearness, sensePressure } from '@/lib/trials/surroundings';
+import { senseNearness } from '@/lib/trials/proximity';
+import { senseLight, sensePressure } from '@/lib/trials/surroundings';
 
 export const SENSORS_CHECKS: CheckDef[] = [
   {

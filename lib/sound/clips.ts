@@ -1,8 +1,11 @@
 import type { Clip } from '@/lib/phone/sessions';
+import { clamp } from '@/utils/numbers';
 
 const SAMPLE_RATE = 22_050;
 const FULL_SCALE = 32_767;
 const TONE_LOUDNESS = 0.6;
+/** Enough for a healthy microphone, and too little to make a blocked one sound well. */
+const MOST_GAIN = 8;
 /** A note that starts or stops at once clicks, which would sound like a fault. */
 const FADE_S = 0.02;
 
@@ -42,4 +45,11 @@ export function appendClip(first: Clip | undefined, second: Clip): Clip {
   samples.set(first.samples);
   samples.set(second.samples, first.samples.length);
   return { ...first, samples };
+}
+
+/** Raises a quiet clip in place. A raw recording has no automatic gain, and would sound faint. */
+export function amplify({ samples }: Clip) {
+  const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 1);
+  const gain = clamp((TONE_LOUDNESS * FULL_SCALE) / peak, 1, MOST_GAIN);
+  samples.forEach((sample, at) => (samples[at] = sample * gain));
 }

@@ -26,7 +26,8 @@ export const pulseMotor: Trial = {
 export const watchButtons: Trial = {
   idle: { surface: 'handset', pressed: [] },
   async run(rig) {
-    const ifDead = 'If you press one and it isn’t ticked, choose Fail.';
+    // An iPhone with no passcode never tells apps that it locked.
+    const ifDead = `${rig.platform === 'ios' ? 'No tick for power? Take a screenshot. ' : ''}If a button never ticks, choose Fail.`;
     rig.report(waiting('Waiting for a button', ifDead));
 
     await rig.open('buttons', null, (button) => {

@@ -1,4 +1,4 @@
-import { DESTINATION_LABELS } from '@/data/destinations';
+import { labelFor } from '@/data/destinations';
 import type { Destination } from '@/lib/phone/phone';
 import type { Action, Finding, Rig } from '@/lib/runner/trial';
 
@@ -24,5 +24,5 @@ export const passing = (grounds: string, extras?: Extras) =>
   finding('pass')('Looks good', `${grounds} Confirm\u00A0below.`, extras);
 
 export const linkTo = (rig: Rig, destination: Destination): { actions: Action[] } => ({
-  actions: [{ label: DESTINATION_LABELS[destination], onPress: () => rig.visit(destination) }],
+  actions: [{ label: labelFor(destination, rig.platform), onPress: () => rig.visit(destination) }],
 });

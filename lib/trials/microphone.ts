@@ -1,7 +1,7 @@
 import { SENSOR_LIMIT_MS } from '@/constants/limits';
 import type { Clip } from '@/lib/phone/sessions';
 import type { Rig, Trial } from '@/lib/runner/trial';
-import { appendClip, durationS, loudnessDb } from '@/lib/sound/clips';
+import { amplify, appendClip, durationS, loudnessDb } from '@/lib/sound/clips';
 import { clamp } from '@/utils/numbers';
 
 import { asking, doubtful, passing, waiting } from './findings';
@@ -112,6 +112,7 @@ export const recordAndPlay: Trial = {
       await untilAudible(rig);
       rig.show({ surface: 'meter', levels, caption: 'Playing back' });
       rig.report(waiting('Listen…'));
+      amplify(recording);
       await play(rig, recording);
     }
 

@@ -9,6 +9,8 @@ import { pollUntil } from './watching';
 type Output = Exclude<AudioRoute, 'other'>;
 
 const NOTE_S = 0.4;
+/** Time to take the phone from the ear. Any longer, and a stuck sensor would hide the buttons. */
+const LOWERING_MS = 4_000;
 const LEFT_THEN_RIGHT: [Side, number[]][] = [
   ['left', [523, 659]],
   ['right', [659, 784]],
@@ -65,8 +67,11 @@ export const playTone = (output: Output, question: string): Trial => ({
       const stray = await playThrough(rig, output);
       rig.show({ surface: 'sound', playing: null, stereo: output !== 'earpiece' });
       rig.measure({ route: stray ?? output });
-      if (!stray)
-        return rig.report(asking(question, 'If so, choose Pass.', { again: 'Play again' }));
+      if (!stray) {
+        rig.report(asking(question, 'If so, choose Pass.', { again: 'Play again' }));
+        await rig.wait(LOWERING_MS);
+        return blanking?.release();
+      }
 
       await blanking?.release();
       rig.report(doubtful(...STRAY_ROUTES[stray], { again: 'Retry' }));

@@ -6,7 +6,6 @@ import type { SessionName, Sessions, Vector } from '../sessions';
 import { session } from './session';
 
 export const SAMPLE_MS = 50;
-const LONGEST_DARK_MS = 20_000;
 
 export const toVector = ({ x, y, z }: Vector): Vector => ({ x, y, z });
 
@@ -28,23 +27,11 @@ export const openBarometer = sensorSession<'barometer', { pressure: number }>(
   ({ pressure }) => ({ hPa: pressure }),
 );
 
-export const openProximity = session<'proximity'>(async ({ emit, fail, keep, onRelease }) => {
+export const openProximity = session<'proximity'>(async ({ emit, keep, onRelease }) => {
   const hardware = sharedHardware;
   if (!hardware) return 'unsupported';
 
-  // A sensor stuck at "near" must not keep the screen, and so the Fail button, dark for good.
-  let darkTimer: ReturnType<typeof setTimeout> | undefined;
-  const giveUp = () =>
-    hardware.stopProximity().then(() => fail(new Error('The sensor stayed covered.')), fail);
-
-  onRelease(() => clearTimeout(darkTimer));
-  keep(
-    hardware.addListener('onProximity', ({ distance }) => {
-      clearTimeout(darkTimer);
-      if (distance === 0) darkTimer = setTimeout(giveUp, LONGEST_DARK_MS);
-      emit({ distance });
-    }),
-  );
+  keep(hardware.addListener('onProximity', ({ distance }) => emit({ distance })));
   onRelease(() => hardware.stopProximity());
   if (!(await hardware.startProximity())) return 'unsupported';
 });

@@ -1,3 +1,5 @@
+import { durationS } from '@/lib/sound/clips';
+
 import type { AudioRoute } from '../readings';
 import type { Clip } from '../sessions';
 import type { Scope } from './session';
@@ -11,9 +13,7 @@ export interface Progress {
   finished: boolean;
 }
 
-export const frameCount = ({ samples, channels }: Clip) => samples.length / channels;
-
-export const durationMs = (clip: Clip) => (1000 * frameCount(clip)) / clip.sampleRate;
+export const durationMs = (clip: Clip) => 1000 * durationS(clip);
 
 export const bytesOf = ({ samples }: Clip) =>
   new Uint8Array(samples.buffer, samples.byteOffset, samples.byteLength);

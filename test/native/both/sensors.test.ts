@@ -1,7 +1,7 @@
 import { device, onAndroid } from '../support/device';
 import { sensors } from '../support/expo-modules';
 import { localModule } from '../support/local-module';
-import { open, pass, spyOn } from '../support/sessions';
+import { open, spyOn } from '../support/sessions';
 
 test.each([
   ['gyroscope', { x: 1, y: 2, z: 3 }, { x: 1, y: 2, z: 3 }],
@@ -36,17 +36,6 @@ test('proximity gives the present distance first', async () => {
   const { events } = await open('proximity');
   localModule.emit('onProximity', { distance: 0 });
   expect(events).toEqual([{ distance: onAndroid ? 5 : 1 }, { distance: 0 }]);
-});
-
-test('proximity that is stuck at near gives the screen back', async () => {
-  const { errors } = await open('proximity');
-  await pass(60_000);
-  expect(device.held.has('proximity')).toBe(true);
-
-  localModule.emit('onProximity', { distance: 0 });
-  await pass(20_000);
-  expect(device.held.has('proximity')).toBe(false);
-  expect(errors).toHaveLength(1);
 });
 
 test('proximity that will not switch on is unsupported', async () => {

@@ -9,9 +9,6 @@ import { buildReport } from '@/lib/report/report';
 import { sharePdfReport, shareScoreCard } from '@/lib/report/share';
 import { troubledScan } from '@/test/fakes/report-scans';
 
-// An ES module that Jest does not transform. It only lets the `html` tag quote bare attributes.
-jest.mock('html-element-attributes', () => ({ htmlElementAttributes: {} }));
-
 const VIEW_TAG = 7;
 const PDF = 'Onceover-report-Galaxy-S24-Plus-5-Jan-2027.pdf';
 const CARD = 'Onceover-score-card-Galaxy-S24-Plus-5-Jan-2027.png';

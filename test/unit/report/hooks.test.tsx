@@ -6,9 +6,6 @@ import { useSavedScan } from '@/hooks/use-saved-scan';
 import { buildReport } from '@/lib/report/report';
 import { troubledScan } from '@/test/fakes/report-scans';
 
-// An ES module that Jest does not transform. It only lets the `html` tag quote bare attributes.
-jest.mock('html-element-attributes', () => ({ htmlElementAttributes: {} }));
-
 const renderIn = (app, hook) =>
   renderHook(hook, { wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext> });
 

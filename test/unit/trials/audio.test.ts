@@ -57,6 +57,15 @@ describe('a tone', () => {
     expect(app.held()).toEqual(['sound']);
   });
 
+  test('at the ear blanks the screen, and gives it back even if the sensor sticks', async () => {
+    const app = await runChecks(['audio.earpiece']);
+    expect(app.held()).toEqual(['proximity', 'sound']);
+    await finishOn(app, 'earpiece');
+    await pass(4000);
+    expect(app.held()).toEqual([]);
+    expect(app.choices().pass).toBe(true);
+  });
+
   test('that never ends is a software error', async () => {
     const app = await runChecks(['audio.speaker']);
     await pass(10_000);
@@ -105,6 +114,7 @@ test('a recording waits for a press, is played back whole, and is then wiped', a
 
   const { samples } = playing(app).clip;
   expect(samples.filter(Boolean)).toHaveLength(3000);
+  expect(Math.max(...samples)).toBe(8 * 500);
   await finishOn(app, 'speaker');
   expect(samples.filter(Boolean)).toHaveLength(0);
   expect(app.choices()).toMatchObject({ pass: true, prefilled: null });

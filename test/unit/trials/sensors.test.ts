@@ -86,3 +86,11 @@ test.each([[[{ distance: 5 }]], [[]]])(
     expect(app.choices()).toEqual({ pass: true, fail: true, skipped: true, prefilled: null });
   },
 );
+
+test('a proximity sensor stuck at “near” gives the screen back, and is not called a software error', async () => {
+  const app = await feed('proximity', [{ distance: 0 }]);
+  await pass(4000);
+  expect(app.held()).toEqual([]);
+  expect(app.step().finding.stance).toBe('doubt');
+  expect(app.measured()).toEqual({ unusable: 'frozen' });
+});

@@ -1,9 +1,10 @@
+import { durationS } from '@/lib/sound/clips';
 import { androidHardware } from '@/modules/hardware';
 
 import type { AudioRoute } from '../../readings';
 import { through } from '../linked';
 import { session } from '../session';
-import { bytesOf, followSound, frameCount } from '../sound';
+import { bytesOf, followSound } from '../sound';
 
 /** A resampled track can stop a little short of its last frame. */
 const END_SLACK_S = 0.05;
@@ -34,7 +35,7 @@ export const openSound = session<'sound'>(async (scope) => {
   const hardware = androidHardware;
   if (!hardware) return 'unsupported';
   const { clip, earpiece } = scope.options;
-  const lastFrame = Math.max(1, frameCount(clip) - clip.sampleRate * END_SLACK_S);
+  const lastFrame = Math.max(1, (durationS(clip) - END_SLACK_S) * clip.sampleRate);
 
   scope.onRelease(() => hardware.stopSound());
   await hardware.startSound(bytesOf(clip), clip.sampleRate, clip.channels, earpiece);
