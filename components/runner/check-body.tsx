@@ -63,7 +63,7 @@ export function CheckBody({ check, scan }: { check: CheckDef; scan: Scan }) {
       {step.name === 'review' && <ReviewBanner line={describeCheck(scan, check)} />}
       {check.skipHint !== undefined && mayNeedToSkip && (
         <Text variant="small" tone="muted" centred>
-          {`${check.skipHint} Skipping never lowers the score.`}
+          {`${check.skipHint}\nSkipping never lowers the score.`}
         </Text>
       )}
     </>

@@ -19,7 +19,8 @@ const PREFILLS: Partial<Record<Finding['stance'], string>> = {
 
 export function FindingBanner({ finding }: { finding: Finding }) {
   const { host } = useApp().runner;
-  const { stance, title, detail, actions = [], again } = finding;
+  const { stance, title, detail, again } = finding;
+  const actions = finding.actions?.filter(({ part }) => !part) ?? [];
   useAnnouncement(`${title}.${PREFILLS[stance] ?? ''}`);
 
   return (

@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { space, stroke } from '@/constants/tokens';
+import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { describeMeasure } from '@/data/measures';
 import { usePalette } from '@/hooks/use-palette';
+import { useStacked } from '@/hooks/use-stacked';
 import { isAvailable } from '@/lib/availability/verdict';
 import type { CheckDef, CheckId, PartId } from '@/lib/scan/check';
 
@@ -32,21 +34,34 @@ export function PartsList({ check }: { check: CheckDef }) {
 function PartRow({ checkId, part }: { checkId: CheckId; part: PartId }) {
   const { runner, detection } = useApp();
   const palette = usePalette();
+  const stacked = useStacked();
   const verdict = useStore(detection, ({ availability }) => availability?.[checkId]?.parts[part]);
   const entry = useStore(runner.host.live, ({ measured }) => measured[part]);
+  const action = useStore(runner.host.step, (step) =>
+    step.name === 'running' ? step.finding.actions?.find((each) => each.part === part) : undefined,
+  );
   const state = entry ?? (isAvailable(verdict) ? 'not_tried' : 'unavailable');
   const { label, text } = describeMeasure(part, state);
   const unreported = verdict?.kind === 'not_reported';
 
   return (
-    <View accessible testID={`part-${part}`} style={[styles.row, { borderColor: palette.line }]}>
+    <View testID={`part-${part}`} style={[styles.row, { borderColor: palette.line }]}>
       <Icon {...MARKS[state]} size={20} />
-      <View style={styles.words}>
+      <View accessible style={styles.words}>
         <Text variant="smallStrong">{label}</Text>
         <Text variant="small" tone={unreported ? 'warning' : 'muted'}>
           {unreported ? verdict.reason : text}
         </Text>
       </View>
+      {action && (
+        <Button
+          kind="outline"
+          label="Try"
+          spokenLabel={action.label}
+          onPress={action.onPress}
+          style={[styles.action, stacked && styles.ownLine]}
+        />
+      )}
     </View>
   );
 }
@@ -54,12 +69,15 @@ function PartRow({ checkId, part }: { checkId: CheckId; part: PartId }) {
 const styles = StyleSheet.create({
   list: { gap: 6 },
   row: {
+    flexWrap: 'wrap',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
     paddingTop: 6,
     borderTopWidth: stroke.quiet,
   },
+  ownLine: { width: '100%' },
+  action: { minHeight: TOUCH_TARGET },
   words: {
     flex: 1,
     flexDirection: 'row',

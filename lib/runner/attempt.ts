@@ -120,9 +120,9 @@ export function startAttempt(trial: Trial, setting: Setting) {
     after,
     show: guarded(setting.show),
     report: guarded((finding) => {
-      const actions = finding.actions?.map(({ label, onPress }) => ({
-        label,
-        onPress: guarded(onPress),
+      const actions = finding.actions?.map((action) => ({
+        ...action,
+        onPress: guarded(action.onPress),
       }));
       setting.report({ ...finding, actions });
     }),

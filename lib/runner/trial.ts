@@ -3,11 +3,14 @@ import type { CheckVerdict } from '@/lib/availability/verdict';
 import type { Destination, Identity, Refusal } from '@/lib/phone/phone';
 import type { Readings } from '@/lib/phone/readings';
 import type { Hold, SessionName, Sessions } from '@/lib/phone/sessions';
+import type { PartId } from '@/lib/scan/check';
 
 import type { Scene } from './scene';
 
 export interface Action {
   label: string;
+  /** Puts it on that part's row, as a way to try the part. */
+  part?: PartId;
   onPress(): void | Promise<void>;
 }
 

@@ -30,6 +30,7 @@ async function previewEach(rig: Rig) {
       const others = lenses.filter((other) => other !== shown);
       const actions = others.map((other) => ({
         label: LABELS[other],
+        part: other,
         onPress: () => resolve(other),
       }));
       rig.report(asking(QUESTION, 'If so, choose Pass.', { actions }));
@@ -44,6 +45,7 @@ function visitCameraApp(rig: Rig) {
   const tried = lenses.map((lens) => wasTried(rig.measured(), lens));
   const actions = lenses.map((lens) => ({
     label: LABELS[lens],
+    part: lens,
     async onPress() {
       await Promise.all([rig.nextReturn(), rig.visit('cameraApp')]);
       rig.measure({ [lens]: 'tried' });
@@ -56,7 +58,7 @@ function visitCameraApp(rig: Rig) {
     tried.includes(true)
       ? asking(QUESTION, 'Zooming in on the main lens doesn’t count.', { actions })
       : waiting(
-          'This uses the phone’s own camera app',
+          '“Try” opens the camera app',
           'Pick its lowest zoom for ultra-wide, or aim far away at its highest for telephoto. Then come back.',
           { actions },
         ),
