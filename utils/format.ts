@@ -11,15 +11,10 @@ export function formatNumber(value: number, decimals = 0): string {
 
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-const day = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short' });
 const date = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
 const time = new Intl.DateTimeFormat('en-GB', { hour: '2-digit', minute: '2-digit' });
 
-/** "5 Jan" */
-export const formatDay = (at: number) => day.format(at);
 /** "5 Jan 2027" */
 export const formatDate = (at: number) => date.format(at);
-/** "14:32" */
-export const formatTime = (at: number) => time.format(at);
 /** "5 Jan 2027, 14:32" */
-export const formatDateTime = (at: number) => `${formatDate(at)}, ${formatTime(at)}`;
+export const formatDateTime = (at: number) => `${formatDate(at)}, ${time.format(at)}`;

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 
 export const STAGE_HEIGHT = 176;
 /** The most that fits inside a card on the narrowest phone. */
-export const STAGE_WIDTH = 244;
+const STAGE_WIDTH = 244;
 
 interface StageProps {
   /** Shapes, with the origin at the centre. */

@@ -169,5 +169,3 @@ export function createCheckHost({ detection, onInterrupted, ...device }: Setting
     },
   };
 }
-
-export type CheckHost = ReturnType<typeof createCheckHost>;

@@ -4,7 +4,7 @@ import { beginScan, concludeScan, withResult } from '@/lib/scan/transitions';
 export const NOON = Date.UTC(2027, 0, 5, 12);
 
 /** Everything ready, but for the verdicts given by check id. */
-export function availabilityWith(verdicts = {}) {
+function availabilityWith(verdicts = {}) {
   const ready = { kind: 'ready', reason: 'Available' };
   return Object.fromEntries(
     CHECKS.map(({ id, parts = [] }) => [

@@ -30,7 +30,7 @@ export const sensors = {
   barometer: sensor('barometer', 6, 'barometerDidUpdate'),
 };
 
-export const audioStream = expoModule(
+const audioStream = expoModule(
   {
     async start() {
       if (!device.granted.has('microphone')) throw new Error('Recording permission not granted');
