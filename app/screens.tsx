@@ -19,7 +19,8 @@ export function Screens() {
   const animation = useReducedMotion() ? 'none' : 'default';
 
   return (
-    <View style={StyleSheet.absoluteFill} aria-hidden={covered}>
+    // Never flattened, or each dialog would re-parent the native screens.
+    <View collapsable={false} style={StyleSheet.absoluteFill} aria-hidden={covered}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {/* Swiping back would fight the touch grid and skip "Stop scan?". */}

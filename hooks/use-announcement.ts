@@ -3,7 +3,9 @@ import { useEffect } from 'react';
 import { useApp } from '@/contexts/app-context';
 
 /** Has the screen reader say the message now, and whenever it changes. */
-export function useAnnouncement(message: string) {
+export function useAnnouncement(message: string | undefined) {
   const { system } = useApp();
-  useEffect(() => system.announce(message), [system, message]);
+  useEffect(() => {
+    if (message) system.announce(message);
+  }, [system, message]);
 }

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View, type ViewProps } from 'react-native';
 
 export interface Finger {
@@ -9,12 +10,20 @@ interface TouchAreaProps extends Pick<ViewProps, 'testID' | 'onLayout'> {
   onFingers(fingers: Finger[]): void;
 }
 
-/** An empty sheet over its parent, so that every touch is measured from the same corner. */
+/** An empty sheet over its parent, which reports touches from its own top left corner. */
 export function TouchArea({ onFingers, ...rest }: TouchAreaProps) {
+  const corner = useRef({ x: 0, y: 0 });
+
+  // Not by `locationX`: during a drag, Android measures that from whichever view the finger is over.
   function report({ nativeEvent }: GestureResponderEvent) {
-    onFingers(
-      nativeEvent.touches.map(({ locationX, locationY }) => ({ x: locationX, y: locationY })),
-    );
+    const { x, y } = corner.current;
+    onFingers(nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX - x, y: pageY - y })));
+  }
+
+  function begin(event: GestureResponderEvent) {
+    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    corner.current = { x: pageX - locationX, y: pageY - locationY };
+    report(event);
     // On Android, true keeps a scroll view from taking the gesture.
     return true;
   }
@@ -24,7 +33,7 @@ export function TouchArea({ onFingers, ...rest }: TouchAreaProps) {
       style={StyleSheet.absoluteFill}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
-      onResponderGrant={report}
+      onResponderGrant={begin}
       onResponderStart={report}
       onResponderMove={report}
       onResponderEnd={report}

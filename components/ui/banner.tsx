@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/palettes';
 import { space } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useStacked } from '@/hooks/use-stacked';
 
 import { Button, type ButtonProps } from './button';
@@ -31,6 +32,9 @@ export function Banner({
   ...rest
 }: BannerProps) {
   const stacked = useStacked();
+  // On a phone the role alone says nothing aloud.
+  useAnnouncement(rest.role === 'alert' ? title : undefined);
+
   return (
     <Card style={stacked ? styles.stack : styles.row} {...rest}>
       <Icon name={icon} tone={tone} size={26} />

@@ -20,6 +20,8 @@ export function TextField({ label, value, limit, ...rest }: TextFieldProps) {
   const palette = usePalette();
   const typeStyle = useTypeStyle('body');
   const [focused, setFocused] = useState(false);
+  // Uncontrolled: a dialog's portal delivers each value a commit late, which would undo typing.
+  const [initial] = useState(value);
   const fits = fitsLimit(value, limit);
   const borderColor = !fits ? palette.fail : focused ? palette.brand : palette.line;
 
@@ -31,7 +33,7 @@ export function TextField({ label, value, limit, ...rest }: TextFieldProps) {
         </Text>
         <TextInput
           aria-label={label}
-          value={value}
+          defaultValue={initial}
           allowFontScaling={false}
           placeholderTextColor={palette.muted}
           selectionColor={palette.brand}

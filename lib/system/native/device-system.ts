@@ -27,7 +27,9 @@ export function createDeviceSystem(): System {
     },
     applyAppearance: (appearance) =>
       Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
-    announce: (message) => AccessibilityInfo.announceForAccessibility(message),
+    // Queued, or on iOS a finding would cut off the instructions.
+    announce: (message) =>
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     hideSplash: () => hide(),
     newId: () => randomUUID(),
   };

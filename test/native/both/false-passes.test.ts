@@ -29,7 +29,7 @@ describe('Pass is not offered', () => {
       fault: 'the main lens in place of the others',
       checkId: 'camera.lenses',
       before: () => onAndroid || (device.facts.cameras = [main, front]),
-      shows: onAndroid ? 'This uses the phone’s own camera app' : /didn’t answer/,
+      shows: onAndroid ? '“Try” opens the camera app' : /didn’t answer/,
     },
     {
       fault: '"camera ready" with no camera',

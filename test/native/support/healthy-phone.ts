@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { DOUBLE_PRESS_MS } from '@/constants/limits';
 import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/edge-grid';
 
 import { canPass, happen, press, shownCheck } from './app';
@@ -14,9 +15,12 @@ export async function repeat(times, event) {
   for (let step = 0; step < times; step++) await happen(() => event(step));
 }
 
+/** During a drag on Android, only the page position can be trusted. */
 const touch = (testID, points) =>
   fireEvent(screen.getByTestId(testID), 'responderMove', {
-    nativeEvent: { touches: points.map(([locationX, locationY]) => ({ locationX, locationY })) },
+    nativeEvent: {
+      touches: points.map(([pageX, pageY]) => ({ pageX, pageY, locationX: 0, locationY: 0 })),
+    },
   });
 
 const swing = (sensor, size) => () =>
@@ -86,6 +90,7 @@ export async function passFullScan() {
   for (let check = shownCheck(); check; check = shownCheck()) {
     const { startLabel, idle } = check.trial;
     if (startLabel) await press(startLabel);
+    if (idle.fills) await pass(DOUBLE_PRESS_MS);
     for (const { name } of idle.fills ?? []) await press(`${name} screen. Next`);
     await PARTS_PLAYED[check.id]?.();
 
