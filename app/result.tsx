@@ -14,6 +14,7 @@ import { ScreenHead } from '@/components/ui/screen-head';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useScreensCovered } from '@/hooks/use-cover-screens';
 import { useSystemBack } from '@/hooks/use-system-back';
 import type { Scan } from '@/lib/scan/scan';
 import { concludeScan } from '@/lib/scan/transitions';
@@ -30,7 +31,7 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
   const saved = scan.status !== 'in_progress' && unwritten === null;
   const done = () => (saved ? onLeave() : setAsking(true));
 
-  useSystemBack(done);
+  useSystemBack(done, !useScreensCovered());
   useAnnouncement(saved ? 'Saved to History' : 'Result');
 
   async function save(onSaved?: () => void) {

@@ -10,8 +10,6 @@ import { UnwrittenBanner } from '@/components/runner/unwritten-banner';
 import { Banner } from '@/components/ui/banner';
 import { Dialog } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
-import { TextDialog } from '@/components/ui/text-dialog';
-import { NOTE_MAX_LENGTH } from '@/constants/limits';
 import { useApp } from '@/contexts/app-context';
 import { checkById } from '@/data/checks';
 import { useSystemBack } from '@/hooks/use-system-back';
@@ -22,16 +20,15 @@ import { resultOf, type Scan } from '@/lib/scan/scan';
 interface RunnerProps {
   scan: Scan;
   checkId: CheckId;
+  onNote(): void;
   onDiscard(): void;
 }
 
-export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
+export function Runner({ scan, checkId, onNote, onDiscard }: RunnerProps) {
   const { runner } = useApp();
   const drafts = useStore(runner.store, (state) => state.drafts);
   const scroll = useRef<ScrollView>(null);
   const [stopping, setStopping] = useState(false);
-  // An id of its own, because a timeout can move the runner on while the note is being typed.
-  const [notingId, setNotingId] = useState<CheckId | null>(null);
 
   const check = checkById(checkId);
   const note = noteOf(scan, drafts, checkId);
@@ -50,7 +47,7 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
           scan={scan}
           checkId={checkId}
           onStop={() => setStopping(true)}
-          onNote={() => setNotingId(checkId)}
+          onNote={onNote}
         />
       }
       foot={<OutcomeButtons check={check} earlier={resultOf(scan, checkId)} />}
@@ -65,21 +62,6 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
         <Banner icon="note-text-outline" tone="muted" title="Your note" detail={note} />
       )}
 
-      {notingId !== null && (
-        <TextDialog
-          multiline
-          title={checkById(notingId).title}
-          label="Note"
-          placeholder="What did you notice?"
-          limit={NOTE_MAX_LENGTH}
-          initial={noteOf(scan, drafts, notingId)}
-          onCancel={() => setNotingId(null)}
-          onSubmit={(text) => {
-            runner.setNote(notingId, text);
-            setNotingId(null);
-          }}
-        />
-      )}
       {stopping && (
         <Dialog
           title="Stop scan?"

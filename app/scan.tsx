@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { EmptyState } from '@/components/ui/empty-state';
+import { NoteDialog } from '@/components/runner/note-dialog';
+import { Detecting } from '@/components/tests/detecting';
 import { Screen } from '@/components/ui/screen';
 import { useApp } from '@/contexts/app-context';
 import { useSystemBack } from '@/hooks/use-system-back';
+import type { CheckId } from '@/lib/scan/check';
 
 import { Result } from './result';
 import { Runner } from './runner';
@@ -16,6 +18,8 @@ export function ScanScreen() {
   const navigation = useNavigation();
   const scan = useStore(currentScan.store, (state) => state.scan);
   const checkId = useStore(runner.store, (state) => state.checkId);
+  // Held here, because a timeout can move on, even to the result, while a note is being typed.
+  const [notingId, setNotingId] = useState<CheckId | null>(null);
   const [left, setLeft] = useState(false);
 
   // Detection takes two seconds at most, and its scan needs this screen to arrive on.
@@ -28,14 +32,23 @@ export function ScanScreen() {
   }
 
   if (!scan || left) {
-    return (
-      <Screen head={null}>
-        {!left && (
-          <EmptyState icon="radar" title="One moment" detail="Finding out what this phone has." />
-        )}
-      </Screen>
-    );
+    return <Screen head={null}>{!left && <Detecting />}</Screen>;
   }
-  if (checkId === null) return <Result scan={scan} onLeave={leave} />;
-  return <Runner scan={scan} checkId={checkId} onDiscard={leave} />;
+  return (
+    <>
+      {checkId === null ? (
+        <Result scan={scan} onLeave={leave} />
+      ) : (
+        <Runner
+          scan={scan}
+          checkId={checkId}
+          onNote={() => setNotingId(checkId)}
+          onDiscard={leave}
+        />
+      )}
+      {notingId !== null && (
+        <NoteDialog scan={scan} checkId={notingId} onClose={() => setNotingId(null)} />
+      )}
+    </>
+  );
 }

@@ -89,6 +89,8 @@ export const MEASURES = {
   minLux: amount('Darkest', 'lux'),
   maxLux: amount('Brightest', 'lux'),
   pressureHpa: amount('Pressure', 'hPa', 1),
+  /** On a check that was skipped when the phone had pre-filled Fail. */
+  suggested: choice('The phone suggested', { fail: 'Fail' }),
   /** Reports name a skipped check that has this beside those that gave no reading. */
   unusable: choice('Reading', {
     frozen: 'Never changed',

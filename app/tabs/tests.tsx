@@ -4,8 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { CategoryCard } from '@/components/tests/category-card';
+import { Detecting } from '@/components/tests/detecting';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHead } from '@/components/ui/screen-head';
 import { space } from '@/constants/tokens';
@@ -71,11 +71,7 @@ export function TestsScreen() {
           />
         ))
       ) : (
-        <EmptyState
-          icon="magnify-scan"
-          title="One moment"
-          detail="Onceover is asking the phone which parts it has."
-        />
+        <Detecting />
       )}
     </Screen>
   );

@@ -60,7 +60,9 @@ export function CheckBody({ check, scan }: { check: CheckDef; scan: Scan }) {
         />
       )}
       {step.name === 'running' && <FindingBanner finding={step.finding} />}
-      {step.name === 'review' && <ReviewBanner line={describeCheck(scan, check)} />}
+      {step.name === 'review' && (
+        <ReviewBanner line={describeCheck(scan, check)} rerun={step.rerun} />
+      )}
       {check.skipHint !== undefined && mayNeedToSkip && (
         <Text variant="small" tone="muted" centred>
           {`${check.skipHint}\nSkipping never lowers the score.`}

@@ -1,6 +1,7 @@
 import { Banner } from '@/components/ui/banner';
 import { useApp } from '@/contexts/app-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { STARTING } from '@/lib/runner/check-host';
 import type { Finding } from '@/lib/runner/trial';
 
 const LOOKS = {
@@ -21,7 +22,7 @@ export function FindingBanner({ finding }: { finding: Finding }) {
   const { host } = useApp().runner;
   const { stance, title, detail, again } = finding;
   const actions = finding.actions?.filter(({ part }) => !part) ?? [];
-  useAnnouncement(`${title}.${PREFILLS[stance] ?? ''}`);
+  useAnnouncement(finding === STARTING ? undefined : `${title}.${PREFILLS[stance] ?? ''}`);
 
   return (
     <Banner

@@ -5,7 +5,7 @@ import { useApp } from '@/contexts/app-context';
 import { checkById } from '@/data/checks';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSettingsLink } from '@/hooks/use-settings-link';
-import type { Interruption } from '@/lib/runner/check-host';
+import type { Interruption } from '@/lib/runner/step';
 import type { CheckId } from '@/lib/scan/check';
 
 const ENDINGS: Record<Interruption, string> = {

@@ -36,6 +36,7 @@ export function Fills({ fills, cover }: SurfaceProps<'fills'>) {
             testID="fill"
             role="button"
             aria-label={`${showing.name} screen. Next`}
+            disabled={!cover.onNext}
             onPress={cover.onNext}
             style={StyleSheet.absoluteFill}
           />

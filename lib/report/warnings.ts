@@ -44,6 +44,13 @@ function nameUnreported(scan: Scan, check: CheckDef) {
 /** Signs of a fault come before mere gaps. */
 const RULES = [
   {
+    id: 'bad-reading',
+    title: 'Skipped despite a bad reading',
+    meaning: 'The phone measured a fault, but a skipped check is not in the score.',
+    name: (scan: Scan, check: CheckDef) =>
+      resultOf(scan, check.id)?.measured?.suggested ? [check.title] : [],
+  },
+  {
     id: 'unreported',
     title: 'Expected but not reported',
     meaning: 'Not reported by the phone when the scan started. That can mean a fault.',

@@ -2,21 +2,21 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Measured } from '@/data/measures';
 import type { DetectionState } from '@/lib/availability/create-detection';
-import type { CheckVerdict } from '@/lib/availability/verdict';
+import { type CheckVerdict, isAvailable } from '@/lib/availability/verdict';
 import type { Phone, Refusal } from '@/lib/phone/phone';
-import type { CheckDef } from '@/lib/scan/check';
+import type { CheckDef, CheckId } from '@/lib/scan/check';
 
 import { type Attempt, startAttempt } from './attempt';
 import type { Foreground } from './foreground';
 import type { Hardware } from './hardware';
 import type { Scene } from './scene';
-import { obstacleIn, stanceOf, type Step } from './step';
+import { type Interruption, obstacleIn, stanceOf, type Step } from './step';
 import type { Finding } from './trial';
 
-/** Quick settings flip a switch without the app leaving the foreground, so a set-up step polls. */
-const SETUP_POLL_MS = 1_000;
+/** Quick settings flip a switch without the app leaving the foreground, so switches are polled. */
+const SWITCH_POLL_MS = 1_000;
 
-const STARTING: Finding = { stance: 'waiting', title: 'Starting…' };
+export const STARTING: Finding = { stance: 'waiting', title: 'Starting…' };
 const SOFTWARE_ERROR: Finding = {
   stance: 'error',
   title: 'The check couldn’t run',
@@ -26,18 +26,18 @@ const SOFTWARE_ERROR: Finding = {
 const STOPPED_ANSWERING =
   'The phone listed this part, but it didn’t answer. That can mean a fault.';
 
-export type Interruption = 'permission_denied' | 'timeout' | 'unavailable';
-
 interface Setting {
   phone: Phone;
   hardware: Hardware;
   foreground: Foreground;
   detection: StoreApi<DetectionState>;
+  /** Whether detection had any sign of the part when the scan was opened. */
+  wasKnown(checkId: CheckId): boolean;
   onInterrupted(interruption: Interruption): void;
 }
 
 /** Takes one check at a time through set-up, permission, retries and the background. */
-export function createCheckHost({ detection, onInterrupted, ...device }: Setting) {
+export function createCheckHost({ detection, wasKnown, onInterrupted, ...device }: Setting) {
   const step = createStore<Step>(() => ({ name: 'idle' }));
   /** Apart from `step`, because it changes with every sample. */
   const live = createStore<{ scene: Scene | null; measured: Measured }>(() => ({
@@ -48,7 +48,7 @@ export function createCheckHost({ detection, onInterrupted, ...device }: Setting
   let visit: { check: CheckDef; permitted: boolean } | undefined;
   let attempt: Attempt | undefined;
   let resumeOnReturn = false;
-  let setupPoll: ReturnType<typeof setInterval> | undefined;
+  let switchPoll: ReturnType<typeof setInterval> | undefined;
 
   const currentVerdict = () => visit && detection.getState().availability?.[visit.check.id];
 
@@ -60,7 +60,7 @@ export function createCheckHost({ detection, onInterrupted, ...device }: Setting
   function halt() {
     attempt?.stop();
     resumeOnReturn = false;
-    clearInterval(setupPoll);
+    clearInterval(switchPoll);
   }
 
   function end(cause: Refusal | 'timeout', verdict: CheckVerdict) {
@@ -83,15 +83,16 @@ export function createCheckHost({ detection, onInterrupted, ...device }: Setting
     const here = visit;
     const verdict = currentVerdict();
     if (!here || !verdict) return;
-    const { trial, permission } = here.check;
+    const { id, category, trial, permission } = here.check;
     halt();
     live.setState({ scene: trial.idle });
 
+    if (!isAvailable(verdict) && !wasKnown(id)) return onInterrupted('unavailable');
     const obstacle = obstacleIn(verdict, pressed);
-    if (obstacle?.name === 'setup') {
-      setupPoll = setInterval(() => {
+    if (obstacle?.name === 'setup' || category === 'connectivity') {
+      switchPoll = setInterval(() => {
         if (device.foreground.getState()) void detection.getState().refresh();
-      }, SETUP_POLL_MS);
+      }, SWITCH_POLL_MS);
     }
     if (obstacle) return setStep(obstacle);
     if (trial.startLabel && !pressed) return setStep({ name: 'idle' });
@@ -143,13 +144,12 @@ export function createCheckHost({ detection, onInterrupted, ...device }: Setting
     live,
 
     /** With `earlier` values, the check was answered before and waits. */
-    arrive(check: CheckDef, earlier?: Measured) {
+    arrive(check: CheckDef, earlier?: Measured, rerun?: Interruption) {
       halt();
       visit = { check, permitted: false };
       live.setState({ scene: check.trial.idle, measured: earlier ?? {} });
-      if (earlier) return setStep({ name: 'review' });
+      if (earlier) return setStep({ name: 'review', rerun });
       proceed({ pressed: false });
-      if (check.category === 'connectivity') void detection.getState().refresh();
     },
 
     /** Runs the check afresh, at the user's press. */

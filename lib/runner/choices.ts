@@ -1,5 +1,7 @@
+import type { Measured } from '@/data/measures';
 import type { CheckDef } from '@/lib/scan/check';
 import type { CheckResult } from '@/lib/scan/scan';
+import type { NewResult } from '@/lib/scan/transitions';
 
 import { hasGrounds, stanceOf, type Step } from './step';
 
@@ -7,6 +9,8 @@ export type Choice = 'pass' | 'fail' | 'skipped';
 
 export interface Choices extends Record<Choice, boolean> {
   prefilled: 'pass' | 'fail' | null;
+  /** The phone measured a failure, and no later reading has cleared it. */
+  failureStands: boolean;
 }
 
 /** A pass needs grounds. Fail is always open, as is Skip but for a failure that binds. */
@@ -23,5 +27,16 @@ export function choicesFor(check: CheckDef, step: Step, earlier?: CheckResult): 
     fail: true,
     skipped: !(check.trial.failureBinds && failureStands),
     prefilled: stance === 'pass' || stance === 'fail' ? stance : null,
+    failureStands,
   };
+}
+
+export type Ending = Omit<NewResult, 'checkId' | 'at'>;
+
+export function endingOf(outcome: Choice, { prefilled, failureStands }: Choices): Ending {
+  const skipped = outcome === 'skipped';
+  const measured: Measured = { suggested: skipped && failureStands ? 'fail' : undefined };
+  return skipped
+    ? { outcome, measured, skipReason: 'user' }
+    : { outcome, measured, source: prefilled === outcome ? 'phone' : 'user' };
 }

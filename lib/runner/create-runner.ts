@@ -3,18 +3,20 @@ import { createStore, type StoreApi } from 'zustand';
 import { DOUBLE_PRESS_MS } from '@/constants/limits';
 import { checkById } from '@/data/checks';
 import type { DetectionState } from '@/lib/availability/create-detection';
+import { type Availability, isAvailable } from '@/lib/availability/verdict';
 import type { CheckId, PartId } from '@/lib/scan/check';
-import { resultOf, type Scan } from '@/lib/scan/scan';
-import { beginScan, firstUnanswered, type NewResult, withResult } from '@/lib/scan/transitions';
+import { isEvaluated, resultOf, type Scan } from '@/lib/scan/scan';
+import { beginScan, firstUnanswered, withResult } from '@/lib/scan/transitions';
 import type { Services } from '@/lib/services';
 
-import { createCheckHost, type Interruption } from './check-host';
-import { type Choice, choicesFor } from './choices';
+import { createCheckHost } from './check-host';
+import { type Choice, choicesFor, type Ending, endingOf } from './choices';
 import type { CurrentScan } from './current-scan';
 import { trackForeground } from './foreground';
 import { createHardware } from './hardware';
 import { settleParts } from './parts';
 import { coversScreen } from './scene';
+import { type Interruption, stanceOf } from './step';
 
 const NOT_OFFERED = 'The phone didn’t offer this part when the check ran.';
 
@@ -40,13 +42,20 @@ export function createRunner(
   const store = createStore(() => FRESH);
   const hardware = createHardware(phone);
   const foreground = trackForeground(system);
-  const host = createCheckHost({ phone, hardware, foreground, detection, onInterrupted });
+  const host = createCheckHost({ phone, hardware, foreground, detection, wasKnown, onInterrupted });
 
   let restTimer: ReturnType<typeof setTimeout> | undefined;
+  let atOpening: Availability | null = null;
   let awake: { release(): void } | undefined;
 
   const scanInHand = () => current.store.getState().scan;
+  const verdictOn = (checkId: CheckId) => detection.getState().availability?.[checkId];
   const detected = async () => detection.getState().availability ?? detection.getState().refresh();
+
+  function wasKnown(checkId: CheckId) {
+    const verdict = atOpening?.[checkId];
+    return isAvailable(verdict) && verdict?.kind !== 'could_not_tell';
+  }
 
   function keepAwake(wanted: boolean) {
     if (wanted) awake ??= hardware.lease('awake', null, { onEvent() {}, onError() {} });
@@ -67,7 +76,7 @@ export function createRunner(
     if (coversScreen(before.scene) && !coversScreen(scene)) rest();
   });
 
-  function moveTo(checkId: CheckId | null) {
+  function moveTo(checkId: CheckId | null, rerun?: Interruption) {
     const scan = scanInHand();
     rest();
     store.setState({ checkId });
@@ -75,7 +84,7 @@ export function createRunner(
     if (!scan || checkId === null) return host.leave();
 
     const earlier = resultOf(scan, checkId);
-    host.arrive(checkById(checkId), earlier && (earlier.measured ?? {}));
+    host.arrive(checkById(checkId), earlier && (earlier.measured ?? {}), rerun);
   }
 
   function carryOn(scan: Scan) {
@@ -83,15 +92,17 @@ export function createRunner(
     moveTo(firstUnanswered(scan) ?? null);
   }
 
-  function record(ending: Omit<NewResult, 'checkId' | 'at'>, failedParts: PartId[] = []) {
+  function record(ending: Ending, failedParts: PartId[] = []) {
     const scan = scanInHand();
     const { checkId } = store.getState();
     if (!scan || checkId === null) return;
 
     const { measured } = host.live.getState();
-    const verdict = detection.getState().availability?.[checkId];
+    const verdict = verdictOn(checkId);
     const parts = settleParts(checkById(checkId), verdict, { ...ending, measured, failedParts });
-    const entries = Object.entries({ ...measured, ...parts }).filter(([, v]) => v !== undefined);
+    const entries = Object.entries({ ...measured, ...ending.measured, ...parts }).filter(
+      ([, v]) => v !== undefined,
+    );
 
     carryOn(
       withResult(scan, {
@@ -104,14 +115,35 @@ export function createRunner(
     );
   }
 
+  function settle(choice: Choice, failedParts?: PartId[]) {
+    const scan = scanInHand();
+    const { checkId } = store.getState();
+    if (!scan || checkId === null) return;
+
+    const step = host.step.getState();
+    const earlier = resultOf(scan, checkId);
+    const choices = choicesFor(checkById(checkId), step, earlier);
+    if (!choices[choice]) return;
+
+    store.setState({ notices: [] });
+    if (step.name === 'review' && earlier?.outcome === choice && !failedParts) carryOn(scan);
+    else record(endingOf(choice, choices), failedParts);
+  }
+
   function onInterrupted(interruption: Interruption) {
+    const scan = scanInHand();
     const { checkId, notices } = store.getState();
-    if (checkId === null) return;
+    if (!scan || checkId === null) return;
+    // Only the user may take back a pass or a fail.
+    const earlier = resultOf(scan, checkId);
+    if (earlier && isEvaluated(earlier)) return moveTo(checkId, interruption);
+
+    const verdict = verdictOn(checkId);
     const others = notices.filter((notice) => notice.checkId !== checkId);
     store.setState({ notices: [...others, { checkId, interruption }] });
     record(
       interruption === 'unavailable'
-        ? { outcome: 'unavailable', reason: NOT_OFFERED }
+        ? { outcome: 'unavailable', reason: isAvailable(verdict) ? NOT_OFFERED : verdict?.reason }
         : { outcome: 'skipped', skipReason: interruption },
     );
   }
@@ -122,7 +154,12 @@ export function createRunner(
   }
 
   function open(scan: Scan) {
-    store.setState(FRESH);
+    // Allowing a permission in settings can kill the app, so a resumed scan names its denials again.
+    const notices = scan.results.flatMap(({ checkId, skipReason }) =>
+      skipReason === 'permission_denied' ? [{ checkId, interruption: skipReason }] : [],
+    );
+    atOpening = detection.getState().availability;
+    store.setState({ ...FRESH, notices });
     carryOn(scan);
   }
 
@@ -145,22 +182,7 @@ export function createRunner(
 
     /** `failedParts` is which of a check's parts the user names in failing it. */
     answer(choice: Choice, failedParts?: PartId[]) {
-      const scan = scanInHand();
-      const { checkId, resting } = store.getState();
-      if (!scan || checkId === null || resting) return;
-
-      const step = host.step.getState();
-      const earlier = resultOf(scan, checkId);
-      const choices = choicesFor(checkById(checkId), step, earlier);
-      if (!choices[choice]) return;
-
-      store.setState({ notices: [] });
-      if (step.name === 'review' && earlier?.outcome === choice && !failedParts) carryOn(scan);
-      else if (choice === 'skipped') record({ outcome: choice, skipReason: 'user' });
-      else {
-        const source = choices.prefilled === choice ? 'phone' : 'user';
-        record({ outcome: choice, source }, failedParts);
-      }
+      if (!store.getState().resting) settle(choice, failedParts);
     },
 
     setNote(checkId: CheckId, note: string | null) {
@@ -193,8 +215,13 @@ export function createRunner(
 
     /** Shows the result of the scan as it stands, and saves it. */
     savePartial(scan: Scan) {
-      store.setState({ notices: [] });
+      const { checkId } = store.getState();
       current.set(scan);
+      // Stopping must not drop a failure that is on the screen.
+      if (checkId && stanceOf(host.step.getState()) === 'fail') {
+        settle(checkById(checkId).trial.failureBinds ? 'fail' : 'skipped');
+      }
+      store.setState({ notices: [] });
       moveTo(null);
       return current.save();
     },

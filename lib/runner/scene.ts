@@ -15,7 +15,7 @@ export type Contact = 'idle' | 'seeking' | 'found';
 
 /** What each surface needs in order to draw. A surface never navigates, stores or scores. */
 export interface Scenes {
-  fills: { fills: Fill[]; cover?: { index: number; onNext(): void; onLeave(): void } };
+  fills: { fills: Fill[]; cover?: { index: number; onNext?(): void; onLeave(): void } };
   edges: {
     hit: number[];
     ended?: boolean;

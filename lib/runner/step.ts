@@ -2,10 +2,13 @@ import type { SetupStep, Verdict } from '@/lib/availability/verdict';
 
 import type { Finding } from './trial';
 
+/** How a check can end without an answer. */
+export type Interruption = 'permission_denied' | 'timeout' | 'unavailable';
+
 /** Where the current check stands. */
 export type Step =
-  /** Gone back to: it shows its outcome and waits. */
-  | { name: 'review' }
+  /** Gone back to: it shows its outcome and waits. `rerun` is how running it again just ended. */
+  | { name: 'review'; rerun?: Interruption }
   | { name: 'setup'; setup: SetupStep }
   /** The part should answer and does not. */
   | { name: 'missing'; reason: string; retried: boolean }

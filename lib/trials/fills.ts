@@ -1,3 +1,4 @@
+import { DOUBLE_PRESS_MS } from '@/constants/limits';
 import type { Fill } from '@/lib/runner/scene';
 import type { Trial } from '@/lib/runner/trial';
 
@@ -17,11 +18,21 @@ export const showFills = (startLabel: string, question: string, fills: Fill[]): 
 
     for (const index of fills.keys()) {
       rig.measure({ screensViewed: index + 1 });
-      const goOn = await new Promise<boolean>((resolve) => {
-        const cover = { index, onNext: () => resolve(true), onLeave: () => resolve(false) };
-        rig.show({ surface: 'fills', fills, cover });
+      let callOff = () => {};
+      const wentOn = await new Promise<boolean>((resolve) => {
+        const show = (onNext?: () => void) =>
+          rig.show({
+            surface: 'fills',
+            fills,
+            cover: { index, onNext, onLeave: () => resolve(false) },
+          });
+        const goOn = () => resolve(true);
+        // A double press on the start button would otherwise skip the first screen.
+        if (index === 0) callOff = rig.after(DOUBLE_PRESS_MS, () => show(goOn));
+        show(index === 0 ? undefined : goOn);
       });
-      if (!goOn) break;
+      callOff();
+      if (!wentOn) break;
     }
 
     await bars?.release();

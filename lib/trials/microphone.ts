@@ -50,7 +50,8 @@ async function meter(rig: Rig, onRise: (riseDb: number) => void) {
 
     loudness.add(Math.max(QUIETEST_DB, db));
     rig.measure({ unusable: undefined });
-    if (loudness.size >= CLEAR_RISE_DB) onRise(Math.round(loudness.size));
+    const riseDb = db - loudness.low;
+    if (riseDb >= CLEAR_RISE_DB) onRise(Math.round(riseDb));
   });
 
   const callOff = rig.after(SENSOR_LIMIT_MS, () => {
@@ -70,7 +71,7 @@ export const meterMicrophone: Trial = {
     await untilNoHeadset(rig);
     rig.report(waiting('Speak or clap', 'Nothing is recorded.'));
     let riseDb: number | undefined;
-    const stopMeter = await meter(rig, (rise) => (riseDb = rise));
+    const stopMeter = await meter(rig, (rise) => (riseDb = Math.max(rise, riseDb ?? 0)));
 
     for (;;) {
       const heardDb = riseDb;

@@ -4,9 +4,9 @@ import type { Vector } from '@/lib/phone/sessions';
 import type { Rig, Trial } from '@/lib/runner/trial';
 import { isWithin } from '@/utils/numbers';
 
-import { doubtful, passing, waiting } from './findings';
+import { passing, waiting } from './findings';
 import { Span } from './span';
-import { listen } from './watching';
+import { doubtIfStuck, listen } from './watching';
 
 export const TRACE_SAMPLES = 60;
 const CLEAR_TILT_G = 0.25;
@@ -62,16 +62,12 @@ async function watchMotion(
     rig.report(passed ? passing(grounds) : waiting(prompt));
   });
 
-  rig.after(SENSOR_LIMIT_MS, () => {
-    if (!isStuck()) return;
-    rig.measure({ unusable: 'frozen' });
-    rig.report(
-      doubtful(
-        'The reading isn’t changing',
-        'If it stays stuck while you move the phone, choose Fail.',
-      ),
-    );
-  });
+  doubtIfStuck(
+    rig,
+    SENSOR_LIMIT_MS,
+    isStuck,
+    'If it stays stuck while you move the phone, choose Fail.',
+  );
 }
 
 export const feelTilt: Trial = {

@@ -2,12 +2,13 @@ import type { Trial } from '@/lib/runner/trial';
 
 import { asking, doubtful, passing, waiting } from './findings';
 import { Span } from './span';
-import { listen } from './watching';
+import { COVERING_MS, doubtIfStuck, listen } from './watching';
 
 const EAR_TRIAL_MS = 3_000;
 /** "Near" blanks the screen, so a sensor stuck there would hide the Fail button for good. */
 const LONGEST_NEAR_MS = 10_000;
 
+const IF_DEAD = 'If the screen never goes dark under your hand, choose Fail.';
 const AT_THE_EAR = 'This kind of sensor ignores hands. Lift the phone to your ear, as in a call.';
 
 /** Judged by the change, because the range that a sensor declares is often wrong. */
@@ -37,19 +38,21 @@ export const senseNearness: Trial = {
         : undefined;
 
       rig.show({ surface: 'handset', covered, caption: covered ? 'Near' : 'Far' });
-      if (seen.hasHalved) rig.report(passing('It noticed both near and far.'));
+      if (!seen.hasHalved) return;
+      rig.measure({ unusable: undefined });
+      rig.report(passing('It noticed both near and far.'));
     }
 
     rig.report(
       virtual
         ? waiting('Try it at your ear', AT_THE_EAR)
-        : waiting('Cover it, then uncover it', 'If the screen never goes dark, choose Fail.'),
+        : waiting('Cover it, then uncover it', IF_DEAD),
     );
     // A virtual sensor may tell apps nothing, so its silence is no timeout.
     const sensor = await (virtual
       ? rig.open('proximity', null, onSample)
       : listen(rig, 'proximity', onSample));
-    if (!virtual) return;
+    if (!virtual) return doubtIfStuck(rig, COVERING_MS, () => !seen.hasHalved, IF_DEAD);
 
     await rig.wait(EAR_TRIAL_MS);
     if (!seen.hasHalved) rig.report(asking('Did the screen go dark at your ear?', AT_THE_EAR));

@@ -5,7 +5,7 @@ import { isWithin } from '@/utils/numbers';
 import { passing, waiting } from './findings';
 import { implausible, showOnGauge } from './gauge';
 import { Span } from './span';
-import { listen } from './watching';
+import { COVERING_MS, doubtIfStuck, listen } from './watching';
 
 const CLEAR_CHANGE_LUX = 5;
 /** The gauge spans five powers of ten, from darkness to direct sun. */
@@ -17,12 +17,9 @@ export const senseLight: Trial = {
   idle: { surface: 'gauge', share: 0, readouts: [] },
   async run(rig) {
     const seen = new Span();
-    rig.report(
-      waiting(
-        'Cover the top of the screen',
-        'If the reading never moves in good light, choose Fail.',
-      ),
-    );
+    const ifDead = 'If the reading never moves in good light, choose Fail.';
+    const prompt = waiting('Cover the top of the screen', ifDead);
+    rig.report(prompt);
 
     await listen(rig, 'light', ({ lux }) => {
       if (!isWithin(lux, 0, Number.MAX_VALUE)) return;
@@ -32,10 +29,12 @@ export const senseLight: Trial = {
       const share = Math.log10(1 + lux) / LUX_DECADES;
       rig.measure(measured);
       rig.show({ surface: 'gauge', share, readouts: [now, ...describeMeasured(measured)] });
-      if (seen.hasHalved && seen.size >= CLEAR_CHANGE_LUX) {
-        rig.report(passing('The reading followed the light.'));
-      }
+      if (seen.size === 0) return;
+      const enough = seen.hasHalved && seen.size >= CLEAR_CHANGE_LUX;
+      rig.measure({ unusable: undefined });
+      rig.report(enough ? passing('The reading followed the light.') : prompt);
     });
+    doubtIfStuck(rig, COVERING_MS, () => seen.size === 0, ifDead);
   },
 };
 

@@ -3,7 +3,11 @@ import type { Readings } from '@/lib/phone/readings';
 import type { SessionName, Sessions } from '@/lib/phone/sessions';
 import type { Rig } from '@/lib/runner/trial';
 
+import { doubtful } from './findings';
+
 export const POLL_MS = 300;
+/** Time to read the instructions and cover a sensor. */
+export const COVERING_MS = 8_000;
 
 export type SensorName = Extract<
   SessionName,
@@ -44,4 +48,13 @@ export async function within<Value>(rig: Rig, ms: number, work: Promise<Value>) 
   const value = await work;
   callOff();
   return value;
+}
+
+/** A sensor that is stuck is named in reports even if its check is then skipped. */
+export function doubtIfStuck(rig: Rig, afterMs: number, isStuck: () => boolean, advice: string) {
+  rig.after(afterMs, () => {
+    if (!isStuck()) return;
+    rig.measure({ unusable: 'frozen' });
+    rig.report(doubtful('The reading isn’t changing', advice));
+  });
 }

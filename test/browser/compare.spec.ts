@@ -1,5 +1,6 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
+import { test } from './support/audits';
 import { compare, openHistory } from './support/history';
 import { launch, openTab, saveAndLeave, scanPicked } from './support/steps';
 

@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { UNDO_WINDOW_MS } from '@/constants/limits';
 
+import { test } from './support/audits';
 import { historyRow, historyRows, openHistory, reopenOn, selectScans } from './support/history';
 import {
   button,

@@ -168,3 +168,14 @@ test('an unsaved result survives a kill with its label, and Done asks before dro
   await openTab(page, 'History');
   await expect(page.getByTestId('history-row')).toContainText('Spare phone');
 });
+
+test('a note being typed outlasts a timeout on the last check', async ({ page }) => {
+  await simulate(page, { faults: { gyroscope: 'silent' } });
+  await startPicked(page, ['sensors.gyroscope']);
+  await press(page, 'Note');
+  await page.getByRole('textbox').fill('Never worked');
+  await expect(page.getByTestId('score-panel')).toBeVisible();
+  await press(page, 'OK');
+  await press(page, 'Previous check');
+  await expect(page.getByText('Never worked')).toBeVisible();
+});

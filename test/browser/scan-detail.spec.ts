@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { CHECKS } from '@/data/checks';
 
 import { printSheets, squeeze } from './report/printing';
+import { test } from './support/audits';
 import { button, launch, openTab, press, scanPicked, simulate, typeInto } from './support/steps';
 
 const shareSheet = (page) => page.getByRole('dialog', { name: 'Share sheet' });

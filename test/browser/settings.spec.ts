@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { DISCLAIMER } from '@/constants/wording';
 
+import { test } from './support/audits';
 import { historyRows, openHistory, reopenOn } from './support/history';
 import { heading, launch, openTab, press, pressBack, simulate } from './support/steps';
 

@@ -1,7 +1,8 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { CATEGORIES } from '@/data/categories';
 
+import { test } from './support/audits';
 import { button, expectCheck, launch, openTab, press, simulate } from './support/steps';
 
 const category = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });

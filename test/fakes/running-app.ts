@@ -55,7 +55,14 @@ export async function runChecks(
     result: (id) => resultOf(scan(), id),
     scene: () => runner.host.live.getState().scene,
     measured: () => runner.host.live.getState().measured,
-    choices: () => choicesFor(checkById(checkId()), step(), resultOf(scan(), checkId())),
+    choices() {
+      const { failureStands, ...buttons } = choicesFor(
+        checkById(checkId()),
+        step(),
+        resultOf(scan(), checkId()),
+      );
+      return buttons;
+    },
     held: () => [...sessions.keys()].filter((name) => name !== 'awake'),
 
     async emit(name, ...events) {

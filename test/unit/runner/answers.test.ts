@@ -1,3 +1,4 @@
+import { findWarnings } from '@/lib/report/warnings';
 import { pass, runChecks } from '@/test/fakes/running-app';
 
 jest.useFakeTimers();
@@ -111,5 +112,57 @@ describe('a check with parts', () => {
       ultraWide: 'tried',
       telephoto: 'unavailable',
     });
+  });
+});
+
+test('running a failed check again into a timeout keeps the failure', async () => {
+  const app = await runChecks(['sensors.gyroscope']);
+  await app.answer('fail');
+  app.runner.goBack();
+  await app.start();
+  await pass(5000);
+  expect(app.result('sensors.gyroscope').outcome).toBe('fail');
+  expect(app.step()).toEqual({ name: 'review', rerun: 'timeout' });
+});
+
+test('a double press on the start button does not skip the first colour', async () => {
+  const app = await runChecks(['display.colours']);
+  await app.start();
+  await pass(200);
+  expect(app.scene().cover).toMatchObject({ index: 0, onNext: undefined });
+});
+
+describe('a failure that the phone measured', () => {
+  const OVERHEATING = { read: { thermal: { level: 'severe' } } };
+  const badReadings = (app) =>
+    findWarnings(app.scan()).find(({ id }) => id === 'bad-reading')?.names;
+
+  test('is named when skipped, until it is answered', async () => {
+    const app = await runChecks(['controls.thermal'], OVERHEATING);
+    await app.answer('skipped');
+    expect(badReadings(app)).toEqual(['Thermal state']);
+    app.runner.goBack();
+    await app.answer('fail');
+    expect(badReadings(app)).toBeUndefined();
+  });
+
+  test('is named when it is changed to a skip', async () => {
+    const app = await runChecks(['controls.thermal'], OVERHEATING);
+    await app.answer('fail');
+    app.runner.goBack();
+    await app.answer('skipped');
+    expect(badReadings(app)).toEqual(['Thermal state']);
+  });
+
+  test('is not dropped by stopping the scan', async () => {
+    const warm = await runChecks(['controls.thermal'], OVERHEATING);
+    await warm.runner.savePartial(warm.scan());
+    expect(badReadings(warm)).toEqual(['Thermal state']);
+
+    const hot = await runChecks(['battery.temperature', 'battery.memory'], {
+      on: 'android-damaged',
+    });
+    await hot.runner.savePartial(hot.scan());
+    expect(hot.scan()).toMatchObject({ status: 'partial', score: 0 });
   });
 });

@@ -98,3 +98,11 @@ test('a scan stores what is unavailable or unreported when it starts, picked or 
     expect.arrayContaining(['camera.rear', 'sensors.compass']),
   );
 });
+
+test('a resumed scan offers its denied checks again', async () => {
+  const app = await runChecks(['camera.rear', 'battery.charge'], {
+    world: { permissions: { camera: 'deny' } },
+  });
+  const { notices } = (await reopen(app)).runner.store.getState();
+  expect(notices).toEqual([{ checkId: 'camera.rear', interruption: 'permission_denied' }]);
+});

@@ -83,6 +83,27 @@ describe('obstacles', () => {
     expect(app.held()).toEqual([]);
   });
 
+  test('location switched off from quick settings is not taken for a silent receiver', async () => {
+    const app = await runChecks(['connectivity.gps']);
+    await app.set({ location: false }, 90_000);
+    expect(app.step().name).toBe('setup');
+  });
+
+  test('a part that turns out not to be fitted cannot be failed', async () => {
+    const app = await runChecks(['battery.charge', 'sensors.barometer'], {
+      on: 'android-midrange',
+      adapt: ({ probes }) =>
+        jest.spyOn(probes.each, 'sensors').mockRejectedValueOnce(new Error('Busy')),
+    });
+    await app.detection.getState().refresh();
+    await app.answer('pass');
+    expect(app.result('sensors.barometer')).toMatchObject({
+      outcome: 'unavailable',
+      reason: 'This phone has no pressure sensor.',
+    });
+    expect(app.checkId()).toBeNull();
+  });
+
   test('an unreported part never runs, until a retry finds it', async () => {
     const app = await runChecks(['sensors.compass'], { on: 'android-damaged' });
     await app.start();

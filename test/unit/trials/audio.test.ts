@@ -85,6 +85,7 @@ describe('the microphone', () => {
     ['quiet, then speech', clipsOf([40, 40, 40, 40, 40, 4000]), true],
     ['a steady hiss after zeros', clipsOf([0, 0, 0, 0, 0, 0, 3000, 3100]), false],
     ['a pop as it opens', clipsOf([20_000, 40, 40, 40, 45]), false],
+    ['a pop that dies away', clipsOf([8000, 2000, 500, 100, 2, 2]), false],
     ['its own faint noise', clipsOf([1, 1, 1, 1, 9]), false],
     ['a stuck offset', [...clipsOf([40, 40, 40, 40]), ...clipsOf([0, 0], 9000)], false],
   ])('hearing %s', async (_, clips, passes) => {

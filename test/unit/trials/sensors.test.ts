@@ -94,3 +94,15 @@ test('a proximity sensor stuck at “near” gives the screen back, and is not c
   expect(app.step().finding.stance).toBe('doubt');
   expect(app.measured()).toEqual({ unusable: 'frozen' });
 });
+
+test.each([
+  ['light', { lux: 0 }, { lux: 200 }],
+  ['proximity', { distance: 5 }, { distance: 0 }],
+])('a %s sensor that never changes is marked so, until it does', async (sensor, stuck, changed) => {
+  const app = await feed(sensor, [stuck]);
+  await pass(5000);
+  expect(app.measured().unusable).toBe('frozen');
+  await app.emit(sensor, changed);
+  expect(app.measured().unusable).toBeUndefined();
+  expect(app.choices().prefilled).toBe('pass');
+});
