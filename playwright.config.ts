@@ -7,6 +7,8 @@ const address = `127.0.0.1:${process.env.PREVIEW_PORT ?? 4173}`;
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
+  // A scan spends most of its time waiting on the simulated phone, so this suits two cores too.
+  workers: 4,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -42,7 +42,9 @@ export function simulateSessions(
       setState(({ held }) => ({ held: [...held, name] }));
 
       const emit: Script<Name>['emit'] = (event) => {
-        if (getState().faults[name] !== 'silent') onEvent(event);
+        const { faults, nfc, location } = getState();
+        const switchedOff = (name === 'nfc' && !nfc) || (name === 'location' && !location);
+        if (faults[name] !== 'silent' && !switchedOff) onEvent(event);
       };
       const controls = perform({
         options,

@@ -15,6 +15,7 @@ import type { Finding } from './trial';
 
 /** Quick settings flip a switch without the app leaving the foreground, so switches are polled. */
 const SWITCH_POLL_MS = 1_000;
+const hasSwitch = (check: CheckDef) => check.category === 'connectivity';
 
 export const STARTING: Finding = { stance: 'waiting', title: 'Starting…' };
 const SOFTWARE_ERROR: Finding = {
@@ -83,13 +84,13 @@ export function createCheckHost({ detection, wasKnown, onInterrupted, ...device 
     const here = visit;
     const verdict = currentVerdict();
     if (!here || !verdict) return;
-    const { id, category, trial, permission } = here.check;
+    const { id, trial, permission } = here.check;
     halt();
     live.setState({ scene: trial.idle });
 
     if (!isAvailable(verdict) && !wasKnown(id)) return onInterrupted('unavailable');
     const obstacle = obstacleIn(verdict, pressed);
-    if (obstacle?.name === 'setup' || category === 'connectivity') {
+    if (obstacle?.name === 'setup' || hasSwitch(here.check)) {
       switchPoll = setInterval(() => {
         if (device.foreground.getState()) void detection.getState().refresh();
       }, SWITCH_POLL_MS);
@@ -150,6 +151,7 @@ export function createCheckHost({ detection, wasKnown, onInterrupted, ...device 
       live.setState({ scene: check.trial.idle, measured: earlier ?? {} });
       if (earlier) return setStep({ name: 'review', rerun });
       proceed({ pressed: false });
+      if (hasSwitch(check)) void detection.getState().refresh();
     },
 
     /** Runs the check afresh, at the user's press. */
