@@ -3,7 +3,14 @@ import { expect, test as unwatchedTest } from '@playwright/test';
 import { UNDO_WINDOW_MS } from '@/constants/limits';
 
 import { test } from './support/audits';
-import { historyRow, historyRows, openHistory, reopenOn, selectScans } from './support/history';
+import {
+  historyRow,
+  historyRows,
+  openHistory,
+  reopenOn,
+  scrollToOldest,
+  selectScans,
+} from './support/history';
 import {
   button,
   heading,
@@ -179,13 +186,9 @@ for (const label of [`<b>"Jo's"</b> 📱 هاتف; --`, 'W'.repeat(40)]) {
 test('scrolling reaches the oldest of many scans with only a few mounted', async ({ page }) => {
   await page.clock.install({ time: '2027-01-05T12:00:00Z' });
   await openHistory(page, 150);
-  const list = page.getByTestId('history-list');
-  await expect(async () => {
-    await list.evaluate((element) => (element.scrollTop = element.scrollHeight));
-    await expect(historyRows(page).last()).toContainText('14 Aug 2026', { timeout: 100 });
-  }).toPass({ intervals: [50] });
+  await scrollToOldest(page, '14 Aug 2026');
 
-  await expect(list.getByText('Swipe a scan left')).toBeVisible();
+  await expect(page.getByText('Swipe a scan left')).toBeVisible();
   await expect.poll(() => historyRows(page).count()).toBeLessThan(50);
 });
 

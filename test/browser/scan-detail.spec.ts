@@ -1,20 +1,18 @@
 import { readFileSync } from 'node:fs';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { CHECKS } from '@/data/checks';
 
 import { printSheets, squeeze } from './report/printing';
-import { test } from './support/audits';
-import { button, launch, openTab, press, scanPicked, simulate, typeInto } from './support/steps';
+import { expectAccessible, test } from './support/audits';
+import { historyRow, openHistory, scrollToOldest } from './support/history';
+import { button, launch, press, scanPicked, simulate, typeInto } from './support/steps';
 
 const shareSheet = (page) => page.getByRole('dialog', { name: 'Share sheet' });
-const historyRow = (page, text) => page.getByTestId('history-row').filter({ hasText: text });
 
 async function openScan(page, text = 'After the drop', settings = {}) {
-  await launch(page, { history: 8, ...settings });
-  await openTab(page, 'History');
+  await openHistory(page, 8, settings);
   await historyRow(page, text).getByRole('button').click();
   await expect(page.getByTestId('score-panel')).toBeVisible();
 }
@@ -89,7 +87,9 @@ test('a saved scan shows its result, then every outcome', async ({ page }) => {
 });
 
 test('a scan with nothing evaluated has no score', async ({ page }) => {
-  await openScan(page, 'Not enough tests');
+  await openHistory(page, 8);
+  await scrollToOldest(page, 'Not enough tests');
+  await historyRow(page, 'Not enough tests').getByRole('button').click();
 
   await expect(page.getByTestId('score-panel')).toContainText('Not enough tests');
   await expect(page.getByTestId('score')).toHaveCount(0);
@@ -180,7 +180,6 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     await openScan(page, 'Left out in the rain');
 
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    await expectAccessible(page, 'Scan detail');
   });
 }

@@ -26,3 +26,11 @@ export async function compare(page, ...labels) {
   await press(page, 'Compare');
   await expect(page.getByTestId('compare-totals')).toBeVisible();
 }
+
+/** Rows below the fold mount only on a scroll or when the browser is idle, which it may never be. */
+export async function scrollToOldest(page, text) {
+  await expect(async () => {
+    await page.getByTestId('history-list').evaluate((list) => (list.scrollTop = list.scrollHeight));
+    await expect(historyRows(page).last()).toContainText(text, { timeout: 100 });
+  }).toPass({ intervals: [50] });
+}
