@@ -26,7 +26,7 @@ const OUTCOMES: Record<Clearance, ComponentProps<typeof Banner>> = {
 };
 
 export function DeleteHistory() {
-  const { history, system } = useApp();
+  const { history } = useApp();
   const navigation = useNavigation();
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
   const [outcome, setOutcome] = useState<Clearance | null>(null);
@@ -39,7 +39,6 @@ export function DeleteHistory() {
     const clearance = await history.getState().removeAll();
     setStep('idle');
     setOutcome(clearance);
-    system.announce(OUTCOMES[clearance].title);
   }
 
   return (

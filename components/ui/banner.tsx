@@ -33,7 +33,7 @@ export function Banner({
 }: BannerProps) {
   const stacked = useStacked();
   // On a phone the role alone says nothing aloud.
-  useAnnouncement(rest.role === 'alert' ? title : undefined);
+  useAnnouncement(rest.role && title);
 
   return (
     <Card style={stacked ? styles.stack : styles.row} {...rest}>
