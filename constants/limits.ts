@@ -12,3 +12,4 @@ export const UNDO_WINDOW_MS = 5_000;
 export const DOUBLE_PRESS_MS = 400;
 
 export const BATTERY_MAX_C = 45;
+export const BATTERY_GAUGE_TOP_C = 60;

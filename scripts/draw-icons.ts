@@ -1,37 +1,29 @@
 import { chromium } from '@playwright/test';
 
 import { MARK } from '../constants/mark';
-import { palettes, type Palette } from '../constants/palettes';
+import { palettes } from '../constants/palettes';
 import { launchOptions } from '../test/support/chromium';
+import { markMarkup, rectMarkup, tickMarkup } from '../utils/mark-markup';
 
 const { light, dark } = palettes;
 
-const rect = ({ x, y, width, height, rx }: Record<string, number>, paint: string) =>
-  `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" ${paint}/>`;
-
-const tick = (colour: string) =>
-  `<path d="${MARK.tick.d}" stroke-width="${MARK.tick.strokeWidth}" stroke="${colour}" fill="none"/>`;
-
-const coloured = ({ brand, brandShadow, onBrand }: Palette) =>
-  rect(MARK.shadow, `fill="${brandShadow}"`) + rect(MARK.phone, `fill="${brand}"`) + tick(onBrand);
-
 /** Android tints this one, so the tick and the edge of the shadow are cut out of it. */
 const stencil = `<mask id="cut">
-    ${rect(MARK.shadow, 'fill="white"')}
-    ${rect(MARK.phone, 'fill="white" stroke="black" stroke-width="3" paint-order="stroke"')}
-    ${tick('black')}
+    ${rectMarkup(MARK.shadow, 'fill="white"')}
+    ${rectMarkup(MARK.phone, 'fill="white" stroke="black" stroke-width="3" paint-order="stroke"')}
+    ${tickMarkup('black')}
   </mask>
   <rect width="100%" height="100%" mask="url(#cut)"/>`;
 
 /** `share` is how much of the width the mark's box takes. Android may crop to the middle 61%. */
 const PICTURES = [
-  { name: 'icon', size: 1024, share: 0.8, art: coloured(light), ground: light.ground },
-  { name: 'icon-dark', size: 1024, share: 0.8, art: coloured(dark), ground: dark.ground },
-  { name: 'adaptive-icon', size: 1024, share: 0.54, art: coloured(light) },
+  { name: 'icon', size: 1024, share: 0.8, art: markMarkup(light), ground: light.ground },
+  { name: 'icon-dark', size: 1024, share: 0.8, art: markMarkup(dark), ground: dark.ground },
+  { name: 'adaptive-icon', size: 1024, share: 0.54, art: markMarkup(light) },
   { name: 'adaptive-icon-monochrome', size: 1024, share: 0.54, art: stencil },
-  { name: 'splash', size: 1024, share: 1, art: coloured(light) },
-  { name: 'splash-dark', size: 1024, share: 1, art: coloured(dark) },
-  { path: 'dev/public/favicon.ico', size: 48, share: 1, art: coloured(light) },
+  { name: 'splash', size: 1024, share: 1, art: markMarkup(light) },
+  { name: 'splash-dark', size: 1024, share: 1, art: markMarkup(dark) },
+  { path: 'dev/public/favicon.ico', size: 48, share: 1, art: markMarkup(light) },
 ];
 
 async function drawAll() {

@@ -1,11 +1,9 @@
-import { BATTERY_MAX_C } from '@/constants/limits';
+import { BATTERY_GAUGE_TOP_C, BATTERY_MAX_C } from '@/constants/limits';
 import { describeMeasure, type Reading } from '@/data/measures';
 import { THERMAL_LEVELS } from '@/data/thermal-levels';
 import { isPlausibleShare, isPlausibleTemperature, isValidLevel } from '@/lib/phone/plausible';
 import type { BatteryReading, Readings } from '@/lib/phone/readings';
 import { formatNumber } from '@/utils/format';
-
-const GAUGE_TOP_C = 60;
 
 /** With no `value`, the tile reads "Not reported". */
 export interface TileContent {
@@ -36,7 +34,7 @@ export function describeTemperature({ temperatureC }: BatteryReading): TileConte
   const tooHot = temperatureC > BATTERY_MAX_C;
   return {
     value: describeMeasure('tempC', temperatureC),
-    share: temperatureC / GAUGE_TOP_C,
+    share: temperatureC / BATTERY_GAUGE_TOP_C,
     caption: tooHot ? 'Too hot' : temperatureC < 0 ? 'Below freezing' : 'Normal',
     tooHot,
   };

@@ -1,4 +1,4 @@
-import { BATTERY_MAX_C } from '@/constants/limits';
+import { BATTERY_GAUGE_TOP_C, BATTERY_MAX_C } from '@/constants/limits';
 import { isPlausibleTemperature, isValidLevel } from '@/lib/phone/plausible';
 import type { Trial } from '@/lib/runner/trial';
 import { isWithin } from '@/utils/numbers';
@@ -6,7 +6,6 @@ import { isWithin } from '@/utils/numbers';
 import { doubtful, failing, passing } from './findings';
 import { implausible, readOnGauge } from './gauge';
 
-const GAUGE_TOP_C = 60;
 const GAUGE_TOP_CELL_MV = 5_000;
 const PACKS = [
   { cells: 1, lowMv: 2_500, highMv: 5_000 },
@@ -43,8 +42,8 @@ export const readTemperature: Trial = {
       tempC > BATTERY_MAX_C
         ? failing('The battery is too hot', 'Confirm below, or let it cool and read it again.')
         : passing('The battery is not too hot.');
-    const limit = BATTERY_MAX_C / GAUGE_TOP_C;
-    return { finding, measured: { tempC }, share: tempC / GAUGE_TOP_C, limit };
+    const limit = BATTERY_MAX_C / BATTERY_GAUGE_TOP_C;
+    return { finding, measured: { tempC }, share: tempC / BATTERY_GAUGE_TOP_C, limit };
   }),
 };
 

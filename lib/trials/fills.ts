@@ -1,6 +1,6 @@
 import { DOUBLE_PRESS_MS } from '@/constants/limits';
 import type { Fill } from '@/lib/runner/scene';
-import type { Trial } from '@/lib/runner/trial';
+import type { Rig, Trial } from '@/lib/runner/trial';
 
 import { asking, waiting } from './findings';
 
@@ -8,6 +8,24 @@ export const plainFill = (name: string, colour: string): Fill => ({
   name,
   colours: [colour, colour],
 });
+
+function coverWith(rig: Rig, fills: Fill[], index: number) {
+  return new Promise<'next' | 'leave'>((resolve) => {
+    const show = (onNext?: () => void) =>
+      rig.show({ surface: 'fills', fills, cover: { index, onNext, onLeave } });
+    const offerNext = () => show(() => resolve('next'));
+    // A double press on the start button would otherwise skip the first screen.
+    const callOffOffer = index === 0 ? rig.after(DOUBLE_PRESS_MS, offerNext) : undefined;
+
+    function onLeave() {
+      callOffOffer?.();
+      resolve('leave');
+    }
+
+    if (index === 0) show();
+    else offerNext();
+  });
+}
 
 export const showFills = (startLabel: string, question: string, fills: Fill[]): Trial => ({
   idle: { surface: 'fills', fills },
@@ -18,21 +36,7 @@ export const showFills = (startLabel: string, question: string, fills: Fill[]): 
 
     for (const index of fills.keys()) {
       rig.measure({ screensViewed: index + 1 });
-      let callOff = () => {};
-      const wentOn = await new Promise<boolean>((resolve) => {
-        const show = (onNext?: () => void) =>
-          rig.show({
-            surface: 'fills',
-            fills,
-            cover: { index, onNext, onLeave: () => resolve(false) },
-          });
-        const goOn = () => resolve(true);
-        // A double press on the start button would otherwise skip the first screen.
-        if (index === 0) callOff = rig.after(DOUBLE_PRESS_MS, () => show(goOn));
-        show(index === 0 ? undefined : goOn);
-      });
-      callOff();
-      if (!wentOn) break;
+      if ((await coverWith(rig, fills, index)) === 'leave') break;
     }
 
     await bars?.release();

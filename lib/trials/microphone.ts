@@ -23,7 +23,8 @@ const ONLY_SILENCE = doubtful(
   { again: 'Retry' },
 );
 
-const toLevel = (db: number) => clamp(1 - db / QUIETEST_DB);
+const withLevel = (levels: number[], db: number) =>
+  [...levels, clamp(1 - db / QUIETEST_DB)].slice(-METER_BARS);
 
 const hasHeadset = async (rig: Rig) => (await rig.readIfAble('audio'))?.outputs.includes('wired');
 
@@ -44,7 +45,7 @@ async function meter(rig: Rig, onRise: (riseDb: number) => void) {
 
   const microphone = await listen(rig, 'microphone', (clip) => {
     const db = loudnessDb(clip);
-    levels = [...levels, toLevel(db)].slice(-METER_BARS);
+    levels = withLevel(levels, db);
     rig.show({ surface: 'meter', levels, caption: 'Listening' });
     if (levels.length <= WARM_UP_CLIPS || !Number.isFinite(db)) return;
 
@@ -100,7 +101,7 @@ export const recordAndPlay: Trial = {
     const recorded = new Promise<Clip>((resolve) => (onRecorded = resolve));
     const microphone = await listen(rig, 'microphone', (clip) => {
       take = appendClip(take, clip);
-      levels = [...levels, toLevel(loudnessDb(clip))].slice(-METER_BARS);
+      levels = withLevel(levels, loudnessDb(clip));
       rig.show({ surface: 'meter', levels, caption: 'Recording' });
       if (durationS(take) >= RECORDING_S) onRecorded(take);
     });

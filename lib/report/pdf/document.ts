@@ -4,20 +4,15 @@ import { MARK } from '@/constants/mark';
 import { palettes } from '@/constants/palettes';
 import { DISCLAIMER } from '@/constants/wording';
 import { formatDateTime } from '@/utils/format';
+import { markMarkup } from '@/utils/mark-markup';
 
 import type { Report } from '../report';
 import { type PagePart, paginate } from './paginate';
 import { sectionsOf } from './sections';
 import { type FontFiles, fontFaces, STYLES } from './styles';
 
-const { brand, brandShadow, onBrand } = palettes.light;
-
-const rect = ({ x, y, width, height, rx }: Record<keyof typeof MARK.phone, number>, fill: string) =>
-  `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${rx}" fill="${fill}"/>`;
-
 const MARK_SVG = `<svg width="40" height="40" viewBox="${MARK.viewBox}" aria-hidden="true">
-  ${rect(MARK.shadow, brandShadow)}${rect(MARK.phone, brand)}
-  <path d="${MARK.tick.d}" fill="none" stroke="${onBrand}" stroke-width="${MARK.tick.strokeWidth}"/>
+  ${markMarkup(palettes.light)}
 </svg>`;
 
 function renderPart({ title, continued, blocks }: PagePart) {
