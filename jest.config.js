@@ -14,9 +14,9 @@ const project = (displayName, platform, testMatch, setup = []) => ({
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  // These two are published as ES modules only.
+  // These are published as ES modules only.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(html-element-attributes|p-timeout|'),
+    pattern.replace('(?!(', '(?!(html-element-attributes|p-timeout|pitchy|gl-matrix|'),
   ),
 });
 

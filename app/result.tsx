@@ -1,28 +1,27 @@
 import { useRef, useState } from 'react';
-import { type ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ExportButtons } from '@/components/report/export-buttons';
-import { ReportBody } from '@/components/report/report-body';
 import { LabelField } from '@/components/report/label-field';
+import { ReportBody } from '@/components/report/report-body';
+import { HoldAfterMove } from '@/components/runner/hold-after-move';
 import { Notices } from '@/components/runner/notices';
 import { UnwrittenBanner } from '@/components/runner/unwritten-banner';
 import { Button } from '@/components/ui/button';
-import { Dialog } from '@/components/ui/dialog';
+import { Dialog, discardAction } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHead } from '@/components/ui/screen-head';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useScreensCovered } from '@/hooks/use-cover-screens';
 import { useSystemBack } from '@/hooks/use-system-back';
-import type { Scan } from '@/lib/scan/scan';
+import type { Scan } from '@/lib/model/scan';
 import { concludeScan } from '@/lib/scan/transitions';
 
 export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
   const { runner, currentScan } = useApp();
   const { saving, unwritten } = useStore(currentScan.store);
-  const resting = useStore(runner.store, (state) => state.resting);
   const scroll = useRef<ScrollView>(null);
   const [asking, setAsking] = useState(false);
 
@@ -31,7 +30,7 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
   const saved = scan.status !== 'in_progress' && unwritten === null;
   const done = () => (saved ? onLeave() : setAsking(true));
 
-  useSystemBack(done, !useScreensCovered());
+  useSystemBack(done);
   useAnnouncement(saved ? 'Saved to History' : 'Result');
 
   async function save(onSaved?: () => void) {
@@ -52,22 +51,20 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
         />
       }
       foot={
-        // These lie where the last check's buttons were, under the second half of a double press.
-        <View style={[styles.foot, resting && styles.untouchable]}>
+        <HoldAfterMove>
           <Button
             label={saved ? 'Saved to History' : 'Save'}
             icon={saved ? 'check-bold' : undefined}
             disabled={saved}
             busy={saving}
-            resting={resting}
             onPress={save}
           />
           <ExportButtons scan={concluded} />
-        </View>
+        </HoldAfterMove>
       }
     >
       <UnwrittenBanner />
-      {canChangeAnswers && <Notices />}
+      {canChangeAnswers && <Notices scan={scan} fresh />}
       <ReportBody scan={concluded} />
       <LabelField label={scan.label} onChange={(label) => currentScan.set({ ...scan, label })} />
 
@@ -82,7 +79,7 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
           onDismiss={() => setAsking(false)}
           actions={[
             { label: 'Save', onPress: () => save(onLeave) },
-            { label: 'Discard', kind: 'quiet', icon: 'delete', iconTone: 'fail', onPress: onLeave },
+            discardAction(onLeave),
             { label: 'Cancel', kind: 'link', onPress: () => setAsking(false) },
           ]}
         />
@@ -93,6 +90,4 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
 
 const styles = StyleSheet.create({
   done: { marginRight: -space.sm },
-  foot: { gap: space.md },
-  untouchable: { pointerEvents: 'box-only' },
 });

@@ -1,40 +1,40 @@
 import { Fragment, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
-import { useStore } from 'zustand';
 
-import { CheckBody, CheckHeading } from '@/components/runner/check-body';
+import { CheckBody } from '@/components/runner/check-body';
+import { CheckHeading } from '@/components/runner/check-heading';
+import { HoldAfterMove } from '@/components/runner/hold-after-move';
+import { NextStep } from '@/components/runner/next-step';
+import { NoteDialog } from '@/components/runner/note-dialog';
 import { Notices } from '@/components/runner/notices';
 import { OutcomeButtons } from '@/components/runner/outcome-buttons';
 import { placeIn, RunnerHead } from '@/components/runner/runner-head';
 import { UnwrittenBanner } from '@/components/runner/unwritten-banner';
 import { Banner } from '@/components/ui/banner';
-import { Dialog } from '@/components/ui/dialog';
+import { Dialog, discardAction } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
 import { useApp } from '@/contexts/app-context';
 import { checkById } from '@/data/checks';
 import { useSystemBack } from '@/hooks/use-system-back';
-import { noteOf } from '@/lib/runner/create-runner';
-import type { CheckId } from '@/lib/scan/check';
-import { resultOf, type Scan } from '@/lib/scan/scan';
+import type { CheckId } from '@/lib/model/check';
+import { recordOf, type Scan } from '@/lib/model/scan';
 
 interface RunnerProps {
   scan: Scan;
   checkId: CheckId;
-  onNote(): void;
   onDiscard(): void;
 }
 
-export function Runner({ scan, checkId, onNote, onDiscard }: RunnerProps) {
+export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
   const { runner } = useApp();
-  const drafts = useStore(runner.store, (state) => state.drafts);
   const scroll = useRef<ScrollView>(null);
-  const [stopping, setStopping] = useState(false);
+  const [dialog, setDialog] = useState<'stop' | 'note' | null>(null);
+  const closeDialog = () => setDialog(null);
 
   const check = checkById(checkId);
-  const note = noteOf(scan, drafts, checkId);
-  const hasLooseNote = scan.plan.some((id) => drafts[id] && !resultOf(scan, id));
+  const record = recordOf(scan, checkId);
 
-  useSystemBack(() => setStopping(true));
+  useSystemBack(() => setDialog('stop'));
   useEffect(() => {
     scroll.current?.scrollTo({ y: 0, animated: false });
   }, [checkId]);
@@ -46,37 +46,40 @@ export function Runner({ scan, checkId, onNote, onDiscard }: RunnerProps) {
         <RunnerHead
           scan={scan}
           checkId={checkId}
-          onStop={() => setStopping(true)}
-          onNote={onNote}
+          onStop={() => setDialog('stop')}
+          onNote={() => setDialog('note')}
         />
       }
-      foot={<OutcomeButtons check={check} earlier={resultOf(scan, checkId)} />}
+      foot={
+        <>
+          <NextStep key={checkId} record={record} />
+          <HoldAfterMove>
+            <OutcomeButtons record={record} />
+          </HoldAfterMove>
+        </>
+      }
     >
       <UnwrittenBanner />
-      <Notices />
+      <Notices scan={scan} fresh />
       <Fragment key={checkId}>
         <CheckHeading check={check} place={placeIn(scan, checkId)} />
-        <CheckBody check={check} scan={scan} />
+        <CheckBody check={check} record={record} />
       </Fragment>
-      {note !== null && (
-        <Banner icon="note-text-outline" tone="muted" title="Your note" detail={note} />
+      {record.note !== null && (
+        <Banner icon="note-text-outline" tone="muted" title="Your note" detail={record.note} />
       )}
+      <Notices scan={scan} fresh={false} />
 
-      {stopping && (
+      {dialog === 'note' && <NoteDialog record={record} onClose={closeDialog} />}
+      {dialog === 'stop' && (
         <Dialog
           title="Stop scan?"
-          message={`Save what you have answered as a partial scan, or throw it away.${hasLooseNote ? ' A note on a check that has no answer yet is not saved.' : ''}`}
-          onDismiss={() => setStopping(false)}
+          message="Save what you have so far as a partial scan, or throw it away."
+          onDismiss={closeDialog}
           actions={[
-            { label: 'Save partial', onPress: () => runner.savePartial(scan) },
-            {
-              label: 'Discard',
-              kind: 'quiet',
-              icon: 'delete',
-              iconTone: 'fail',
-              onPress: onDiscard,
-            },
-            { label: 'Keep going', kind: 'link', onPress: () => setStopping(false) },
+            { label: 'Save partial', onPress: runner.savePartial },
+            discardAction(onDiscard),
+            { label: 'Keep going', kind: 'link', onPress: closeDialog },
           ]}
         />
       )}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { NoteDialog } from '@/components/runner/note-dialog';
 import { Detecting } from '@/components/tests/detecting';
 import { Screen } from '@/components/ui/screen';
 import { useApp } from '@/contexts/app-context';
+import { useScreensCovered } from '@/hooks/use-cover-screens';
 import { useSystemBack } from '@/hooks/use-system-back';
-import type { CheckId } from '@/lib/scan/check';
 
 import { Result } from './result';
 import { Runner } from './runner';
@@ -17,11 +16,11 @@ export function ScanScreen() {
   const { runner, currentScan } = useApp();
   const navigation = useNavigation();
   const scan = useStore(currentScan.store, (state) => state.scan);
-  const checkId = useStore(runner.store, (state) => state.checkId);
-  // Held here, because a timeout can move on, even to the result, while a note is being typed.
-  const [notingId, setNotingId] = useState<CheckId | null>(null);
+  const checkId = useStore(runner.place, (place) => place.checkId);
+  const covered = useScreensCovered();
   const [left, setLeft] = useState(false);
 
+  useEffect(() => runner.setInDialog(covered), [runner, covered]);
   // Detection takes two seconds at most, and its scan needs this screen to arrive on.
   useSystemBack(() => {}, !scan && !left);
 
@@ -31,24 +30,7 @@ export function ScanScreen() {
     navigation.goBack();
   }
 
-  if (!scan || left) {
-    return <Screen head={null}>{!left && <Detecting />}</Screen>;
-  }
-  return (
-    <>
-      {checkId === null ? (
-        <Result scan={scan} onLeave={leave} />
-      ) : (
-        <Runner
-          scan={scan}
-          checkId={checkId}
-          onNote={() => setNotingId(checkId)}
-          onDiscard={leave}
-        />
-      )}
-      {notingId !== null && (
-        <NoteDialog scan={scan} checkId={notingId} onClose={() => setNotingId(null)} />
-      )}
-    </>
-  );
+  if (!scan || left) return <Screen head={null}>{!left && <Detecting />}</Screen>;
+  if (checkId === null) return <Result scan={scan} onLeave={leave} />;
+  return <Runner scan={scan} checkId={checkId} onDiscard={leave} />;
 }

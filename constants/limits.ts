@@ -8,8 +8,10 @@ export const GPS_LIMIT_S = 60;
 export const TILE_REFRESH_MS = 5_000;
 export const UNDO_WINDOW_MS = 5_000;
 
-/** A new screen ignores its buttons this long, so that a double press cannot answer it. */
+/** What has just appeared takes no press for this long, so that a double press cannot reach it. */
 export const DOUBLE_PRESS_MS = 400;
+/** Time to notice that the runner has moved on by itself. */
+export const UNASKED_MOVE_HOLD_MS = 1_500;
 
 export const BATTERY_MAX_C = 45;
 export const BATTERY_GAUGE_TOP_C = 60;

@@ -29,6 +29,14 @@ export const typeStyles = {
   longTitle: { font: 'black', size: 26, leading: 1.1, maxScale: 1.4, capitals: true },
   section: { font: 'black', size: 17, leading: 1.25, maxScale: 1.8, capitals: true, tracking: 0.5 },
   button: { font: 'black', size: 15, leading: 1.2, maxScale: 1.5, capitals: true, tracking: 1 },
+  slimButton: {
+    font: 'black',
+    size: 13,
+    leading: 1.2,
+    maxScale: 1.35,
+    capitals: true,
+    tracking: 0.6,
+  },
   badge: { font: 'black', size: 12, leading: 1.3, maxScale: 1.7, capitals: true, tracking: 0.9 },
   label: { font: 'bold', size: 12, leading: 1.3, maxScale: 2, capitals: true, tracking: 0.8 },
   instruction: { font: 'medium', size: 18, leading: 1.35, maxScale: 2 },
@@ -37,6 +45,7 @@ export const typeStyles = {
   small: { font: 'medium', size: 14, leading: 1.35, maxScale: 2 },
   /** For the fixed head and foot, which must leave the middle room to scroll. */
   caption: { font: 'medium', size: 14, leading: 1.35, maxScale: 1.4 },
+  captionStrong: { font: 'bold', size: 16, leading: 1.3, maxScale: 1.4 },
   smallStrong: { font: 'bold', size: 14, leading: 1.35, maxScale: 2 },
 } as const satisfies Record<string, TypeStyle>;
 

@@ -3,3 +3,4 @@ export const DISCLAIMER =
 
 export const NOT_REPORTED = 'Not reported';
 export const NOT_ENOUGH_TESTS = 'Not enough tests';
+export const DOES_NOT_HAVE_IT = 'This phone doesn’t have it';

@@ -1,5 +1,5 @@
 import type { IconName } from '@/constants/icons';
-import type { Category } from '@/lib/scan/check';
+import type { Category } from '@/lib/model/check';
 
 export const CATEGORIES: Record<Category, { title: string; shortTitle: string; icon: IconName }> = {
   display: { title: 'Display and touch', shortTitle: 'Display', icon: 'cellphone-screenshot' },

@@ -1,4 +1,4 @@
-import type { Destination, Identity } from '@/lib/phone/phone';
+import type { Destination, Identity } from '@/lib/model/hardware';
 
 const LABELS: Record<Destination, string> = {
   appSettings: 'Open settings',

@@ -1,5 +1,5 @@
 import { fills } from '@/constants/palettes';
-import type { Grade } from '@/lib/scan/scan';
+import type { Grade } from '@/lib/model/scan';
 
 export const GRADES: Record<Grade, { title: string; from: number; fill: string }> = {
   excellent: { title: 'Excellent', from: 90, fill: fills.green },

@@ -10,6 +10,7 @@ const askedPhone = query.get('phone') ?? 'android-midrange';
 export const address = {
   phone: isPhoneName(askedPhone) ? askedPhone : null,
   fontScale: positive('fontScale') || 1,
+  safeArea: { top: positive('safeTop'), bottom: positive('safeBottom') },
   historySize: positive('history'),
   probeDelayMs: positive('probeDelay'),
   hungProbe: query.get('hungProbe'),

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useApp } from '@/contexts/app-context';
-import type { Scan } from '@/lib/scan/scan';
+import type { Scan } from '@/lib/model/scan';
 
 /** `scan` is null when there is no such scan. */
 export function useSavedScan(id: string) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useApp } from '@/contexts/app-context';
 import { labelFor } from '@/data/destinations';
-import type { Destination } from '@/lib/phone/phone';
+import type { Destination } from '@/lib/model/hardware';
 
 /** A button to a page of the system's settings, and what to say if the phone would not open it. */
 export function useSettingsLink(destination: Destination) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useApp } from '@/contexts/app-context';
-import type { CheckId } from '@/lib/scan/check';
+import type { CheckId } from '@/lib/model/check';
 
 /** Opens the runner on the picked checks, or on every available one. */
 export function useStartScan() {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { TILE_REFRESH_MS } from '@/constants/limits';
 import { useApp } from '@/contexts/app-context';
-import { type Answer, isRefusal } from '@/lib/phone/phone';
+import { type Reply, isRefusal } from '@/lib/phone/phone';
 import type { Readings } from '@/lib/phone/readings';
 
 import { useScreenVisible } from './use-screen-visible';
@@ -11,7 +11,7 @@ import { useScreenVisible } from './use-screen-visible';
 /** Ends before the next read starts, so that a slow answer never replaces a newer one. */
 const READ_LIMIT_MS = 0.8 * TILE_REFRESH_MS;
 
-async function readOrNull<Value>(read: () => Answer<Value>) {
+async function readOrNull<Value>(read: () => Reply<Value>) {
   try {
     const answer = await pTimeout(read(), { milliseconds: READ_LIMIT_MS });
     return isRefusal(answer) ? null : answer;

@@ -8,7 +8,7 @@ import type { Services } from './services';
 export function createApp(services: Services) {
   const records = createRecords(services);
   const availability = createDetection(services);
-  const currentScan = createCurrentScan(services.repository, records.history.getState().reload);
+  const currentScan = createCurrentScan(services.repository, records.history.getState());
   const runner = createRunner(services, availability.detection, currentScan);
 
   return { ...services, ...records, ...availability, currentScan, runner };

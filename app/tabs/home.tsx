@@ -5,6 +5,7 @@ import { StorageNotice } from '@/components/history/storage-notice';
 import { BuildNotice } from '@/components/home/build-notice';
 import { LastScan } from '@/components/home/last-scan';
 import { Tiles } from '@/components/home/tiles';
+import { UnfinishedScan } from '@/components/runner/resume-prompt';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Mark } from '@/components/ui/mark';
@@ -35,6 +36,7 @@ export function HomeScreen() {
       }
     >
       <BuildNotice />
+      <UnfinishedScan />
       <Tiles />
       <StorageNotice />
       <LastScan />

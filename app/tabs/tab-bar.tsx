@@ -1,7 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import { space, stroke } from '@/constants/tokens';
@@ -32,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         const selected = index === state.index;
         const tone = selected ? 'brand' : 'muted';
         return (
-          <Pressable
+          <Target
             key={key}
             role="tab"
             aria-label={name}
@@ -45,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <Text tone={tone} style={labelStyle}>
               {name}
             </Text>
-          </Pressable>
+          </Target>
         );
       })}
     </View>

@@ -13,8 +13,8 @@ import { useApp } from '@/contexts/app-context';
 import { CATEGORY_IDS } from '@/data/categories';
 import { useStartScan } from '@/hooks/use-start-scan';
 import { tally } from '@/lib/availability/describe';
-import type { Availability } from '@/lib/availability/verdict';
-import type { Category } from '@/lib/scan/check';
+import type { Category } from '@/lib/model/check';
+import type { Availability } from '@/lib/model/verdict';
 
 function subtitleOf(availability: Availability | null) {
   if (!availability) return 'Checking this phone…';

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Coverage } from '@/components/score/coverage';
 import { GradeBadge } from '@/components/score/grade-badge';
 import { Card } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/choice-row';
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { radius, space, stroke } from '@/constants/tokens';
 import { useHistory } from '@/hooks/use-history';
@@ -42,7 +43,7 @@ function ScanCard({ summary, swiping, onDelete }: ScanCardProps) {
         onPress={() => !swiping && toggleSelected(id)}
         style={styles.choice}
       />
-      <Pressable
+      <Target
         role="button"
         disabled={swiping}
         aria-label={speakSummary(summary)}
@@ -67,7 +68,7 @@ function ScanCard({ summary, swiping, onDelete }: ScanCardProps) {
           <GradeBadge grade={summary.grade} />
         </View>
         <Coverage summary={summary} narrow={stacked} />
-      </Pressable>
+      </Target>
     </Card>
   );
 }

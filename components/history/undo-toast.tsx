@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { UNDO_WINDOW_MS } from '@/constants/limits';
 import { motionMs, radius, space, TOUCH_TARGET } from '@/constants/tokens';
@@ -27,7 +28,7 @@ function ToastBar({ message, action, onPress }: ToastBarProps) {
       <Text variant="caption" tone="ground" style={styles.message}>
         {message}
       </Text>
-      <Pressable
+      <Target
         role="button"
         aria-label={action}
         onPress={() => onPress()}
@@ -36,7 +37,7 @@ function ToastBar({ message, action, onPress }: ToastBarProps) {
         <Text variant="button" tone="ground">
           {action}
         </Text>
-      </Pressable>
+      </Target>
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Coverage } from '@/components/score/coverage';
 import { GradeBadge } from '@/components/score/grade-badge';
 import { Card, cardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useLatestScan } from '@/hooks/use-latest-scan';
@@ -23,7 +24,7 @@ function ScanCard({ summary }: { summary: ScanSummary }) {
   const scoreStyle = useTypeStyle('score', SCORE_SIZE);
 
   return (
-    <Pressable
+    <Target
       role="button"
       onPress={() => navigation.navigate('ScanDetail', { scanId: summary.id })}
       style={({ pressed }) => [
@@ -44,7 +45,7 @@ function ScanCard({ summary }: { summary: ScanSummary }) {
           <Coverage summary={summary} />
         </View>
       </View>
-    </Pressable>
+    </Target>
   );
 }
 

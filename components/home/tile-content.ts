@@ -1,13 +1,13 @@
 import { BATTERY_GAUGE_TOP_C, BATTERY_MAX_C } from '@/constants/limits';
-import { describeMeasure, type Reading } from '@/data/measures';
-import { THERMAL_LEVELS } from '@/data/thermal-levels';
+import { describeMeasure, type DescribedMeasure } from '@/lib/model/measures';
+import { THERMAL_LEVELS } from '@/lib/model/measures/thermal-levels';
 import { isPlausibleShare, isPlausibleTemperature, isValidLevel } from '@/lib/phone/plausible';
 import type { BatteryReading, Readings } from '@/lib/phone/readings';
 import { formatNumber } from '@/utils/format';
 
 /** With no `value`, the tile reads "Not reported". */
 export interface TileContent {
-  value?: Reading;
+  value?: DescribedMeasure;
   /** How full the bar is, from 0 to 1. */
   share?: number;
   caption?: string;

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
-import { MEASURES } from '@/data/measures';
 import { useStacked } from '@/hooks/use-stacked';
+import { MEASURES } from '@/lib/model/measures';
 
 import { Tile } from './tile';
 import {

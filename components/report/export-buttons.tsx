@@ -5,8 +5,8 @@ import { Dialog } from '@/components/ui/dialog';
 import { space } from '@/constants/tokens';
 import { type ExportKind, useExport } from '@/hooks/use-export';
 import { useStacked } from '@/hooks/use-stacked';
+import type { Scan } from '@/lib/model/scan';
 import { buildReport } from '@/lib/report/report';
-import type { Scan } from '@/lib/scan/scan';
 
 import { ScoreCard } from './score-card';
 

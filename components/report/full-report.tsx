@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { DISCLAIMER } from '@/constants/wording';
+import type { Scan } from '@/lib/model/scan';
 import { buildReport } from '@/lib/report/report';
-import type { Scan } from '@/lib/scan/scan';
 
 import { Quote } from './quote';
 import { ReportBody } from './report-body';

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { cardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
@@ -23,7 +24,7 @@ export function LabelField({ label, onChange }: LabelFieldProps) {
 
   return (
     <>
-      <Pressable
+      <Target
         role="button"
         aria-label={`Label: ${label ?? 'none'}`}
         onPress={() => setEditing(true)}
@@ -40,7 +41,7 @@ export function LabelField({ label, onChange }: LabelFieldProps) {
           <Text tone={label === null ? 'muted' : 'ink'}>{label ?? EXAMPLE}</Text>
         </View>
         <Icon name="pencil" />
-      </Pressable>
+      </Target>
       {editing && (
         <RenameDialog
           title="Label this phone"

@@ -1,6 +1,6 @@
 import { Section } from '@/components/ui/section';
+import type { Scan } from '@/lib/model/scan';
 import { buildReport } from '@/lib/report/report';
-import type { Scan } from '@/lib/scan/scan';
 
 import { CategoryBar } from './category-bar';
 import { FailureRow, WarningRow } from './rows';

@@ -1,67 +1,52 @@
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
-import { space } from '@/constants/tokens';
+import { DOES_NOT_HAVE_IT } from '@/constants/wording';
 import { useApp } from '@/contexts/app-context';
-import { CATEGORIES } from '@/data/categories';
-import { useAnnouncement } from '@/hooks/use-announcement';
-import { describeCheck } from '@/lib/report/check-line';
-import { hasGrounds } from '@/lib/runner/step';
-import type { CheckDef } from '@/lib/scan/check';
-import type { Scan } from '@/lib/scan/scan';
+import type { CheckDef } from '@/data/checks/check-def';
+import { useChoices } from '@/hooks/use-choices';
+import type { CheckRecord } from '@/lib/model/record';
+import { flawsAgainstPass } from '@/lib/runner/choices';
 
-import { FindingBanner } from './finding-banner';
 import { LiveCard } from './live-card';
-import { MissingCard, SetupCard } from './obstacle-card';
-import { ReviewBanner } from './review-banner';
+import { NextStepDetail } from './next-step';
 
-const ONE_LINE_TITLE = 15;
+export function CheckBody({ check, record }: { check: CheckDef; record: CheckRecord }) {
+  const { runner } = useApp();
+  const step = useStore(runner.step);
+  const choices = useChoices(record);
 
-export function CheckHeading({ check, place }: { check: CheckDef; place: string }) {
-  useAnnouncement(`${place}. ${check.title}. ${check.instructions}`);
-  return (
-    <View style={styles.heading}>
-      <Text variant="label" tone="muted">
-        {CATEGORIES[check.category].title}
-      </Text>
-      <Text
-        variant={check.title.length > ONE_LINE_TITLE ? 'longTitle' : 'title'}
-        role="heading"
-        testID="check-title"
-        fitInset={2 * space.page}
-      >
-        {check.title}
-      </Text>
-      <Text variant="instruction" testID="instructions">
-        {check.instructions}
-      </Text>
-    </View>
-  );
-}
-
-export function CheckBody({ check, scan }: { check: CheckDef; scan: Scan }) {
-  const step = useStore(useApp().runner.host.step);
   const mayNeedToSkip =
-    step.name !== 'review' &&
-    step.name !== 'missing' &&
-    (check.kind === 'manual' || !hasGrounds(step));
+    step.name !== 'review' && step.name !== 'missing' && (check.kind === 'manual' || !choices.pass);
+  const flawIsShown = step.name === 'missing' || (step.name === 'running' && step.finding.flaw);
+  const earlier = flawIsShown ? [] : flawsAgainstPass(record);
 
   return (
     <>
-      {step.name === 'setup' ? (
-        <SetupCard check={check} setup={step.setup} />
-      ) : step.name === 'missing' ? (
-        <MissingCard {...step} />
-      ) : (
-        <LiveCard
-          check={check}
-          startLabel={step.name === 'idle' ? check.trial.startLabel : undefined}
+      <NextStepDetail record={record} />
+      {earlier.length > 0 && (
+        <Banner
+          testID="earlier-flaw"
+          icon="alert"
+          tone="warning"
+          title="Seen earlier"
+          detail={earlier.map(({ seen }) => seen).join('\n')}
         />
       )}
-      {step.name === 'running' && <FindingBanner finding={step.finding} />}
-      {step.name === 'review' && (
-        <ReviewBanner line={describeCheck(scan, check)} rerun={step.rerun} />
+      <LiveCard
+        check={check}
+        record={record}
+        blocked={step.name === 'setup' || step.name === 'missing'}
+      />
+      {choices.unavailable && (
+        <Button
+          slim
+          kind="quiet"
+          label={DOES_NOT_HAVE_IT}
+          onPress={() => runner.answer(check.id, 'unavailable')}
+        />
       )}
       {check.skipHint !== undefined && mayNeedToSkip && (
         <Text variant="small" tone="muted" centred>
@@ -71,7 +56,3 @@ export function CheckBody({ check, scan }: { check: CheckDef; scan: Scan }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: space.xs },
-});

@@ -5,8 +5,7 @@ import { ChoiceRow } from '@/components/ui/choice-row';
 import { Dialog } from '@/components/ui/dialog';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
-import { MEASURES } from '@/data/measures';
-import type { PartId } from '@/lib/scan/check';
+import { PART_TITLES, type PartId } from '@/lib/model/check';
 
 interface FailedPartsDialogProps {
   parts: PartId[];
@@ -39,12 +38,12 @@ export function FailedPartsDialog({ parts, onConfirm, onCancel }: FailedPartsDia
         {parts.map((part) => (
           <ChoiceRow
             key={part}
-            label={MEASURES[part].label}
+            label={PART_TITLES[part]}
             checked={failed.includes(part)}
             onPress={() => toggle(part)}
           >
             <Text variant="strong" style={styles.label}>
-              {MEASURES[part].label}
+              {PART_TITLES[part]}
             </Text>
           </ChoiceRow>
         ))}

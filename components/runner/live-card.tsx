@@ -1,25 +1,36 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Stage } from '@/components/surfaces/stage';
 import { Surface } from '@/components/surfaces/surface';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
-import type { CheckDef } from '@/lib/scan/check';
+import type { CheckDef } from '@/data/checks/check-def';
+import type { CheckRecord } from '@/lib/model/record';
 
 import { PartsList } from './parts-list';
 
-export function LiveCard({ check, startLabel }: { check: CheckDef; startLabel?: string }) {
-  const { host } = useApp().runner;
-  const showsPicture = useStore(host.live, ({ scene }) => scene?.surface === 'viewfinder');
+interface LiveCardProps {
+  check: CheckDef;
+  record: CheckRecord;
+  /** The check cannot run, so it has nothing to draw. */
+  blocked: boolean;
+}
 
+export function LiveCard({ check, record, blocked }: LiveCardProps) {
   return (
-    <Card lead testID="live-card" style={[styles.card, showsPicture && styles.grown]}>
-      <LiveSurface check={check} />
-      <PartsList check={check} />
-      {startLabel !== undefined && (
-        <Button label={startLabel} icon="play" onPress={host.start} style={styles.start} />
+    <Card lead testID="live-card" style={styles.card}>
+      {blocked ? (
+        <Stage>
+          <Icon name={check.icon} size={112} tone="muted" />
+        </Stage>
+      ) : (
+        <>
+          <LiveSurface check={check} />
+          <PartsList record={record} />
+        </>
       )}
     </Card>
   );
@@ -27,12 +38,10 @@ export function LiveCard({ check, startLabel }: { check: CheckDef; startLabel?: 
 
 /** The one component that renders for each sample. */
 function LiveSurface({ check }: { check: CheckDef }) {
-  const scene = useStore(useApp().runner.host.live, (live) => live.scene);
+  const scene = useStore(useApp().runner.scene);
   return scene && <Surface scene={scene} icon={check.icon} />;
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
-  grown: { flexGrow: 1 },
-  start: { marginRight: space.xs, marginBottom: space.xs },
+  card: { flexGrow: 1, justifyContent: 'center', gap: space.md },
 });

@@ -1,26 +1,17 @@
-import { useStore } from 'zustand';
-
 import { TextDialog } from '@/components/ui/text-dialog';
 import { NOTE_MAX_LENGTH } from '@/constants/limits';
 import { useApp } from '@/contexts/app-context';
 import { checkById } from '@/data/checks';
-import { noteOf } from '@/lib/runner/create-runner';
-import type { CheckId } from '@/lib/scan/check';
-import type { Scan } from '@/lib/scan/scan';
+import type { CheckRecord } from '@/lib/model/record';
 
-interface NoteDialogProps {
-  scan: Scan;
-  checkId: CheckId;
-  onClose(): void;
-}
-
-export function NoteDialog({ scan, checkId, onClose }: NoteDialogProps) {
+export function NoteDialog({ record, onClose }: { record: CheckRecord; onClose(): void }) {
   const { runner } = useApp();
-  const note = useStore(runner.store, ({ drafts }) => noteOf(scan, drafts, checkId));
+  const { checkId, note } = record;
 
   return (
     <TextDialog
       multiline
+      keptOnBack
       title={checkById(checkId).title}
       label="Note"
       placeholder="What did you notice?"

@@ -1,14 +1,13 @@
-import { useStore } from 'zustand';
-
 import { Banner } from '@/components/ui/banner';
 import { useApp } from '@/contexts/app-context';
 import { checkById } from '@/data/checks';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSettingsLink } from '@/hooks/use-settings-link';
-import type { Interruption } from '@/lib/runner/step';
-import type { CheckId } from '@/lib/scan/check';
+import type { Scan } from '@/lib/model/scan';
+import type { Interruption } from '@/lib/scan/leave-check';
+import { type Notice, noticesOf } from '@/lib/scan/notices';
 
-const ENDINGS: Record<Interruption, string> = {
+const WORDS: Record<Interruption, string> = {
   permission_denied: 'skipped (permission denied)',
   timeout: 'skipped (timeout)',
   unavailable: 'unavailable on this phone',
@@ -16,28 +15,19 @@ const ENDINGS: Record<Interruption, string> = {
 
 const SILENCE = 'No reading came in time. If you know that the part is dead, go back and fail it.';
 
-/** Names the checks that the runner moved on from by itself. */
-export function Notices() {
-  const notices = useStore(useApp().runner.store, (state) => state.notices);
-  const interruptions = new Set(notices.map(({ interruption }) => interruption));
-
-  return [...interruptions].map((interruption) => (
-    <Notice
-      key={interruption}
-      interruption={interruption}
-      checkIds={notices
-        .filter((each) => each.interruption === interruption)
-        .map((each) => each.checkId)}
-    />
-  ));
+/** Names the checks that the runner moved on from by itself: the `fresh` ones, or the older ones. */
+export function Notices({ scan, fresh }: { scan: Scan; fresh: boolean }) {
+  return noticesOf(scan)
+    .filter((notice) => notice.fresh === fresh)
+    .map((notice) => <NoticeBanner key={notice.interruption} {...notice} />);
 }
 
-function Notice({ interruption, checkIds }: { interruption: Interruption; checkIds: CheckId[] }) {
+function NoticeBanner({ interruption, checkIds, fresh }: Notice) {
   const { runner } = useApp();
   const settings = useSettingsLink('appSettings');
-  const title = `${checkIds.map((id) => checkById(id).title).join(', ')}: ${ENDINGS[interruption]}`;
+  const title = `${checkIds.map((id) => checkById(id).title).join(', ')}: ${WORDS[interruption]}`;
   const tryAgain = { label: 'Try again', onPress: () => runner.tryAgain(checkIds) };
-  useAnnouncement(title);
+  useAnnouncement(fresh ? title : undefined);
 
   return (
     <Banner

@@ -1,75 +1,73 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
-import { choicesFor } from '@/lib/runner/choices';
-import { availableParts } from '@/lib/runner/parts';
-import type { CheckDef, PartId } from '@/lib/scan/check';
-import type { CheckResult } from '@/lib/scan/scan';
+import { useChoices } from '@/hooks/use-choices';
+import { useRoom } from '@/hooks/use-room';
+import type { CheckRecord } from '@/lib/model/record';
+import { partsToTry } from '@/lib/scan/parts';
 
 import { FailedPartsDialog } from './failed-parts-dialog';
 
-export function OutcomeButtons({ check, earlier }: { check: CheckDef; earlier?: CheckResult }) {
-  const { runner, detection } = useApp();
-  const resting = useStore(runner.store, (state) => state.resting);
-  const choices = choicesFor(check, useStore(runner.host.step), earlier);
-  const [suspects, setSuspects] = useState<PartId[] | null>(null);
+export function OutcomeButtons({ record }: { record: CheckRecord }) {
+  const { runner } = useApp();
+  const choices = useChoices(record);
+  const { short } = useRoom();
+  const [failing, setFailing] = useState<CheckRecord | null>(null);
+  const { checkId } = record;
 
   function fail() {
-    const parts = availableParts(check, detection.getState().availability?.[check.id]);
-    if (parts.length > 1) setSuspects(parts);
-    else runner.answer('fail', check.parts && parts);
+    const parts = partsToTry(record);
+    if (parts.length > 1) setFailing(record);
+    else runner.answer(checkId, 'fail', parts);
   }
 
   return (
-    <>
+    <View style={[styles.answers, short && styles.oneRow]}>
       <Button
         label="Pass"
         icon="check-bold"
         kind={choices.prefilled === 'pass' ? 'positive' : 'inviting'}
         disabled={!choices.pass}
-        resting={resting}
-        onPress={() => runner.answer('pass')}
+        onPress={() => runner.answer(checkId, 'pass')}
+        style={short ? styles.share : styles.whole}
       />
-      <View style={styles.row}>
-        <Button
-          label="Fail"
-          icon="close-thick"
-          {...(choices.prefilled === 'fail'
-            ? { kind: 'danger' }
-            : { kind: 'quiet', iconTone: 'fail' })}
-          resting={resting}
-          onPress={fail}
-          style={styles.half}
-        />
-        <Button
-          label="Skip"
-          icon="skip-next"
-          kind="quiet"
-          disabled={!choices.skipped}
-          resting={resting}
-          onPress={() => runner.answer('skipped')}
-          style={styles.half}
-        />
-      </View>
-      {suspects && (
+      <Button
+        label="Fail"
+        icon="close-thick"
+        {...(choices.prefilled === 'fail'
+          ? { kind: 'danger' }
+          : { kind: 'quiet', iconTone: 'fail' })}
+        onPress={fail}
+        style={styles.share}
+      />
+      <Button
+        label="Skip"
+        icon="skip-next"
+        kind="quiet"
+        disabled={!choices.skipped}
+        onPress={() => runner.answer(checkId, 'skipped')}
+        style={styles.share}
+      />
+      {failing && (
         <FailedPartsDialog
-          parts={suspects}
+          parts={partsToTry(failing)}
           onConfirm={(failed) => {
-            setSuspects(null);
-            runner.answer('fail', failed);
+            setFailing(null);
+            runner.answer(failing.checkId, 'fail', failed);
           }}
-          onCancel={() => setSuspects(null)}
+          onCancel={() => setFailing(null)}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md },
-  half: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  oneRow: { flexWrap: 'nowrap', gap: space.sm + 2 },
+  whole: { width: '100%' },
+  share: { flex: 1, gap: space.xs, paddingHorizontal: 0 },
 });

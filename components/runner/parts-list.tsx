@@ -1,65 +1,69 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
+import { space, stroke } from '@/constants/tokens';
+import { DOES_NOT_HAVE_IT } from '@/constants/wording';
 import { useApp } from '@/contexts/app-context';
-import { describeMeasure } from '@/data/measures';
+import { useVerdict } from '@/hooks/use-choices';
 import { usePalette } from '@/hooks/use-palette';
-import { useStacked } from '@/hooks/use-stacked';
-import { isAvailable } from '@/lib/availability/verdict';
-import type { CheckDef, CheckId, PartId } from '@/lib/scan/check';
+import { PART_TITLES, type PartId } from '@/lib/model/check';
+import { type CheckRecord, type PartRecord, partsOf } from '@/lib/model/record';
+import { canDisownPart } from '@/lib/runner/choices';
 
-const MARKS = {
-  tried: { name: 'check-circle', tone: 'pass' },
-  pass: { name: 'check-circle', tone: 'pass' },
-  fail: { name: 'close-circle', tone: 'fail' },
-  not_tried: { name: 'circle-outline', tone: 'muted' },
-  unavailable: { name: 'cancel', tone: 'muted' },
-} as const;
+function lookOf({ presence, tried, outcome }: PartRecord, flaw?: string) {
+  if (outcome === 'fail') return { name: 'close-circle', tone: 'fail', words: 'Failed' } as const;
+  if (flaw) return { name: 'alert', tone: 'warning', words: flaw } as const;
+  if (tried)
+    return { name: 'check-circle', tone: 'pass', words: outcome ? 'Passed' : 'Tried' } as const;
+  if (presence === 'disowned')
+    return { name: 'cancel', tone: 'muted', words: 'None, on your word' } as const;
+  if (presence === 'unavailable')
+    return { name: 'cancel', tone: 'muted', words: 'Unavailable' } as const;
+  return { name: 'circle-outline', tone: 'muted', words: 'Not tried' } as const;
+}
 
-export function PartsList({ check }: { check: CheckDef }) {
-  if (!check.parts) return null;
+export function PartsList({ record }: { record: CheckRecord }) {
+  const parts = partsOf(record);
+  if (parts.length === 0) return null;
   return (
     <View style={styles.list}>
-      {check.parts.map(({ id }) => (
-        <PartRow key={id} checkId={check.id} part={id} />
+      {parts.map((part) => (
+        <PartRow key={part.id} record={record} part={part} />
       ))}
     </View>
   );
 }
 
-function PartRow({ checkId, part }: { checkId: CheckId; part: PartId }) {
-  const { runner, detection } = useApp();
+function PartRow({ record, part }: { record: CheckRecord; part: PartRecord & { id: PartId } }) {
+  const { runner } = useApp();
   const palette = usePalette();
-  const stacked = useStacked();
-  const verdict = useStore(detection, ({ availability }) => availability?.[checkId]?.parts[part]);
-  const entry = useStore(runner.host.live, ({ measured }) => measured[part]);
-  const action = useStore(runner.host.step, (step) =>
-    step.name === 'running' ? step.finding.actions?.find((each) => each.part === part) : undefined,
-  );
-  const state = entry ?? (isAvailable(verdict) ? 'not_tried' : 'unavailable');
-  const { label, text } = describeMeasure(part, state);
-  const unreported = verdict?.kind === 'not_reported';
+  const verdict = useVerdict(record.checkId);
+  const { words, ...mark } = lookOf(part, record.flaws.find((flaw) => flaw.part === part.id)?.seen);
+  const disowned = part.presence === 'disowned';
+  const label = disowned ? 'It does have it' : DOES_NOT_HAVE_IT;
 
   return (
-    <View testID={`part-${part}`} style={[styles.row, { borderColor: palette.line }]}>
-      <Icon {...MARKS[state]} size={20} />
-      <View accessible style={styles.words}>
-        <Text variant="smallStrong">{label}</Text>
-        <Text variant="small" tone={unreported ? 'warning' : 'muted'}>
-          {unreported ? verdict.reason : text}
-        </Text>
+    <View testID={`part-${part.id}`} style={[styles.part, { borderColor: palette.line }]}>
+      <View accessible style={styles.row}>
+        <Icon {...mark} size={20} />
+        <View style={styles.words}>
+          <Text variant="smallStrong">{PART_TITLES[part.id]}</Text>
+          <Text variant="small" tone={mark.tone === 'warning' ? 'warning' : 'muted'}>
+            {words}
+          </Text>
+        </View>
       </View>
-      {action && (
+      {canDisownPart(record, part.id, verdict) && (
         <Button
-          kind="outline"
-          label="Try"
-          spokenLabel={action.label}
-          onPress={action.onPress}
-          style={[styles.action, stacked && styles.ownLine]}
+          key={label}
+          slim
+          kind="link"
+          label={label}
+          spokenLabel={`${PART_TITLES[part.id]}: ${label}`}
+          onPress={() => runner.disownPart(record.checkId, part.id, !disowned)}
+          style={styles.disown}
         />
       )}
     </View>
@@ -68,16 +72,8 @@ function PartRow({ checkId, part }: { checkId: CheckId; part: PartId }) {
 
 const styles = StyleSheet.create({
   list: { gap: 6 },
-  row: {
-    flexWrap: 'wrap',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingTop: 6,
-    borderTopWidth: stroke.quiet,
-  },
-  ownLine: { width: '100%' },
-  action: { minHeight: TOUCH_TARGET },
+  part: { paddingTop: 6, borderTopWidth: stroke.quiet },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   words: {
     flex: 1,
     flexDirection: 'row',
@@ -85,4 +81,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.md,
   },
+  disown: { marginBottom: -space.sm },
 });

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { fills } from '@/constants/palettes';
 import { usePalette } from '@/hooks/use-palette';
-import type { CheckId } from '@/lib/scan/check';
-import { resultOf, type Scan } from '@/lib/scan/scan';
+import type { CheckId } from '@/lib/model/check';
+import { recordOf, type Scan } from '@/lib/model/scan';
 
 /** One block a check. Height as well as colour tells the outcomes apart. */
 export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId }) {
@@ -25,7 +25,7 @@ export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId 
           key={id}
           style={[
             styles.block,
-            looks[id === checkId ? 'current' : (resultOf(scan, id)?.outcome ?? 'ahead')],
+            looks[id === checkId ? 'current' : (recordOf(scan, id).outcome ?? 'ahead')],
           ]}
         />
       ))}

@@ -4,8 +4,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
-import type { CheckId } from '@/lib/scan/check';
-import type { Scan } from '@/lib/scan/scan';
+import type { CheckId } from '@/lib/model/check';
+import type { Scan } from '@/lib/model/scan';
 
 import { ProgressStrip } from './progress-strip';
 

@@ -1,7 +1,7 @@
 import { Badge } from '@/components/ui/badge';
 import { NOT_ENOUGH_TESTS } from '@/constants/wording';
 import { GRADES } from '@/data/grades';
-import type { Grade } from '@/lib/scan/scan';
+import type { Grade } from '@/lib/model/scan';
 
 /** Never shown without `Coverage` beside it. */
 export function GradeBadge({ grade }: { grade: Grade | null }) {

@@ -10,7 +10,7 @@ import type { IconName } from '@/constants/icons';
 import { space, stroke } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { usePalette } from '@/hooks/use-palette';
-import type { Appearance } from '@/lib/storage/repository';
+import type { Appearance } from '@/lib/model/prefs';
 
 const OPTIONS: { value: Appearance; title: string; icon: IconName }[] = [
   { value: 'system', title: 'System', icon: 'cellphone-cog' },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { STAGE_HEIGHT } from './stage';
+import { LEAST_HEIGHT, STAGE_HEIGHT } from './stage';
 
 export const CHART_WIDTH = 300;
 
@@ -9,14 +10,20 @@ export const CHART_WIDTH = 300;
 export function Chart({ children }: { children: ReactNode }) {
   const viewBox = `0 ${-STAGE_HEIGHT / 2} ${CHART_WIDTH} ${STAGE_HEIGHT}`;
   return (
-    <Svg
-      width="100%"
-      height={STAGE_HEIGHT}
-      viewBox={viewBox}
-      preserveAspectRatio="none"
-      aria-hidden
-    >
-      {children}
-    </Svg>
+    <View aria-hidden style={styles.chart}>
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={viewBox}
+        preserveAspectRatio="none"
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Svg>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1, minHeight: LEAST_HEIGHT },
+});

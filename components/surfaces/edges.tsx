@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { fills, ON_FILL } from '@/constants/palettes';
 import { space } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
-import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/edge-grid';
+import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/display/edge-grid';
 
 import { Cover } from './cover';
 import { Stage, STAGE_HEIGHT } from './stage';

@@ -1,8 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { radius, space, stroke } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
@@ -32,7 +33,7 @@ export function Fills({ fills, cover }: SurfaceProps<'fills'>) {
             key={cover.index}
             title={`${showing.name} · ${cover.index + 1} of ${fills.length}`}
           />
-          <Pressable
+          <Target
             testID="fill"
             role="button"
             aria-label={`${showing.name} screen. Next`}

@@ -4,11 +4,12 @@ import { G, Path } from 'react-native-svg';
 import { Icon } from '@/components/ui/icon';
 import { fills } from '@/constants/palettes';
 import { usePalette } from '@/hooks/use-palette';
+import { useRoom } from '@/hooks/use-room';
 import { useStacked } from '@/hooks/use-stacked';
 import { clamp } from '@/utils/numbers';
 
 import { Figure, isNumeric, Readouts } from './readouts';
-import { pointAt, spoke, Stage } from './stage';
+import { pointAt, spoke, Stage, STAGE_HEIGHT } from './stage';
 import type { SurfaceProps } from './surface-props';
 
 const RADIUS = 100;
@@ -30,13 +31,14 @@ const SEAMS = Array.from({ length: 19 }, (_, index) => notch((index + 1) / 20, 1
 export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
   const palette = usePalette();
   const stacked = useStacked();
+  const { short } = useRoom();
   const [first, ...rest] = readouts;
-  const inside = first && isNumeric(first) && !stacked ? first : undefined;
+  const inside = first && isNumeric(first) && !stacked && !short ? first : undefined;
   const overLimit = limit !== undefined && share > limit;
 
   return (
     <>
-      <View>
+      <View style={[styles.dial, inside && styles.roomForFigure]}>
         <Stage
           drawing={
             <G transform={`translate(0 ${DROP})`} fill="none" strokeWidth={20}>
@@ -48,11 +50,19 @@ export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
               )}
             </G>
           }
-        />
-        <View style={[StyleSheet.absoluteFill, styles.inside]}>
-          <Icon name={icon} size={inside ? 40 : 72} />
-          {inside && <Figure readout={inside} />}
-        </View>
+        >
+          {!inside && (
+            <View style={styles.inside}>
+              <Icon name={icon} size={72} />
+            </View>
+          )}
+        </Stage>
+        {inside && (
+          <View style={[StyleSheet.absoluteFill, styles.inside]}>
+            <Icon name={icon} size={40} />
+            <Figure readout={inside} />
+          </View>
+        )}
       </View>
       <Readouts readouts={inside ? rest : readouts} />
     </>
@@ -60,5 +70,7 @@ export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
 }
 
 const styles = StyleSheet.create({
+  dial: { flexGrow: 1 },
+  roomForFigure: { minHeight: STAGE_HEIGHT },
   inside: { alignItems: 'center', justifyContent: 'center', gap: 4, paddingTop: DROP + 8 },
 });

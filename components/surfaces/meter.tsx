@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
-import { METER_BARS } from '@/lib/trials/microphone';
+import { METER_BARS } from '@/lib/trials/audio/microphone';
 
 import { Chart, CHART_WIDTH } from './chart';
 import { Caption, STAGE_HEIGHT } from './stage';

@@ -4,8 +4,8 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palettes';
 import { space } from '@/constants/tokens';
 import { useStacked } from '@/hooks/use-stacked';
-import type { Vector } from '@/lib/phone/sessions';
-import type { Readout } from '@/lib/runner/scene';
+import type { Vector } from '@/lib/model/hardware';
+import type { Readout } from '@/lib/trials/readout';
 import { formatNumber } from '@/utils/format';
 
 export const isNumeric = ({ figure }: Readout) => !/[a-z]/i.test(figure);

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { IconName } from '@/constants/icons';
-import type { Scene, Scenes } from '@/lib/runner/scene';
+import type { Scene, Scenes } from '@/lib/trials/scene';
 
 import { Dial } from './dial';
 import { Edges } from './edges';

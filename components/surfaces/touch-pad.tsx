@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { radius, stroke } from '@/constants/tokens';
-import { describeMeasure } from '@/data/measures';
 import { usePalette } from '@/hooks/use-palette';
+import { describeMeasure } from '@/lib/model/measures';
 
 import { Readouts } from './readouts';
 import type { SurfaceProps } from './surface-props';

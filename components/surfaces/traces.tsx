@@ -1,8 +1,8 @@
 import { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
-import type { Vector } from '@/lib/phone/sessions';
-import { TRACE_SAMPLES } from '@/lib/trials/motion';
+import type { Vector } from '@/lib/model/hardware';
+import { TRACE_SAMPLES } from '@/lib/trials/sensors/motion';
 
 import { Chart, CHART_WIDTH } from './chart';
 import { AXES, axisReadouts, Readouts } from './readouts';

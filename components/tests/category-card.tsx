@@ -9,8 +9,8 @@ import { useApp } from '@/contexts/app-context';
 import { CATEGORIES } from '@/data/categories';
 import { CHECKS } from '@/data/checks';
 import { usePalette } from '@/hooks/use-palette';
-import { type Availability, isAvailable } from '@/lib/availability/verdict';
-import type { Category } from '@/lib/scan/check';
+import type { Category } from '@/lib/model/check';
+import { type Availability, isAvailable } from '@/lib/model/verdict';
 
 import { CategoryHead } from './category-head';
 import { CheckChoice } from './check-choice';

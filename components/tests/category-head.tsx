@@ -1,6 +1,7 @@
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
+import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { CATEGORIES } from '@/data/categories';
@@ -8,8 +9,8 @@ import { usePalette } from '@/hooks/use-palette';
 import { useStacked } from '@/hooks/use-stacked';
 import { useTypeStyle } from '@/hooks/use-type-style';
 import { tally } from '@/lib/availability/describe';
-import type { CheckVerdict } from '@/lib/availability/verdict';
-import type { Category } from '@/lib/scan/check';
+import type { Category } from '@/lib/model/check';
+import type { CheckVerdict } from '@/lib/model/verdict';
 
 const ICON_ROOM = 24 + space.md;
 /** "Connectivity", the longest word in a title, is this many times as wide as its font size. */
@@ -46,7 +47,7 @@ export function CategoryHead({
   const warning = notReported > 0 && `${notReported} not reported`;
 
   return (
-    <Pressable
+    <Target
       role="button"
       aria-label={[title, ...counts, warning].filter(Boolean).join(', ')}
       aria-expanded={expanded}
@@ -66,7 +67,7 @@ export function CategoryHead({
         )}
       </View>
       <Icon name={expanded ? 'chevron-up' : 'chevron-down'} tone="ink" />
-    </Pressable>
+    </Target>
   );
 }
 

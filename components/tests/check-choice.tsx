@@ -6,11 +6,11 @@ import { Text } from '@/components/ui/text';
 import { fills } from '@/constants/palettes';
 import { space, stroke } from '@/constants/tokens';
 import { NOT_REPORTED } from '@/constants/wording';
+import type { CheckDef } from '@/data/checks/check-def';
 import { usePalette } from '@/hooks/use-palette';
 import { useTypeStyle } from '@/hooks/use-type-style';
 import { explain, involves } from '@/lib/availability/describe';
-import { type CheckVerdict, isAvailable } from '@/lib/availability/verdict';
-import type { CheckDef } from '@/lib/scan/check';
+import { type CheckVerdict, isAvailable } from '@/lib/model/verdict';
 
 /** The screen width that the margins, the card and the check box take. */
 const INSET = 2 * (space.page + space.lg) + 24 + space.md;

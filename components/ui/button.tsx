@@ -1,10 +1,4 @@
-import {
-  ActivityIndicator,
-  Pressable,
-  type StyleProp,
-  StyleSheet,
-  type ViewStyle,
-} from 'react-native';
+import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { fills, ON_FILL, type Palette, type Tone } from '@/constants/palettes';
@@ -13,6 +7,7 @@ import { usePalette } from '@/hooks/use-palette';
 import { useStacked } from '@/hooks/use-stacked';
 
 import { Icon } from './icon';
+import { Target } from './target';
 import { Text } from './text';
 
 interface Look {
@@ -41,8 +36,8 @@ export interface ButtonProps {
   icon?: IconName;
   iconTone?: Tone;
   disabled?: boolean;
-  /** Ignores presses for a moment, without the flicker of looking disabled. */
-  resting?: boolean;
+  /** For a step on the way, which must not outweigh the screen's own actions. */
+  slim?: boolean;
   busy?: boolean;
   /** Read out in place of the label, where the label needs its surroundings to make sense. */
   spokenLabel?: string;
@@ -57,14 +52,15 @@ export function Button(props: ButtonProps) {
   const iconColour = iconTone && !disabled ? palette[iconTone] : look.text;
 
   return (
-    <Pressable
+    <Target
       role="button"
       aria-label={props.spokenLabel ?? label}
       aria-busy={busy}
-      disabled={disabled || busy || props.resting}
+      disabled={disabled || busy}
       onPress={() => props.onPress()}
       style={({ pressed }) => [
         styles.button,
+        props.slim && styles.slim,
         kind === 'link' && styles.link,
         { backgroundColor: look.fill, borderColor: look.border },
         look.shadow !== undefined &&
@@ -75,10 +71,14 @@ export function Button(props: ButtonProps) {
     >
       {busy && <ActivityIndicator color={look.text} aria-hidden />}
       {icon && !busy && !stacked && <Icon name={icon} size={20} colour={iconColour} />}
-      <Text variant="button" centred style={[styles.label, { color: look.text }]}>
+      <Text
+        variant={props.slim ? 'slimButton' : 'button'}
+        centred
+        style={[styles.label, { color: look.text }]}
+      >
         {label}
       </Text>
-    </Pressable>
+    </Target>
   );
 }
 
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     borderWidth: stroke.button,
     borderRadius: radius.control,
   },
+  slim: { minHeight: TOUCH_TARGET, borderWidth: stroke.quiet, paddingHorizontal: space.xs },
   link: { minHeight: TOUCH_TARGET, borderWidth: 0, paddingHorizontal: space.sm },
   sunk: { transform: [{ translateX: SHADOW_OFFSET }, { translateY: SHADOW_OFFSET }] },
   label: { flexShrink: 1 },

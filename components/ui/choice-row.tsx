@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
+import { Target } from './target';
 
 interface ChoiceRowProps {
   role?: 'checkbox' | 'radio';
@@ -32,7 +33,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
   const palette = usePalette();
 
   return (
-    <Pressable
+    <Target
       role={role}
       aria-label={label}
       aria-checked={checked}
@@ -47,7 +48,7 @@ export function ChoiceRow(props: ChoiceRowProps) {
     >
       <Icon name={markOf(props)} tone={disabled ? 'muted' : checked ? 'brand' : 'ink'} />
       {children}
-    </Pressable>
+    </Target>
   );
 }
 

@@ -21,6 +21,14 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+export const discardAction = (onPress: () => void): ButtonProps => ({
+  label: 'Discard',
+  kind: 'quiet',
+  icon: 'delete',
+  iconTone: 'fail',
+  onPress,
+});
+
 /** Open for as long as it is mounted. */
 export function Dialog({ title, message, actions, onDismiss, children }: DialogProps) {
   const palette = usePalette();

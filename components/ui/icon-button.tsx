@@ -1,4 +1,4 @@
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/palettes';
@@ -6,6 +6,7 @@ import { radius, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Icon } from './icon';
+import { Target } from './target';
 
 interface IconButtonProps {
   icon: IconName;
@@ -26,7 +27,7 @@ export function IconButton({
 }: IconButtonProps) {
   const palette = usePalette();
   return (
-    <Pressable
+    <Target
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -38,7 +39,7 @@ export function IconButton({
       ]}
     >
       <Icon name={icon} size={26} tone={disabled ? 'line' : tone} />
-    </Pressable>
+    </Target>
   );
 }
 

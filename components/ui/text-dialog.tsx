@@ -13,6 +13,8 @@ interface TextDialogProps {
   limit: number;
   initial: string | null;
   multiline?: boolean;
+  /** Back keeps what was typed, so that only Cancel drops it. */
+  keptOnBack?: boolean;
   /** Why the last attempt to keep the text failed. */
   error?: string;
   /** Blank text arrives as null. */
@@ -25,6 +27,7 @@ export function TextDialog({
   title,
   initial,
   error,
+  keptOnBack,
   onSubmit,
   onCancel,
   ...field
@@ -38,8 +41,7 @@ export function TextDialog({
   return (
     <Dialog
       title={title}
-      // Back keeps what was typed; only Cancel drops it.
-      onDismiss={blankToNull(text) === initial ? onCancel : submit}
+      onDismiss={keptOnBack ? submit : onCancel}
       actions={[
         { label: 'OK', onPress: submit, disabled: !fits },
         { label: 'Cancel', kind: 'link', onPress: onCancel },

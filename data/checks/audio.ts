@@ -1,6 +1,4 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { meterMicrophone, recordAndPlay } from '@/lib/trials/microphone';
-import { playTone } from '@/lib/trials/tone';
+import type { CheckDef } from './check-def';
 
 export const AUDIO_CHECKS: CheckDef[] = [
   {
@@ -14,7 +12,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 3,
     requires: ['speaker'],
-    trial: playTone('speaker', 'Were both tones clear?'),
+    trial: { name: 'tone', output: 'speaker', question: 'Were both tones clear?' },
   },
   {
     id: 'audio.earpiece',
@@ -27,7 +25,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['earpiece'],
-    trial: playTone('earpiece', 'Were the tones clear at your ear?'),
+    trial: { name: 'tone', output: 'earpiece', question: 'Were the tones clear at your ear?' },
   },
   {
     id: 'audio.microphone',
@@ -40,7 +38,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     weight: 3,
     requires: ['microphone'],
     permission: 'microphone',
-    trial: meterMicrophone,
+    trial: { name: 'microphone' },
   },
   {
     id: 'audio.playback',
@@ -54,7 +52,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['microphone', 'speaker'],
     permission: 'microphone',
-    trial: recordAndPlay,
+    trial: { name: 'playback' },
   },
   {
     id: 'audio.wired',
@@ -68,7 +66,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 1,
     requires: ['wiredAudio'],
-    trial: playTone('wired', 'Was each side clear?'),
+    trial: { name: 'tone', output: 'wired', question: 'Was each side clear?' },
   },
   {
     id: 'audio.bluetooth',
@@ -82,6 +80,6 @@ export const AUDIO_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 1,
     requires: ['bluetoothAudio'],
-    trial: playTone('bluetooth', 'Were both tones clear?'),
+    trial: { name: 'tone', output: 'bluetooth', question: 'Were both tones clear?' },
   },
 ];

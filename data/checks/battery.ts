@@ -1,7 +1,4 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { readCharge, readTemperature, readVoltage } from '@/lib/trials/battery';
-import { connectComputer, detectChargers } from '@/lib/trials/plugs';
-import { readMemory, tryStorage } from '@/lib/trials/system';
+import type { CheckDef } from './check-def';
 
 export const BATTERY_CHECKS: CheckDef[] = [
   {
@@ -14,7 +11,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['battery'],
-    trial: readCharge,
+    trial: { name: 'charge' },
   },
   {
     id: 'battery.temperature',
@@ -27,7 +24,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['batteryTemperature'],
-    trial: readTemperature,
+    trial: { name: 'temperature' },
   },
   {
     id: 'battery.voltage',
@@ -41,7 +38,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['batteryVoltage'],
-    trial: readVoltage,
+    trial: { name: 'voltage' },
   },
   {
     id: 'battery.charging',
@@ -59,7 +56,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
       { id: 'cable', requires: 'cableCharging' },
       { id: 'pad', requires: 'wirelessCharging' },
     ],
-    trial: detectChargers,
+    trial: { name: 'chargers' },
   },
   {
     id: 'battery.usb',
@@ -73,7 +70,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: [],
-    trial: connectComputer,
+    trial: { name: 'computer' },
   },
   {
     id: 'battery.storage',
@@ -86,7 +83,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: [],
-    trial: tryStorage,
+    trial: { name: 'storage' },
   },
   {
     id: 'battery.memory',
@@ -99,6 +96,6 @@ export const BATTERY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['memory'],
-    trial: readMemory,
+    trial: { name: 'memory' },
   },
 ];

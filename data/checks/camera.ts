@@ -1,6 +1,4 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { fireFlash, previewCamera } from '@/lib/trials/camera';
-import { tryLenses } from '@/lib/trials/lenses';
+import type { CheckDef } from './check-def';
 
 export const CAMERA_CHECKS: CheckDef[] = [
   {
@@ -15,7 +13,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 3,
     requires: ['rearCamera'],
     permission: 'camera',
-    trial: previewCamera('main', 'Is the picture sharp and clean?'),
+    trial: { name: 'preview', lens: 'main', question: 'Is the picture sharp and clean?' },
   },
   {
     id: 'camera.front',
@@ -28,7 +26,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['frontCamera'],
     permission: 'camera',
-    trial: previewCamera('front', 'Is the picture sharp and clean?'),
+    trial: { name: 'preview', lens: 'front', question: 'Is the picture sharp and clean?' },
   },
   {
     id: 'camera.lenses',
@@ -46,7 +44,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
       { id: 'telephoto', requires: 'telephoto' },
     ],
     permission: 'camera',
-    trial: tryLenses,
+    trial: { name: 'lenses' },
   },
   {
     id: 'camera.autofocus',
@@ -60,7 +58,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['rearCamera', 'autofocus'],
     permission: 'camera',
-    trial: previewCamera('main', 'Did both near and far turn sharp?'),
+    trial: { name: 'preview', lens: 'main', question: 'Did both near and far turn sharp?' },
   },
   {
     id: 'camera.flash',
@@ -74,7 +72,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 1,
     requires: ['rearCamera', 'flash'],
     permission: 'camera',
-    trial: fireFlash,
+    trial: { name: 'flash' },
   },
   {
     id: 'camera.torch',
@@ -88,6 +86,11 @@ export const CAMERA_CHECKS: CheckDef[] = [
     weight: 1,
     requires: ['rearCamera', 'torch'],
     permission: 'camera',
-    trial: previewCamera('main', 'Is the light bright and steady?', { torch: true }),
+    trial: {
+      name: 'preview',
+      lens: 'main',
+      question: 'Is the light bright and steady?',
+      torch: true,
+    },
   },
 ];

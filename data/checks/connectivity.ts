@@ -1,7 +1,4 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { findPosition } from '@/lib/trials/gps';
-import { discoverBluetooth, findTag } from '@/lib/trials/nearby';
-import { joinNetwork, offerHotspot } from '@/lib/trials/networks';
+import type { CheckDef } from './check-def';
 
 export const CONNECTIVITY_CHECKS: CheckDef[] = [
   {
@@ -17,7 +14,12 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: ['wifi'],
-    trial: joinNetwork('wifi', { partner: 'router-wireless', name: 'a Wi-Fi network' }),
+    trial: {
+      name: 'network',
+      network: 'wifi',
+      partner: 'router-wireless',
+      sought: 'a Wi-Fi network',
+    },
   },
   {
     id: 'connectivity.mobile',
@@ -31,7 +33,12 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: ['mobileNetwork'],
-    trial: joinNetwork('mobile', { partner: 'radio-tower', name: 'a mobile network' }),
+    trial: {
+      name: 'network',
+      network: 'mobile',
+      partner: 'radio-tower',
+      sought: 'a mobile network',
+    },
   },
   {
     id: 'connectivity.hotspot',
@@ -45,7 +52,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'manual',
     weight: 1,
     requires: ['hotspot'],
-    trial: offerHotspot,
+    trial: { name: 'hotspot' },
   },
   {
     id: 'connectivity.bluetooth',
@@ -60,7 +67,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['bluetooth'],
     permission: 'bluetooth',
-    trial: discoverBluetooth,
+    trial: { name: 'bluetooth' },
   },
   {
     id: 'connectivity.gps',
@@ -75,7 +82,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     weight: 2,
     requires: ['gps'],
     permission: 'location',
-    trial: findPosition,
+    trial: { name: 'gps' },
   },
   {
     id: 'connectivity.nfc',
@@ -90,6 +97,6 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['nfc'],
-    trial: findTag,
+    trial: { name: 'nfc' },
   },
 ];

@@ -1,7 +1,4 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { unlockWith } from '@/lib/trials/biometrics';
-import { pulseMotor, watchButtons } from '@/lib/trials/controls';
-import { readCard, readThermalState } from '@/lib/trials/system';
+import type { CheckDef } from './check-def';
 
 export const CONTROLS_CHECKS: CheckDef[] = [
   {
@@ -14,7 +11,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['vibration'],
-    trial: pulseMotor,
+    trial: { name: 'motor' },
   },
   {
     id: 'controls.buttons',
@@ -32,7 +29,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
       { id: 'volumeDown', requires: 'volumeButtons' },
       { id: 'power', requires: 'powerButton' },
     ],
-    trial: watchButtons,
+    trial: { name: 'buttons' },
   },
   {
     id: 'controls.fingerprint',
@@ -47,7 +44,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['fingerprint'],
-    trial: unlockWith('fingerprint'),
+    trial: { name: 'unlock', method: 'fingerprint' },
   },
   {
     id: 'controls.face',
@@ -61,7 +58,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: ['face'],
-    trial: unlockWith('face'),
+    trial: { name: 'unlock', method: 'face' },
   },
   {
     id: 'controls.sdcard',
@@ -73,7 +70,7 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['sdCard'],
-    trial: readCard,
+    trial: { name: 'card' },
   },
   {
     id: 'controls.thermal',
@@ -85,6 +82,6 @@ export const CONTROLS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['thermalState'],
-    trial: readThermalState,
+    trial: { name: 'thermal' },
   },
 ];

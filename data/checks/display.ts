@@ -1,7 +1,8 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { sweepBrightness } from '@/lib/trials/brightness';
-import { plainFill, showFills } from '@/lib/trials/fills';
-import { countFingers, traceEdges } from '@/lib/trials/touch';
+import type { Fill } from '@/lib/trials/display/scenes';
+
+import type { CheckDef } from './check-def';
+
+const plainFill = (name: string, colour: string): Fill => ({ name, colours: [colour, colour] });
 
 export const DISPLAY_CHECKS: CheckDef[] = [
   {
@@ -15,13 +16,18 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'manual',
     weight: 3,
     requires: [],
-    trial: showFills('Show the colours', 'Was every colour clean?', [
-      plainFill('Red', '#FF0000'),
-      plainFill('Green', '#00FF00'),
-      plainFill('Blue', '#0000FF'),
-      plainFill('White', '#FFFFFF'),
-      plainFill('Black', '#000000'),
-    ]),
+    trial: {
+      name: 'fills',
+      startLabel: 'Show the colours',
+      question: 'Was every colour clean?',
+      fills: [
+        plainFill('Red', '#FF0000'),
+        plainFill('Green', '#00FF00'),
+        plainFill('Blue', '#0000FF'),
+        plainFill('White', '#FFFFFF'),
+        plainFill('Black', '#000000'),
+      ],
+    },
   },
   {
     id: 'display.edges',
@@ -34,7 +40,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: [],
-    trial: traceEdges,
+    trial: { name: 'edges' },
   },
   {
     id: 'display.multitouch',
@@ -46,7 +52,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['multitouch'],
-    trial: countFingers,
+    trial: { name: 'fingers' },
   },
   {
     id: 'display.brightness',
@@ -59,7 +65,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'hybrid',
     weight: 2,
     requires: [],
-    trial: sweepBrightness,
+    trial: { name: 'brightness' },
   },
   {
     id: 'display.uniformity',
@@ -72,11 +78,16 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     kind: 'manual',
     weight: 2,
     requires: [],
-    trial: showFills('Show the greys', 'Was every screen even?', [
-      plainFill('Light grey', '#C8C8C8'),
-      plainFill('Mid grey', '#808080'),
-      plainFill('Dark grey', '#303030'),
-      { name: 'Fade', colours: ['#FFFFFF', '#000000'] },
-    ]),
+    trial: {
+      name: 'fills',
+      startLabel: 'Show the greys',
+      question: 'Was every screen even?',
+      fills: [
+        plainFill('Light grey', '#C8C8C8'),
+        plainFill('Mid grey', '#808080'),
+        plainFill('Dark grey', '#303030'),
+        { name: 'Fade', colours: ['#FFFFFF', '#000000'] },
+      ],
+    },
   },
 ];

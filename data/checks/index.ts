@@ -1,8 +1,9 @@
-import type { CheckDef, CheckId } from '@/lib/scan/check';
+import type { CheckId } from '@/lib/model/check';
 
 import { AUDIO_CHECKS } from './audio';
 import { BATTERY_CHECKS } from './battery';
 import { CAMERA_CHECKS } from './camera';
+import type { CheckDef } from './check-def';
 import { CONNECTIVITY_CHECKS } from './connectivity';
 import { CONTROLS_CHECKS } from './controls';
 import { DISPLAY_CHECKS } from './display';

@@ -1,7 +1,4 @@
-import type { CheckDef } from '@/lib/scan/check';
-import { feelTilt, feelTurning, followNorth } from '@/lib/trials/motion';
-import { senseNearness } from '@/lib/trials/proximity';
-import { senseLight, sensePressure } from '@/lib/trials/surroundings';
+import type { CheckDef } from './check-def';
 
 export const SENSORS_CHECKS: CheckDef[] = [
   {
@@ -15,7 +12,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['accelerometer'],
-    trial: feelTilt,
+    trial: { name: 'tilt' },
   },
   {
     id: 'sensors.gyroscope',
@@ -28,7 +25,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['gyroscope'],
-    trial: feelTurning,
+    trial: { name: 'turning' },
   },
   {
     id: 'sensors.compass',
@@ -40,7 +37,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['compass'],
-    trial: followNorth,
+    trial: { name: 'north' },
   },
   {
     id: 'sensors.proximity',
@@ -53,7 +50,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 2,
     requires: ['proximity'],
-    trial: senseNearness,
+    trial: { name: 'nearness' },
   },
   {
     id: 'sensors.light',
@@ -66,7 +63,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 1,
     requires: ['light'],
-    trial: senseLight,
+    trial: { name: 'light' },
   },
   {
     id: 'sensors.barometer',
@@ -80,6 +77,6 @@ export const SENSORS_CHECKS: CheckDef[] = [
     weight: 1,
     requires: ['barometer'],
     permission: 'motion',
-    trial: sensePressure,
+    trial: { name: 'pressure' },
   },
 ];

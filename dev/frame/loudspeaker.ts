@@ -1,4 +1,4 @@
-import type { Clip } from '@/lib/phone/sessions';
+import type { Clip } from '@/lib/model/hardware';
 
 /** A desk's speakers are louder than a phone's. */
 const GAIN = 0.3 / 32_768;

@@ -4,13 +4,14 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { address } from '../address';
 import { ShareSheet } from '../share-sheet';
-import type { Simulator } from '../simulator/simulator';
 import { isFramed } from './screen-size';
 import { SystemLayers } from './system-layers';
+import type { Simulator } from '../simulator/simulator';
 
-const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
-const FRAME_INSETS = { ...NO_INSETS, top: 24, bottom: 10 };
+const BARE_INSETS = { left: 0, right: 0, ...address.safeArea };
+const FRAME_INSETS = { ...BARE_INSETS, top: 24, bottom: 10 };
 
 interface PreviewProps {
   simulator: Simulator;
@@ -26,7 +27,7 @@ export function Preview({ simulator, panel, children }: PreviewProps) {
   return (
     <div className={framed ? 'desk framed' : 'desk'}>
       <main className="handset" style={{ width, height }}>
-        <SafeAreaInsetsContext value={framed ? FRAME_INSETS : NO_INSETS}>
+        <SafeAreaInsetsContext value={framed ? FRAME_INSETS : BARE_INSETS}>
           {children}
         </SafeAreaInsetsContext>
         <ShareSheet />

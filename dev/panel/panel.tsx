@@ -5,8 +5,9 @@ import { useStore } from 'zustand';
 
 import { switchPhone } from '../address';
 import { type PhoneName, PHONES } from '../phones';
-import type { Simulator } from '../simulator/simulator';
 import { Chip, Group, Picker } from './controls';
+import { Troubles } from './troubles';
+import type { Simulator } from '../simulator/simulator';
 
 const SWITCHES = {
   wifi: 'Wi-Fi',
@@ -153,6 +154,8 @@ export function Panel({ phoneName, simulator, onBack }: PanelProps) {
           />
         </div>
       </Group>
+
+      <Troubles simulator={simulator} />
 
       <p>{`Volume ${100 * world.volume}%. In use: ${world.held.join(', ') || 'nothing'}.`}</p>
     </aside>

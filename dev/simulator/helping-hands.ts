@@ -1,7 +1,6 @@
 import type { App } from '@/lib/create-app';
-import type { Destination } from '@/lib/phone/phone';
-import type { HardwareButton } from '@/lib/phone/sessions';
-import type { CheckId } from '@/lib/scan/check';
+import type { CheckId } from '@/lib/model/check';
+import type { Destination, HardwareButton } from '@/lib/model/hardware';
 
 import type { Simulator } from './simulator';
 import type { World } from './world';
@@ -32,7 +31,7 @@ const ERRANDS: Partial<Record<Destination | 'locked', Partial<World>>> = {
 export function lendHelpingHands({ world, set, pressKey }: Simulator, app: App) {
   let timers: ReturnType<typeof setTimeout>[] = [];
 
-  app.runner.store.subscribe(({ checkId }, before) => {
+  app.runner.place.subscribe(({ checkId }, before) => {
     if (checkId === before.checkId) return;
     timers.forEach(clearTimeout);
     if (timers.length > 0) set({ charger: 'none', headphones: 'none' });

@@ -1,9 +1,9 @@
 import type { AndroidValues, IosValues, Probes, ProbesOf, Radio } from '@/lib/phone/facts';
 
 import type { PhoneProfile } from '../phones';
-import { INTERNAL_STORAGE, SD_CARD } from '../phones/android-parts';
 import { pause } from './pause';
 import type { World, WorldStore } from './world';
+import { INTERNAL_STORAGE, SD_CARD } from '../phones/android-parts';
 
 export interface ProbeTiming {
   probeDelayMs?: number;

@@ -23,7 +23,7 @@ export function simulateReadings(profile: PhoneProfile, { getState }: WorldStore
       };
     },
     storage: async () => ({ freeBytes: getState().diskFull ? 0 : 61.4e9, totalBytes: 128e9 }),
-    storageTrial: async () => ({ result: getState().diskFull ? 'full' : 'intact' }),
+    testFile: async () => ({ result: getState().diskFull ? 'full' : 'intact' }),
     memory: async () => ({ availableBytes: 3.1e9, totalBytes: 7.6e9 }),
     async thermal() {
       if (!android) return { level: 'nominal' };

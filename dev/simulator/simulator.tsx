@@ -1,12 +1,13 @@
-import type { Destination, Permission, Phone } from '@/lib/phone/phone';
-import type { HardwareButton } from '@/lib/phone/sessions';
-import type { System } from '@/lib/services';
+import type { Destination, Permission, HardwareButton } from '@/lib/model/hardware';
+import type { Phone } from '@/lib/phone/phone';
+import type { System } from '@/lib/system/system';
 import { clamp } from '@/utils/numbers';
 
 import type { PhoneProfile } from '../phones';
 import { type ProbeTiming, simulateProbes } from './probes';
 import { simulateReadings } from './readings';
-import { simulateSessions, type Surroundings } from './sessions';
+import { simulateSessions } from './sessions';
+import { createWorkbench, type Surroundings } from './sessions/script';
 import { DrawnViewfinder } from './viewfinder';
 import { createWorld, type World } from './world';
 
@@ -42,7 +43,9 @@ export function createSimulator(profile: PhoneProfile, options: Options = {}) {
     identity: { platform: profile.platform, model: profile.model, osVersion: profile.osVersion },
     probes: simulateProbes(profile, world, options),
     read: simulateReadings(profile, world),
-    open: simulateSessions(profile, world, { keyListeners, loudspeaker: options.loudspeaker }),
+    open: simulateSessions(
+      createWorkbench(profile, world, { keyListeners, loudspeaker: options.loudspeaker }),
+    ),
     request,
     visit: async (destination: Destination) => world.setState({ away: destination }),
     Viewfinder: () => <DrawnViewfinder world={world} />,

@@ -1,9 +1,10 @@
 import { createStore } from 'zustand';
 
-import type { Destination, Permission } from '@/lib/phone/phone';
+import type { Destination, Permission } from '@/lib/model/hardware';
 import type { Lens, SessionName } from '@/lib/phone/sessions';
 
 import type { PhoneProfile } from '../phones';
+import type { Trouble } from './troubles';
 
 export type Fault = 'silent' | 'frozen' | 'error';
 export type Switch = 'wifi' | 'bluetooth' | 'nfc' | 'location' | 'sim' | 'enrolled' | 'card';
@@ -12,6 +13,7 @@ export type Switch = 'wifi' | 'bluetooth' | 'nfc' | 'location' | 'sim' | 'enroll
 export interface World extends Record<Switch, boolean> {
   permissions: Partial<Record<Permission, 'allow' | 'ask' | 'deny'>>;
   faults: Partial<Record<SessionName, Fault>>;
+  troubles: Partial<Record<Trouble, boolean>>;
   charger: 'none' | 'cable' | 'pad';
   headphones: 'none' | 'wired' | 'bluetooth';
   volume: number;
@@ -54,6 +56,7 @@ export const createWorld = (profile: PhoneProfile) =>
     ...switchesOf(profile),
     permissions: {},
     faults: profile.faults ?? {},
+    troubles: {},
     charger: 'none',
     headphones: 'none',
     volume: 0.5,

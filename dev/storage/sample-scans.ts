@@ -1,9 +1,10 @@
 import { CHECKS } from '@/data/checks';
-import type { Measured } from '@/data/measures';
-import type { Availability, Verdict } from '@/lib/availability/verdict';
-import type { CheckId } from '@/lib/scan/check';
-import type { Scan } from '@/lib/scan/scan';
-import { beginScan, concludeScan, type NewResult, withResult } from '@/lib/scan/transitions';
+import type { CheckId } from '@/lib/model/check';
+import type { Measured } from '@/lib/model/measures';
+import type { CheckRecord } from '@/lib/model/record';
+import type { Scan } from '@/lib/model/scan';
+import type { Availability, Verdict } from '@/lib/model/verdict';
+import { beginScan, concludeScan, amendRecord } from '@/lib/scan/transitions';
 
 const MINUTE_MS = 60_000;
 const CHECK_MS = 9_000;
@@ -79,12 +80,10 @@ const readingsOf = (drift: number): Record<CheckId, Measured> => ({
   'audio.speaker': { route: 'speaker' },
   'audio.earpiece': { route: 'earpiece' },
   'audio.playback': { recordedS: 3 },
-  'camera.lenses': { ultraWide: 'pass', telephoto: 'unavailable' },
   'battery.charge': { chargePercent: 82 - 5 * drift, chargeState: 'unplugged' },
   'battery.temperature': { tempC: (312 - 6 * drift) / 10 },
   'battery.voltage': { voltageMv: 4112 - 37 * drift },
-  'battery.charging': { cable: 'pass', pad: 'not_tried' },
-  'battery.storage': { freeBytes: 61.4e9 + 7e8 * drift, totalBytes: 128e9, writeTrial: 'intact' },
+  'battery.storage': { freeBytes: 61.4e9 + 7e8 * drift, totalBytes: 128e9, testFile: 'intact' },
   'battery.memory': { availableBytes: 3.1e9 - 2e8 * (drift % 5), totalBytes: 7.6e9 },
   'connectivity.bluetooth': { devicesFound: 3 + (drift % 6) },
   'connectivity.gps': { accuracyM: 5 + drift, timeToFixS: 4.5 + drift, fixSource: 'satellites' },
@@ -92,7 +91,6 @@ const readingsOf = (drift: number): Record<CheckId, Measured> => ({
   'sensors.gyroscope': { peakTurn: (18 + drift) / 10 },
   'sensors.compass': { fieldMicrotesla: 44 + (drift % 7) },
   'sensors.light': { minLux: drift % 4, maxLux: 240 + 35 * drift },
-  'controls.buttons': { volumeUp: 'pass', volumeDown: 'pass', power: 'pass' },
   'controls.sdcard': { cardState: 'mounted' },
   'controls.thermal': { thermalLevel: 'none' },
 });
@@ -112,19 +110,24 @@ function playOut(story: Story, place: number, now: number): Scan {
 
   const results = CHECKS.filter(({ id }) => begun.plan.includes(id))
     .slice(0, story.stoppedAfter)
-    .map(({ id: checkId, kind }, index): NewResult => {
+    .map(({ id: checkId, kind }, index): Partial<CheckRecord> & { checkId: CheckId } => {
       const at = begun.startedAt + (index + 1) * CHECK_MS;
       if (story.skipped?.includes(checkId)) {
         return { checkId, at, outcome: 'skipped', skipReason: 'user' };
       }
       const note = story.failed?.[checkId];
-      const measured = readings[checkId] ?? null;
+      const measured = readings[checkId] ?? {};
       return note === undefined
         ? { checkId, at, measured, outcome: 'pass', source: kind === 'auto' ? 'phone' : 'user' }
         : { checkId, at, measured, outcome: 'fail', source: 'user', note };
     });
 
-  return concludeScan(results.reduce(withResult, { ...begun, label: story.label ?? null }));
+  return concludeScan(
+    results.reduce<Scan>(
+      (scan, result) => amendRecord(scan, result.checkId, (record) => ({ ...record, ...result })),
+      { ...begun, label: story.label ?? null },
+    ),
+  );
 }
 
 export const sampleScans = (now: number) =>

@@ -1,4 +1,4 @@
-import type { Verdict } from './verdict';
+import type { Verdict } from '@/lib/model/verdict';
 
 export const CAMERA_PARTS = {
   rearCamera: 'a rear camera',

@@ -1,10 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { CHECKS } from '@/data/checks';
-import type { CheckId } from '@/lib/scan/check';
+import type { CheckId } from '@/lib/model/check';
+import { isAvailable } from '@/lib/model/verdict';
 
 import type { DetectionState } from './create-detection';
-import { isAvailable } from './verdict';
 
 export interface SelectionState {
   /** In the catalogue's order, and never an unavailable check. */

@@ -1,4 +1,9 @@
-import { type CheckVerdict, isAvailable, type Verdict, type VerdictKind } from './verdict';
+import {
+  type CheckVerdict,
+  isAvailable,
+  type Verdict,
+  type VerdictKind,
+} from '@/lib/model/verdict';
 
 const withParts = (verdict: CheckVerdict): Verdict[] => [verdict, ...Object.values(verdict.parts)];
 

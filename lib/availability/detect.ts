@@ -1,19 +1,19 @@
 import { CHECKS } from '@/data/checks';
-import type { Facts } from '@/lib/phone/facts';
-import type { CheckDef } from '@/lib/scan/check';
-
-import { judgeAndroid } from './android-rules';
-import { siftAndroid, siftIos } from './evidence';
-import { judgeIos } from './ios-rules';
-import { judgeMissingModules } from './missing-modules';
-import { READY } from './reasons';
+import type { CheckDef } from '@/data/checks/check-def';
 import type {
   Availability,
   CapabilityVerdicts,
   CheckVerdict,
   Verdict,
   VerdictKind,
-} from './verdict';
+} from '@/lib/model/verdict';
+import type { Facts } from '@/lib/phone/facts';
+
+import { judgeAndroid } from './android-rules';
+import { siftAndroid, siftIos } from './evidence';
+import { judgeIos } from './ios-rules';
+import { judgeMissingModules } from './missing-modules';
+import { READY } from './reasons';
 
 /** How far each kind is from running. "Not fitted" comes last because it claims the most. */
 const DISTANCE: Record<VerdictKind, number> = {

@@ -1,9 +1,9 @@
+import type { Capability } from '@/lib/model/capability';
+import type { CapabilityVerdicts } from '@/lib/model/verdict';
 import type { Facts } from '@/lib/phone/facts';
 
-import type { Capability } from './capability';
 import { CAMERA_PARTS } from './camera-parts';
 import { notInBuild } from './reasons';
-import type { CapabilityVerdicts } from './verdict';
 
 /** What a native module does, and the capabilities that are lost without it. */
 type Tasks = Record<string, Capability[]>;

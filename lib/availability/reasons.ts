@@ -1,6 +1,5 @@
-import type { Destination } from '@/lib/phone/phone';
-
-import type { Verdict } from './verdict';
+import type { Destination } from '@/lib/model/hardware';
+import type { Verdict } from '@/lib/model/verdict';
 
 /** A part as a sentence names it, with its article if it takes one: "a compass", "NFC". */
 export type PartName = string;

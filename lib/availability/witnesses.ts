@@ -1,5 +1,6 @@
+import type { Verdict } from '@/lib/model/verdict';
+
 import { couldNotTell, notFitted, notReported, type PartName, READY } from './reasons';
-import type { Verdict } from './verdict';
 
 /** Undefined when the witness could not be asked, which is never the same as "no". */
 export type Testimony = boolean | undefined;

@@ -1,8 +1,10 @@
 import { CATEGORY_IDS } from '@/data/categories';
 import { CHECKS } from '@/data/checks';
-import { describeMeasured, type Measured, type MeasureKey } from '@/data/measures';
-import type { Category, CheckDef } from '@/lib/scan/check';
-import { isEvaluated, resultOf, type Scan } from '@/lib/scan/scan';
+import type { CheckDef } from '@/data/checks/check-def';
+import type { Category } from '@/lib/model/check';
+import { describeMeasured, type Measured, type MeasureKey } from '@/lib/model/measures';
+import { isEvaluated } from '@/lib/model/record';
+import { recordOf, type Scan } from '@/lib/model/scan';
 import { type ScanSummary, summarise } from '@/lib/scan/summary';
 
 /** The older scan's value, then the newer one's. */
@@ -56,7 +58,7 @@ function trendOf([older, newer]: ComparedCheck['outcomes']): Trend {
   return newer === 'fail' ? 'worse' : 'better';
 }
 
-function pairReadings(measured: Pair<Measured | null>): ComparedReading[] {
+function pairReadings(measured: Pair<Measured>): ComparedReading[] {
   const described = mapPair(measured, describeMeasured);
   return describeMeasured({ ...measured[0], ...measured[1] }).map(({ key, label }) => ({
     key,
@@ -66,11 +68,11 @@ function pairReadings(measured: Pair<Measured | null>): ComparedReading[] {
 }
 
 function compareCheck(check: CheckDef, scans: Pair<Scan>): ComparedCheck {
-  const results = mapPair(scans, (scan) => resultOf(scan, check.id));
+  const results = mapPair(scans, (scan) => recordOf(scan, check.id));
   const outcomes = mapPair(results, (result) =>
-    result && isEvaluated(result) ? (result.outcome as 'pass' | 'fail') : null,
+    isEvaluated(result) ? (result.outcome as 'pass' | 'fail') : null,
   );
-  const readings = pairReadings(mapPair(results, (result) => result?.measured ?? null));
+  const readings = pairReadings(mapPair(results, (result) => result.measured));
   return { check, outcomes, trend: trendOf(outcomes), readings };
 }
 

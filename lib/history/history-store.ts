@@ -36,6 +36,8 @@ export interface HistoryState {
   rename(id: string, label: string | null): Promise<void>;
   /** Hides the scan now, and erases it when its own undo window ends. */
   remove(id: string): void;
+  /** Throws away a scan that was never saved. Never rejects. */
+  discard(id: string): Promise<void>;
   /** Brings back every scan whose window is still open. */
   undo(): void;
   dismissDeleteFailure(): void;
@@ -130,6 +132,8 @@ export function createHistoryStore(services: Pick<Services, 'repository' | 'expo
         set({ undoable: [...undoable, id], selected: without(selected, id), deleteFailed });
         if (visibleScans(get()).length === 0) loadMore();
       },
+
+      discard: erase,
 
       undo() {
         undoTimers.forEach((timer) => clearTimeout(timer));

@@ -1,8 +1,8 @@
 import pTimeout from 'p-timeout';
 import { createStore } from 'zustand';
 
+import { type Appearance, DEFAULT_PREFS } from '@/lib/model/prefs';
 import type { Services } from '@/lib/services';
-import { type Appearance, DEFAULT_PREFS } from '@/lib/storage/repository';
 
 /** How long the splash may wait for the stored appearance. */
 export const PREFS_LIMIT_MS = 3_000;

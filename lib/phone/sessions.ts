@@ -1,20 +1,8 @@
+import type { Clip, HardwareButton, Vector } from '@/lib/model/hardware';
+
 import type { AudioRoute } from './readings';
 
-export interface Vector {
-  x: number;
-  y: number;
-  z: number;
-}
-
-/** 16-bit sound in memory. Stereo samples alternate left and right. */
-export interface Clip {
-  samples: Int16Array;
-  sampleRate: number;
-  channels: 1 | 2;
-}
-
 export type Lens = 'main' | 'front' | 'ultraWide' | 'telephoto';
-export type HardwareButton = 'volumeUp' | 'volumeDown' | 'power';
 
 export type LocationEvent =
   | { type: 'satellites'; inView: number; used: number }
@@ -24,6 +12,8 @@ export type LocationEvent =
       ageMs: number;
       /** "hidden" where the system does not say, as on iOS. */
       source: 'satellites' | 'network' | 'mock' | 'hidden';
+      /** Given with a hidden source. Only satellites tell a speed, even one of zero. */
+      hasSpeed?: boolean;
     }
   /** The user allowed only an approximate location, which cannot show that GPS works. */
   | { type: 'approximate' };

@@ -1,8 +1,9 @@
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/palettes';
-import { describeMeasured, type Measured } from '@/data/measures';
-import type { CheckDef } from '@/lib/scan/check';
-import { type CheckResult, type Outcome, resultOf, type Scan } from '@/lib/scan/scan';
+import { checkById } from '@/data/checks';
+import type { CheckDef } from '@/data/checks/check-def';
+import { describeMeasured } from '@/lib/model/measures';
+import type { CheckRecord, Outcome } from '@/lib/model/record';
 
 export type Status = Outcome | 'not_run';
 
@@ -33,23 +34,16 @@ export interface CheckLine {
   note: string | null;
 }
 
-function basisOf({ outcome, source, skipReason, reason }: CheckResult) {
+function basisOf({ outcome, source, skipReason, reason }: CheckRecord) {
   if (outcome === 'unavailable') return reason;
   if (outcome === 'skipped') return skipReason && SKIP_REASONS[skipReason];
   return source && SOURCES[source];
 }
 
-const readingsOf = (measured: Measured | null) =>
-  describeMeasured(measured).map(({ label, text }) => `${label}: ${text}`);
-
-export function describeCheck(scan: Scan, check: CheckDef): CheckLine {
-  const result = resultOf(scan, check.id);
-  if (!result) return { check, status: 'not_run', basis: null, readings: [], note: null };
-  return {
-    check,
-    status: result.outcome,
-    basis: basisOf(result),
-    readings: readingsOf(result.measured),
-    note: result.note,
-  };
-}
+export const describeRecord = (record: CheckRecord): CheckLine => ({
+  check: checkById(record.checkId),
+  status: record.outcome ?? 'not_run',
+  basis: basisOf(record),
+  readings: describeMeasured(record.measured).map(({ label, text }) => `${label}: ${text}`),
+  note: record.note,
+});

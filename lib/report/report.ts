@@ -1,14 +1,14 @@
 import { CATEGORIES, CATEGORY_IDS } from '@/data/categories';
-import { CHECKS } from '@/data/checks';
+import { isKeyPart } from '@/data/checks/check-def';
 import { GRADES } from '@/data/grades';
-import { type Category, isKeyPart } from '@/lib/scan/check';
-import type { Scan } from '@/lib/scan/scan';
+import type { Category } from '@/lib/model/check';
+import { recordOf, type Scan } from '@/lib/model/scan';
 import { gradeOf } from '@/lib/scan/score';
 import { describeCoverage, summarise } from '@/lib/scan/summary';
 import { formatDateTime } from '@/utils/format';
 
-import { type CheckLine, describeCheck } from './check-line';
-import { findWarnings, namePartsThat, qualify, type Warning } from './warnings';
+import { type CheckLine, describeRecord } from './check-line';
+import { findWarnings, nameParts, qualify, type Warning } from './warnings';
 
 export const NOT_TESTED = 'Not tested';
 
@@ -73,7 +73,10 @@ function listFailures(scan: Scan, lines: CheckLine[]): Failure[] {
     .map((line) => ({
       ...line,
       isKeyPart: isKeyPart(line.check),
-      name: qualify(line.check.title, namePartsThat(scan, line.check, 'fail')),
+      name: qualify(
+        line.check.title,
+        nameParts(recordOf(scan, line.check.id), ({ outcome }) => outcome === 'fail'),
+      ),
       nextStep: `What to try: ${line.check.advice}`,
     }));
   return [...failures.filter((one) => one.isKeyPart), ...failures.filter((one) => !one.isKeyPart)];
@@ -92,7 +95,7 @@ export function buildReport(scan: Scan): Report {
   const { deviceModel, osVersion, startedAt, label, score, grade } = scan;
   const { failed, tested, qualifiers } = describeCoverage(summarise(scan));
   const warnings = findWarnings(scan);
-  const lines = CHECKS.map((check) => describeCheck(scan, check));
+  const lines = scan.catalogue.map((checkId) => describeRecord(recordOf(scan, checkId)));
 
   return {
     deviceModel,

@@ -1,7 +1,8 @@
-import { CHECKS } from '@/data/checks';
-import { MEASURES, type MeasureValue } from '@/data/measures';
-import { type CheckDef, isKeyPart, type PartId } from '@/lib/scan/check';
-import { isEvaluated, resultOf, type Scan } from '@/lib/scan/scan';
+import { checkById } from '@/data/checks';
+import { isKeyPart } from '@/data/checks/check-def';
+import { PART_TITLES } from '@/lib/model/check';
+import { type CheckRecord, isEvaluated, type PartRecord, partsOf } from '@/lib/model/record';
+import { recordOf, type Scan } from '@/lib/model/scan';
 
 /** Something that a buyer should know and that the score does not show. */
 export interface Warning {
@@ -15,69 +16,45 @@ export interface Warning {
 export const qualify = (title: string, remarks: string[]) =>
   remarks.length > 0 ? `${title} (${remarks.join(', ').toLowerCase()})` : title;
 
-export function namePartsThat(scan: Scan, check: CheckDef, state: MeasureValue<PartId>) {
-  const measured = resultOf(scan, check.id)?.measured;
-  return (check.parts ?? [])
-    .filter(({ id }) => measured?.[id] === state)
-    .map(({ id }) => MEASURES[id].label);
-}
+export const nameParts = (record: CheckRecord, which: (part: PartRecord) => boolean) =>
+  partsOf(record)
+    .filter(which)
+    .map(({ id }) => PART_TITLES[id]);
 
-function nameUntestedKeyPart(scan: Scan, check: CheckDef) {
-  const result = resultOf(scan, check.id);
-  if (!isKeyPart(check) || (result && isEvaluated(result))) return [];
-  return [qualify(check.title, result?.outcome === 'unavailable' ? ['unavailable'] : [])];
-}
-
-function nameUnusableReading(scan: Scan, check: CheckDef) {
-  const result = resultOf(scan, check.id);
-  if (result?.outcome !== 'skipped') return [];
-  const flaw = result.measured?.unusable ?? (result.skipReason === 'timeout' ? 'absent' : null);
-  return flaw ? [qualify(check.title, [MEASURES.unusable.figure(flaw)])] : [];
-}
-
-function nameUnreported(scan: Scan, check: CheckDef) {
-  const missing = scan.unreported.filter(({ checkId }) => checkId === check.id);
-  if (missing.length === check.parts?.length) return [check.title];
-  return missing.map(({ partId }) => (partId ? MEASURES[partId].label : check.title));
-}
+const titleOf = ({ checkId }: CheckRecord) => checkById(checkId).title;
 
 /** Signs of a fault come before mere gaps. */
 const RULES = [
   {
-    id: 'bad-reading',
-    title: 'Skipped despite a bad reading',
-    meaning: 'The phone measured a fault, but a skipped check is not in the score.',
-    name: (scan: Scan, check: CheckDef) =>
-      resultOf(scan, check.id)?.measured?.suggested ? [check.title] : [],
-  },
-  {
-    id: 'unreported',
-    title: 'Expected but not reported',
-    meaning: 'Not reported by the phone when the scan started. That can mean a fault.',
-    name: nameUnreported,
-  },
-  {
-    id: 'no-reading',
-    title: 'Gave no usable reading',
-    meaning: 'Skipped, so not in the score. That can hide a fault.',
-    name: nameUnusableReading,
+    id: 'flaws',
+    title: 'Signs of a fault',
+    meaning: 'The phone saw this, but it is not in the score.',
+    name: (record: CheckRecord) =>
+      record.flaws.map(
+        ({ part, seen }) => `${part ? PART_TITLES[part] : titleOf(record)}: ${seen}`,
+      ),
   },
   {
     id: 'key-parts',
     title: 'Key parts not tested',
     meaning: 'The score says nothing about an untested part.',
-    name: nameUntestedKeyPart,
+    name: (record: CheckRecord) =>
+      isKeyPart(checkById(record.checkId)) && !isEvaluated(record) ? [titleOf(record)] : [],
   },
   {
     id: 'not-tried',
     title: 'Parts not tried',
     meaning: 'A check’s outcome covers only the parts that were tried.',
-    name: (scan: Scan, check: CheckDef) => namePartsThat(scan, check, 'not_tried'),
+    name: (record: CheckRecord) =>
+      nameParts(
+        record,
+        (part) => isEvaluated(record) && part.presence === 'fitted' && !part.outcome,
+      ),
   },
 ] as const;
 
 export const findWarnings = (scan: Scan): Warning[] =>
   RULES.map(({ name, ...rule }) => ({
     ...rule,
-    names: CHECKS.flatMap((check) => name(scan, check)),
+    names: scan.catalogue.flatMap((checkId) => name(recordOf(scan, checkId))),
   })).filter(({ names }) => names.length > 0);

@@ -1,29 +1,39 @@
+import pTimeout from 'p-timeout';
+
 import { isRefusal, type Phone, type Refusal } from '@/lib/phone/phone';
 import type { Hold, SessionName, Sessions } from '@/lib/phone/sessions';
+import type { Rig, Trial } from '@/lib/trials/trial';
 
 import type { Foreground } from './foreground';
 import type { Hardware } from './hardware';
-import type { Rig, Trial } from './trial';
 
-/** These take in nothing private, and their checks themselves send the app to the background. */
-const KEPT_IN_BACKGROUND: SessionName[] = ['buttons', 'biometric', 'fullScreen'];
+/** How long a reading, an opening or a command may take. A permission dialog has no limit. */
+export const REPLY_LIMIT_MS = 10_000;
+/** A helper's wait includes the last session's handover. */
+export const HELPER_LIMIT_MS = 2_000;
 
-interface Setting extends Pick<
-  Rig,
-  'verdict' | 'show' | 'report' | 'measure' | 'measured' | 'end'
-> {
+export interface Device {
   phone: Phone;
   hardware: Hardware;
   foreground: Foreground;
-  permit(): Promise<'granted' | Refusal>;
-  onError(error: unknown): void;
 }
 
+type Owner = Pick<
+  Rig,
+  'verdict' | 'show' | 'report' | 'measure' | 'markTried' | 'record' | 'end'
+> & {
+  permit(): Promise<'granted' | Refusal>;
+  /** "settings" is a page that would not open, which says nothing of the part. */
+  onError(origin: 'part' | 'settings'): void;
+};
+
 const never = () => new Promise<never>(() => {});
+const shrug = () => undefined;
+const inTime = <Value>(reply: Promise<Value>, milliseconds = REPLY_LIMIT_MS) =>
+  pTimeout(reply, { milliseconds });
 
 /** Runs a trial once. Stopping it releases all that it holds, and silences it. */
-export function startAttempt(trial: Trial, setting: Setting) {
-  const { phone, hardware, foreground } = setting;
+export function startAttempt(trial: Trial, { phone, hardware, foreground }: Device, owner: Owner) {
   const leases = new Set<{ name: SessionName; release(): void }>();
   const cancels = new Set<() => void>();
   let stopped = false;
@@ -35,10 +45,10 @@ export function startAttempt(trial: Trial, setting: Setting) {
     cancels.forEach((cancel) => cancel());
   }
 
-  function fail(error: unknown) {
+  function fail(origin: 'part' | 'settings') {
     if (stopped) return;
     stop();
-    setting.onError(error);
+    owner.onError(origin);
   }
 
   const guarded =
@@ -46,8 +56,8 @@ export function startAttempt(trial: Trial, setting: Setting) {
     async (...args: Args) => {
       try {
         if (!stopped) await task(...args);
-      } catch (error) {
-        fail(error);
+      } catch {
+        fail('part');
       }
     };
 
@@ -55,20 +65,23 @@ export function startAttempt(trial: Trial, setting: Setting) {
 
   const end = guarded((cause: Refusal | 'timeout') => {
     stop();
-    setting.end(cause);
+    owner.end(cause);
   });
 
-  const endIfRefused = <Value>(answer: Value | Refusal) =>
-    isRefusal(answer) ? end(answer).then(never) : answer;
+  const endIfRefused = <Value>(reply: Value | Refusal) =>
+    isRefusal(reply) ? end(reply).then(never) : reply;
 
-  const dropRefusal = <Value>(answer: Value | Refusal) => (isRefusal(answer) ? undefined : answer);
+  const dropRefusal = <Value>(reply: Value | Refusal) => (isRefusal(reply) ? undefined : reply);
 
   function after(ms: number, task: () => void) {
     const timer = setTimeout(() => {
-      cancels.delete(cancel);
+      cancel();
       void guarded(task)();
     }, ms);
-    const cancel = () => clearTimeout(timer);
+    function cancel() {
+      clearTimeout(timer);
+      cancels.delete(cancel);
+    }
     cancels.add(cancel);
     return cancel;
   }
@@ -79,65 +92,79 @@ export function startAttempt(trial: Trial, setting: Setting) {
     });
 
   async function open<Name extends SessionName>(
+    role: 'subject' | 'helper',
     name: Name,
     options: Sessions[Name]['options'],
     onEvent?: (event: Sessions[Name]['event']) => void,
   ): Promise<Hold<Name> | Refusal> {
-    await setting.permit().then(endIfRefused);
-    while (!foreground.getState()) await nextReturn();
+    if (role === 'subject') await owner.permit().then(endIfRefused);
+    if (!ridesOutPause(name)) while (!foreground.getState()) await nextReturn();
     if (stopped) return never();
 
     const lease = hardware.lease(name, options, {
       onEvent: guarded((event): unknown => lease.isReleased() || onEvent?.(event)),
-      onError: (error): unknown => lease.isReleased() || fail(error),
+      onError: (): unknown => lease.isReleased() || (role === 'helper' ? release() : fail('part')),
     });
     leases.add(lease);
-    const release = () => {
+    function release() {
       leases.delete(lease);
       lease.release();
-    };
+    }
 
-    const hold = await lease.opened;
-    if (stopped || hold === undefined) return never();
-    if (!isRefusal(hold)) return { ...hold, release };
-    release();
-    return hold;
+    const limit = <Value>(reply: Promise<Value>) =>
+      role === 'helper' ? inTime(reply, HELPER_LIMIT_MS).catch(shrug) : inTime(reply);
+    const hold = await limit(lease.opened).then(unlessStopped);
+    if (hold === undefined || isRefusal(hold)) {
+      release();
+      return hold ?? 'unsupported';
+    }
+
+    const commands = Object.entries<(...args: unknown[]) => unknown>(hold).map(([key, command]) => [
+      key,
+      (...args: unknown[]) => limit((async () => command(...args))()).then(unlessStopped),
+    ]);
+    return { ...Object.fromEntries(commands), release };
   }
+
+  const held = () => [...leases].map(({ name }) => name);
+
+  /** Some Android phones pause the app when the proximity sensor blanks the screen at the ear. */
+  const ridesOutPause = (name: SessionName) =>
+    held().includes('proximity') && (name === 'proximity' || name === 'sound');
 
   const rig: Rig = {
     platform: phone.identity.platform,
-    verdict: setting.verdict,
-    read: (name) => phone.read[name]().then(endIfRefused).then(unlessStopped),
-    readIfAble: (name) => phone.read[name]().then(dropRefusal).then(unlessStopped),
-    open: (name, options, onEvent) => open(name, options, onEvent).then(endIfRefused),
-    openIfAble: (name) => open(name, null).then(dropRefusal),
-    visit: guarded((destination) => phone.visit(destination)),
+    verdict: owner.verdict,
+    read: (name) => inTime(phone.read[name]()).then(endIfRefused).then(unlessStopped),
+    readIfAble: (name) => inTime(phone.read[name]()).then(dropRefusal).then(unlessStopped),
+    open: (name, options, onEvent) => open('subject', name, options, onEvent).then(endIfRefused),
+    openIfAble: (name, onEvent) => open('helper', name, null, onEvent).then(dropRefusal),
+    visit: guarded((destination) => phone.visit(destination).catch(() => fail('settings'))),
+    now: () => performance.now(),
     async wait(ms) {
       await new Promise<void>((resolve) => after(ms, resolve));
-      if (!foreground.getState()) await nextReturn();
+      if (!foreground.getState() && !held().some(ridesOutPause)) await nextReturn();
     },
     nextReturn,
     after,
-    show: guarded(setting.show),
+    show: guarded(owner.show),
     report: guarded((finding) => {
       const actions = finding.actions?.map((action) => ({
         ...action,
         onPress: guarded(action.onPress),
       }));
-      setting.report({ ...finding, actions });
+      owner.report({ ...finding, actions });
     }),
-    measure: guarded(setting.measure),
-    measured: setting.measured,
+    measure: guarded(owner.measure),
+    markTried: guarded(owner.markTried),
+    record: owner.record,
     end,
   };
 
   // Deferred, so that the caller holds this attempt before the trial can end it.
   void Promise.resolve(rig).then(guarded(trial.run));
 
-  return {
-    stop,
-    mustStopInBackground: () => [...leases].some(({ name }) => !KEPT_IN_BACKGROUND.includes(name)),
-  };
+  return { stop, held, ridesOutPause };
 }
 
 export type Attempt = ReturnType<typeof startAttempt>;

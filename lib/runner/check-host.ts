@@ -1,173 +1,237 @@
-import { createStore, type StoreApi } from 'zustand';
+import type { StoreApi } from 'zustand';
 
-import type { Measured } from '@/data/measures';
+import type { CheckDef } from '@/data/checks/check-def';
 import type { DetectionState } from '@/lib/availability/create-detection';
-import { type CheckVerdict, isAvailable } from '@/lib/availability/verdict';
-import type { Phone, Refusal } from '@/lib/phone/phone';
-import type { CheckDef, CheckId } from '@/lib/scan/check';
+import { type Flaw, RESTART_ADVICE } from '@/lib/model/flaw';
+import type { CheckRecord } from '@/lib/model/record';
+import { type CheckVerdict, isAvailable } from '@/lib/model/verdict';
+import type { Refusal } from '@/lib/phone/phone';
+import type { Interruption } from '@/lib/scan/leave-check';
+import { type Observation, withObservation, withVerdict } from '@/lib/scan/observation';
+import { markTried } from '@/lib/scan/parts';
+import { makeTrial } from '@/lib/trials';
+import type { Scene } from '@/lib/trials/scene';
+import type { Finding } from '@/lib/trials/trial';
+import { isSameData } from '@/utils/same-data';
 
-import { type Attempt, startAttempt } from './attempt';
-import type { Foreground } from './foreground';
-import type { Hardware } from './hardware';
-import type { Scene } from './scene';
-import { type Interruption, obstacleIn, stanceOf, type Step } from './step';
-import type { Finding } from './trial';
+import { type Attempt, type Device, startAttempt } from './attempt';
+import type { Attention } from './attention';
+import { groundsIn, obstacleIn, stanceOf, STARTING, type Step } from './step';
 
 /** Quick settings flip a switch without the app leaving the foreground, so switches are polled. */
 const SWITCH_POLL_MS = 1_000;
-const hasSwitch = (check: CheckDef) => check.category === 'connectivity';
+/** How long a check at the ear goes on with the app paused. */
+export const PAUSE_LIMIT_MS = 10_000;
+/** These take in nothing private, and their checks themselves send the app to the background. */
+const KEPT_IN_BACKGROUND = ['buttons', 'biometric', 'fullScreen'];
 
-export const STARTING: Finding = { stance: 'waiting', title: 'Starting…' };
-const SOFTWARE_ERROR: Finding = {
+const COULD_NOT_RUN: Finding = {
   stance: 'error',
   title: 'The check couldn’t run',
   detail: 'That may be the software, so it says nothing about the part. Retry, or skip it.',
   again: 'Retry',
+  hindrance: 'The check couldn’t run.',
 };
-const STOPPED_ANSWERING =
-  'The phone listed this part, but it didn’t answer. That can mean a fault.';
+const STILL_WILL_NOT_RUN: Finding = {
+  ...COULD_NOT_RUN,
+  title: 'It still won’t run',
+  detail: 'That can mean a fault. Close any app that may be using the part, then retry.',
+  flaw: {
+    kind: 'wont_open',
+    seen: 'Wouldn’t run, even on a second try.',
+    advice: RESTART_ADVICE,
+  },
+};
+const STOPPED_ANSWERING: Flaw = {
+  kind: 'no_reading',
+  seen: 'The phone listed this part, but it didn’t answer.',
+  advice: RESTART_ADVICE,
+};
 
-interface Setting {
-  phone: Phone;
-  hardware: Hardware;
-  foreground: Foreground;
+interface Hosting {
+  check: CheckDef;
+  device: Device;
+  attention: Attention;
   detection: StoreApi<DetectionState>;
+  step: StoreApi<Step>;
+  scene: StoreApi<Scene | null>;
   /** Whether detection had any sign of the part when the scan was opened. */
-  wasKnown(checkId: CheckId): boolean;
-  onInterrupted(interruption: Interruption): void;
+  wasKnown: boolean;
+  record(): CheckRecord;
+  amend(change: (record: CheckRecord) => CheckRecord): void;
+  onInterrupted(cause: Interruption): void;
 }
 
-/** Takes one check at a time through set-up, permission, retries and the background. */
-export function createCheckHost({ detection, wasKnown, onInterrupted, ...device }: Setting) {
-  const step = createStore<Step>(() => ({ name: 'idle' }));
-  /** Apart from `step`, because it changes with every sample. */
-  const live = createStore<{ scene: Scene | null; measured: Measured }>(() => ({
-    scene: null,
-    measured: {},
-  }));
+/** Takes one check through set-up, permission, retries and the background, until it is left. */
+export function hostCheck(hosting: Hosting) {
+  const { check, device, attention, detection, step, record, amend, onInterrupted } = hosting;
+  const trial = makeTrial(check.trial);
+  const hasSwitch = check.category === 'connectivity';
 
-  let visit: { check: CheckDef; permitted: boolean } | undefined;
   let attempt: Attempt | undefined;
-  let resumeOnReturn = false;
-  let switchPoll: ReturnType<typeof setInterval> | undefined;
+  let observation: Observation | undefined;
+  let timers: (() => void)[] = [];
+  let permitted = false;
+  let erredLastTime = record().hindrance === COULD_NOT_RUN.hindrance;
+  let left = false;
 
-  const currentVerdict = () => visit && detection.getState().availability?.[visit.check.id];
-
-  function setStep(next: Step) {
-    // A trial may report on every sample; the screen hears only of a change.
-    if (JSON.stringify(next) !== JSON.stringify(step.getState())) step.setState(next, true);
-  }
+  const currentVerdict = () => detection.getState().availability?.[check.id];
+  const show = (scene: Scene) => hosting.scene.setState(scene, true);
 
   function halt() {
     attempt?.stop();
-    resumeOnReturn = false;
-    clearInterval(switchPoll);
+    timers.forEach((cancel) => cancel());
+    timers = [];
+  }
+
+  function rest(next: Step) {
+    halt();
+    show(trial.recall?.(record()) ?? trial.idle);
+    step.setState(next, true);
+  }
+
+  /** Shows a step, and stores at once what it means for the part. */
+  function advance(next: Step, { grounds = null, flaw, hindrance }: Partial<Observation>) {
+    const telling = Boolean(observation?.telling || grounds || flaw);
+    const seen = { measured: observation?.measured ?? {}, grounds, flaw, hindrance, telling };
+    observation = seen;
+    amend((before) => withObservation(before, seen));
+    step.setState(next, true);
+  }
+
+  function report(finding: Finding) {
+    const next: Step = { name: 'running', finding };
+    // A trial may report on every sample; the scan and the screen hear only of a change.
+    if (observation && isSameData(next, step.getState())) return;
+    const grounds = groundsIn(finding);
+    if (grounds) erredLastTime = false;
+    advance(next, { ...finding, grounds });
+    reconsider({ verdictChanged: false });
   }
 
   function end(cause: Refusal | 'timeout', verdict: CheckVerdict) {
     if (cause === 'denied') onInterrupted('permission_denied');
     else if (cause === 'timeout') onInterrupted('timeout');
-    else if (verdict.kind === 'could_not_tell') onInterrupted('unavailable');
+    else if (verdict.kind === 'could_not_tell' && !hosting.wasKnown) onInterrupted('unavailable');
     else {
       // A part that was there a moment ago may be broken, so it is never called absent.
-      measure({ unusable: 'absent' });
-      setStep({ name: 'missing', reason: STOPPED_ANSWERING, retried: false });
+      const reason = `${STOPPED_ANSWERING.seen} That can mean a fault.`;
+      advance({ name: 'missing', reason, retried: false }, { flaw: STOPPED_ANSWERING });
     }
   }
 
-  function measure(values: Measured) {
-    live.setState(({ measured }) => ({ measured: { ...measured, ...values } }));
-  }
-
-  /** `pressed` is true when the user asked for this run. */
-  function proceed({ pressed }: { pressed: boolean }) {
-    const here = visit;
-    const verdict = currentVerdict();
-    if (!here || !verdict) return;
-    const { id, trial, permission } = here.check;
-    halt();
-    live.setState({ scene: trial.idle });
-
-    if (!isAvailable(verdict) && !wasKnown(id)) return onInterrupted('unavailable');
-    const obstacle = obstacleIn(verdict, pressed);
-    if (obstacle?.name === 'setup' || hasSwitch(here.check)) {
-      switchPoll = setInterval(() => {
-        if (device.foreground.getState()) void detection.getState().refresh();
-      }, SWITCH_POLL_MS);
-    }
-    if (obstacle) return setStep(obstacle);
-    if (trial.startLabel && !pressed) return setStep({ name: 'idle' });
-
-    const report = (finding: Finding) => setStep({ name: 'running', finding });
+  function run(verdict: CheckVerdict) {
+    show(trial.idle);
     report(STARTING);
-    attempt = startAttempt(trial, {
-      ...device,
+    attempt = startAttempt(trial, device, {
       verdict,
       report,
-      measure,
-      measured: () => live.getState().measured,
-      show: (scene) => live.setState({ scene }),
+      show,
+      record,
+      measure(values) {
+        observation &&= { ...observation, measured: { ...observation.measured, ...values } };
+      },
+      markTried: (part, source) => amend((before) => markTried(before, part, source)),
       end: (cause) => end(cause, verdict),
       async permit() {
-        if (!permission || here.permitted) return 'granted';
-        const answer = await device.phone.request(permission);
-        here.permitted = answer === 'granted';
-        return answer;
+        if (!check.permission || permitted) return 'granted';
+        const reply = await device.phone.request(check.permission);
+        permitted = reply === 'granted';
+        return reply;
       },
-      onError() {
-        live.setState({ scene: trial.idle });
-        report(SOFTWARE_ERROR);
+      onError(origin) {
+        // A part that may not be fitted cannot be blamed for not opening.
+        const counts = origin === 'part' && verdict.kind !== 'could_not_tell';
+        show(trial.idle);
+        report(counts && erredLastTime ? STILL_WILL_NOT_RUN : COULD_NOT_RUN);
+        erredLastTime ||= counts;
       },
     });
   }
 
-  device.foreground.subscribe((inFront) => {
-    if (inFront && resumeOnReturn) proceed({ pressed: false });
-    if (!inFront && attempt?.mustStopInBackground()) {
-      attempt.stop();
-      resumeOnReturn = stanceOf(step.getState()) !== 'pass';
-    }
-  });
+  function pollSwitches() {
+    const poll = setInterval(() => {
+      if (device.foreground.getState()) void detection.getState().refresh();
+    }, SWITCH_POLL_MS);
+    timers.push(() => clearInterval(poll));
+  }
 
-  detection.subscribe((_, earlier) => {
+  /** `pressed` is true when the user asked for this run. */
+  function proceed({ pressed }: { pressed: boolean }) {
     const verdict = currentVerdict();
-    const before = visit && earlier.availability?.[visit.check.id];
-    if (!verdict || verdict.reason === before?.reason) return;
+    if (!verdict) return;
+    halt();
+    observation = undefined;
+    if (!isAvailable(verdict) && !hosting.wasKnown) return onInterrupted('unavailable');
 
-    const now = step.getState();
+    amend((before) => withVerdict(before, verdict));
+    const obstacle = obstacleIn(verdict, pressed);
+    if (obstacle?.name === 'setup' || hasSwitch) pollSwitches();
+
+    if (obstacle)
+      advance(obstacle, verdict.kind === 'not_reported' ? {} : { hindrance: verdict.reason });
+    else if (trial.startLabel && !pressed) rest({ name: 'idle', startLabel: trial.startLabel });
+    else run(verdict);
+  }
+
+  function proceedWhenWatched() {
+    if (!attention.isOnScan()) rest({ name: 'idle' });
+    attention.whenOnScan(() => proceed({ pressed: false }));
+  }
+
+  /** An obstacle may have gone, or one may have come while the check waits. */
+  function reconsider({ verdictChanged }: { verdictChanged: boolean }) {
+    const [now, verdict] = [step.getState(), currentVerdict()];
     const blocked = now.name === 'setup' || now.name === 'missing';
-    if (blocked || (stanceOf(now) === 'waiting' && obstacleIn(verdict)))
-      proceed({ pressed: false });
-  });
+    const obstructed = stanceOf(now) === 'waiting' && verdict && obstacleIn(verdict);
+    if ((blocked && verdictChanged) || obstructed) proceedWhenWatched();
+  }
+
+  function release() {
+    if (stanceOf(step.getState()) === 'pass') attempt?.stop();
+    else proceedWhenWatched();
+  }
+
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  const subscriptions = [
+    device.foreground.subscribe((inFront) => {
+      clearTimeout(pause);
+      const toRelease = attempt?.held().filter((name) => !KEPT_IN_BACKGROUND.includes(name));
+      if (inFront || !attempt || !toRelease?.length) return;
+      if (!toRelease.every(attempt.ridesOutPause)) return release();
+      pause = setTimeout(release, PAUSE_LIMIT_MS);
+      timers.push(() => clearTimeout(pause));
+    }),
+    detection.subscribe((_, earlier) =>
+      reconsider({
+        verdictChanged: currentVerdict()?.reason !== earlier.availability?.[check.id]?.reason,
+      }),
+    ),
+  ];
 
   return {
-    step,
-    live,
-
-    /** With `earlier` values, the check was answered before and waits. */
-    arrive(check: CheckDef, earlier?: Measured, rerun?: Interruption) {
-      halt();
-      visit = { check, permitted: false };
-      live.setState({ scene: check.trial.idle, measured: earlier ?? {} });
-      if (earlier) return setStep({ name: 'review', rerun });
-      proceed({ pressed: false });
-      if (hasSwitch(check)) void detection.getState().refresh();
+    begin() {
+      proceedWhenWatched();
+      if (hasSwitch) void detection.getState().refresh();
     },
+
+    review: (rerun?: Interruption) => rest({ name: 'review', rerun }),
 
     /** Runs the check afresh, at the user's press. */
     async start() {
-      const here = visit;
       if (step.getState().name === 'missing') await detection.getState().refresh();
-      if (visit !== here) return;
-      live.setState({ measured: {} });
-      proceed({ pressed: true });
+      if (!left) proceed({ pressed: true });
     },
 
+    /** Answers what the last run saw, if there was one. */
     leave() {
+      left = true;
       halt();
-      visit = undefined;
-      live.setState({ scene: null, measured: {} });
-      setStep({ name: 'idle' });
+      attention.callOff();
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      return observation;
     },
   };
 }
+
+export type CheckHost = ReturnType<typeof hostCheck>;

@@ -1,42 +1,59 @@
-import type { Measured } from '@/data/measures';
-import type { CheckDef } from '@/lib/scan/check';
-import type { CheckResult } from '@/lib/scan/scan';
-import type { NewResult } from '@/lib/scan/transitions';
+import type { PartId } from '@/lib/model/check';
+import {
+  type CheckRecord,
+  hasFlaw,
+  hasMisbehaved,
+  isDisowned,
+  type Outcome,
+  partsOf,
+} from '@/lib/model/record';
+import type { CheckVerdict } from '@/lib/model/verdict';
 
-import { hasGrounds, stanceOf, type Step } from './step';
+import { groundsIn, stanceOf, type Step } from './step';
 
-export type Choice = 'pass' | 'fail' | 'skipped';
+/** "unavailable" is the user's "This phone doesn’t have it". */
+export type Choice = Outcome | 'keep';
 
 export interface Choices extends Record<Choice, boolean> {
   prefilled: 'pass' | 'fail' | null;
-  /** The phone measured a failure, and no later reading has cleared it. */
-  failureStands: boolean;
 }
 
-/** A pass needs grounds. Fail is always open, as is Skip but for a failure that binds. */
-export function choicesFor(check: CheckDef, step: Step, earlier?: CheckResult): Choices {
+/** A lens that is missing says nothing against the one that works. */
+export const flawsAgainstPass = ({ flaws }: CheckRecord) =>
+  flaws.filter(({ kind, part }) => !(part && kind === 'not_reported'));
+
+function canPass(step: Step, record: CheckRecord) {
+  if (step.name === 'setup' || step.name === 'missing') return false;
+  const parts = partsOf(record);
+  return (
+    (step.name === 'running' ? groundsIn(step.finding) : record.grounds) !== null &&
+    flawsAgainstPass(record).length === 0 &&
+    (parts.length === 0 || parts.some(({ tried }) => tried))
+  );
+}
+
+/** A part that has given a reading, good or bad, is there. */
+const hasShownItself = (record: CheckRecord) => record.grounds === 'phone' || hasMisbehaved(record);
+
+/** A pass needs grounds. Fail is always open, and Skip is but for a reading over its limit. */
+export function choicesFor(step: Step, record: CheckRecord, verdict?: CheckVerdict): Choices {
+  const pass = canPass(step, record);
+  const overLimit = hasFlaw(record, 'over_limit');
   const stance = stanceOf(step);
-  const failedByPhone = earlier?.outcome === 'fail' && earlier.source === 'phone';
-  const failureStands = stance === 'fail' || (failedByPhone && stance !== 'pass');
 
   return {
-    pass:
-      hasGrounds(step) ||
-      (step.name === 'review' && earlier?.outcome === 'pass') ||
-      (check.kind === 'manual' && step.name !== 'missing'),
+    pass,
     fail: true,
-    skipped: !(check.trial.failureBinds && failureStands),
-    prefilled: stance === 'pass' || stance === 'fail' ? stance : null,
-    failureStands,
+    skipped: !overLimit,
+    unavailable: verdict?.disownable === true && !hasShownItself(record) && !isDisowned(record),
+    keep: overLimit ? record.outcome === 'fail' : record.outcome !== null,
+    prefilled: stance === 'fail' || (stance === 'pass' && pass) ? stance : null,
   };
 }
 
-export type Ending = Omit<NewResult, 'checkId' | 'at'>;
-
-export function endingOf(outcome: Choice, { prefilled, failureStands }: Choices): Ending {
-  const skipped = outcome === 'skipped';
-  const measured: Measured = { suggested: skipped && failureStands ? 'fail' : undefined };
-  return skipped
-    ? { outcome, measured, skipReason: 'user' }
-    : { outcome, measured, source: prefilled === outcome ? 'phone' : 'user' };
+/** Whether the user may say that the phone lacks this one part, or take that back. */
+export function canDisownPart(record: CheckRecord, id: PartId, verdict?: CheckVerdict) {
+  const part = record.parts[id];
+  if (part?.presence === 'disowned') return true;
+  return verdict?.parts[id]?.disownable === true && part?.presence === 'unsure' && !part.outcome;
 }

@@ -1,238 +1,221 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { DOUBLE_PRESS_MS } from '@/constants/limits';
 import { checkById } from '@/data/checks';
 import type { DetectionState } from '@/lib/availability/create-detection';
-import { type Availability, isAvailable } from '@/lib/availability/verdict';
-import type { CheckId, PartId } from '@/lib/scan/check';
-import { isEvaluated, resultOf, type Scan } from '@/lib/scan/scan';
-import { beginScan, firstUnanswered, withResult } from '@/lib/scan/transitions';
+import type { CheckId, PartId } from '@/lib/model/check';
+import type { CheckRecord } from '@/lib/model/record';
+import { recordOf, type Scan } from '@/lib/model/scan';
+import { type Availability, isAvailable } from '@/lib/model/verdict';
+import { type Exit, type Interruption, leaveCheck, withstands } from '@/lib/scan/leave-check';
+import { partsToTry, setDisowned } from '@/lib/scan/parts';
+import {
+  amendRecord,
+  beginScan,
+  extendPlan,
+  firstDue,
+  isDue,
+  requeue,
+} from '@/lib/scan/transitions';
 import type { Services } from '@/lib/services';
+import type { Scene } from '@/lib/trials/scene';
 
-import { createCheckHost } from './check-host';
-import { type Choice, choicesFor, type Ending, endingOf } from './choices';
+import { trackAttention } from './attention';
+import { type CheckHost, hostCheck } from './check-host';
+import { canDisownPart, type Choice, choicesFor } from './choices';
 import type { CurrentScan } from './current-scan';
 import { trackForeground } from './foreground';
 import { createHardware } from './hardware';
-import { settleParts } from './parts';
-import { coversScreen } from './scene';
-import { type Interruption, stanceOf } from './step';
+import type { Step } from './step';
 
 const NOT_OFFERED = 'The phone didn’t offer this part when the check ran.';
 
-interface RunnerState {
+/** A new object at each move, even one that lands on the same check. */
+export interface Place {
   /** Null on the result. */
   checkId: CheckId | null;
-  /** True just after a move, when a press is more likely a double press than an answer. */
-  resting: boolean;
-  /** The checks that ended by themselves since the user last answered one. */
-  notices: { checkId: CheckId; interruption: Interruption }[];
-  /** Notes on checks that have no result to hold them yet. */
-  drafts: Partial<Record<CheckId, string | null>>;
+  /** The runner came here by itself, so a press may have been meant for the check before. */
+  unasked: boolean;
 }
 
-const FRESH: RunnerState = { checkId: null, resting: false, notices: [], drafts: {} };
-
-/** Moves through a scan's plan and records what each check comes to. */
+/** Moves through a scan's plan. All that it learns goes into the scan, by pure transitions. */
 export function createRunner(
-  { phone, system }: Services,
+  { phone, system }: Pick<Services, 'phone' | 'system'>,
   detection: StoreApi<DetectionState>,
   current: CurrentScan,
 ) {
-  const store = createStore(() => FRESH);
-  const hardware = createHardware(phone);
-  const foreground = trackForeground(system);
-  const host = createCheckHost({ phone, hardware, foreground, detection, wasKnown, onInterrupted });
+  const place = createStore<Place>(() => ({ checkId: null, unasked: false }));
+  const step = createStore<Step>(() => ({ name: 'idle' }));
+  /** Apart from `step`, because it changes with every sample. */
+  const scene = createStore<Scene | null>(() => null);
 
-  let restTimer: ReturnType<typeof setTimeout> | undefined;
+  const device = { phone, hardware: createHardware(phone), foreground: trackForeground(system) };
+  const attention = trackAttention(device.foreground);
+  let host: CheckHost | undefined;
   let atOpening: Availability | null = null;
-  let awake: { release(): void } | undefined;
 
-  const scanInHand = () => current.store.getState().scan;
   const verdictOn = (checkId: CheckId) => detection.getState().availability?.[checkId];
-  const detected = async () => detection.getState().availability ?? detection.getState().refresh();
+  const recordOn = (checkId: CheckId) => recordOf(current.scan(), checkId);
+  const amend = (checkId: CheckId, change: (record: CheckRecord) => CheckRecord) =>
+    current.set(amendRecord(current.scan(), checkId, change));
 
-  function wasKnown(checkId: CheckId) {
-    const verdict = atOpening?.[checkId];
-    return isAvailable(verdict) && verdict?.kind !== 'could_not_tell';
+  /** Presses can outlive their screen, and a saved scan is never changed. */
+  const whileOpen =
+    <Args extends unknown[]>(task: (...args: Args) => unknown) =>
+    (...args: Args) => {
+      if (current.isOpen()) task(...args);
+    };
+
+  function leave(exit: Exit) {
+    const { checkId } = place.getState();
+    const observation = host?.leave();
+    host = undefined;
+    if (checkId)
+      current.set(leaveCheck(current.scan(), { checkId, exit, observation, at: Date.now() }));
   }
 
-  function keepAwake(wanted: boolean) {
-    if (wanted) awake ??= hardware.lease('awake', null, { onEvent() {}, onError() {} });
-    else {
-      awake?.release();
-      awake = undefined;
-    }
+  function arrive(checkId: CheckId | null = null, unasked = false, rerun?: Interruption) {
+    place.setState({ checkId, unasked }, true);
+    device.hardware.keepAwake(checkId !== null);
+    if (checkId === null) return scene.setState(null);
+
+    const opening = atOpening?.[checkId];
+    host = hostCheck({
+      check: checkById(checkId),
+      device,
+      attention,
+      detection,
+      step,
+      scene,
+      wasKnown: isAvailable(opening) && opening?.kind !== 'could_not_tell',
+      record: () => recordOn(checkId),
+      amend: (change) => amend(checkId, change),
+      onInterrupted: (cause) => interrupt(checkId, cause),
+    });
+    if (isDue(current.scan(), checkId)) host.begin();
+    else host.review(rerun);
   }
 
-  function rest() {
-    clearTimeout(restTimer);
-    restTimer = setTimeout(() => store.setState({ resting: false }), DOUBLE_PRESS_MS);
-    store.setState({ resting: true });
-  }
+  const carryOn = (unasked = false) => arrive(firstDue(current.scan()), unasked);
 
-  // One tap too many on a full-screen test would land on the buttons beneath it.
-  host.live.subscribe(({ scene }, before) => {
-    if (coversScreen(before.scene) && !coversScreen(scene)) rest();
-  });
-
-  function moveTo(checkId: CheckId | null, rerun?: Interruption) {
-    const scan = scanInHand();
-    rest();
-    store.setState({ checkId });
-    keepAwake(checkId !== null);
-    if (!scan || checkId === null) return host.leave();
-
-    const earlier = resultOf(scan, checkId);
-    host.arrive(checkById(checkId), earlier && (earlier.measured ?? {}), rerun);
-  }
-
-  function carryOn(scan: Scan) {
-    current.set(scan);
-    moveTo(firstUnanswered(scan) ?? null);
-  }
-
-  function record(ending: Ending, failedParts: PartId[] = []) {
-    const scan = scanInHand();
-    const { checkId } = store.getState();
-    if (!scan || checkId === null) return;
-
-    const { measured } = host.live.getState();
+  function interrupt(checkId: CheckId, cause: Interruption) {
     const verdict = verdictOn(checkId);
-    const parts = settleParts(checkById(checkId), verdict, { ...ending, measured, failedParts });
-    const entries = Object.entries({ ...measured, ...ending.measured, ...parts }).filter(
-      ([, v]) => v !== undefined,
-    );
+    const answerStands = withstands(recordOn(checkId), cause);
+    leave({
+      by: 'interruption',
+      cause,
+      reason: isAvailable(verdict) ? NOT_OFFERED : verdict?.reason,
+    });
+    if (answerStands) return arrive(checkId, true, cause);
 
-    carryOn(
-      withResult(scan, {
-        ...ending,
-        checkId,
-        at: Date.now(),
-        note: noteOn(checkId),
-        measured: entries.length > 0 ? Object.fromEntries(entries) : null,
-      }),
-    );
-  }
-
-  function settle(choice: Choice, failedParts?: PartId[]) {
-    const scan = scanInHand();
-    const { checkId } = store.getState();
-    if (!scan || checkId === null) return;
-
-    const step = host.step.getState();
-    const earlier = resultOf(scan, checkId);
-    const choices = choicesFor(checkById(checkId), step, earlier);
-    if (!choices[choice]) return;
-
-    store.setState({ notices: [] });
-    if (step.name === 'review' && earlier?.outcome === choice && !failedParts) carryOn(scan);
-    else record(endingOf(choice, choices), failedParts);
-  }
-
-  function onInterrupted(interruption: Interruption) {
-    const scan = scanInHand();
-    const { checkId, notices } = store.getState();
-    if (!scan || checkId === null) return;
-    // Only the user may take back a pass or a fail.
-    const earlier = resultOf(scan, checkId);
-    if (earlier && isEvaluated(earlier)) return moveTo(checkId, interruption);
-
-    const verdict = verdictOn(checkId);
-    const others = notices.filter((notice) => notice.checkId !== checkId);
-    store.setState({ notices: [...others, { checkId, interruption }] });
-    record(
-      interruption === 'unavailable'
-        ? { outcome: 'unavailable', reason: isAvailable(verdict) ? NOT_OFFERED : verdict?.reason }
-        : { outcome: 'skipped', skipReason: interruption },
-    );
-  }
-
-  function noteOn(checkId: CheckId) {
-    const scan = scanInHand();
-    return scan && noteOf(scan, store.getState().drafts, checkId);
+    // An open dialog belongs to this check, so the runner stays on it until that closes.
+    if (!attention.isOnScan()) arrive(checkId);
+    attention.whenOnScan(() => {
+      host?.leave();
+      carryOn(true);
+    });
   }
 
   function open(scan: Scan) {
-    // Allowing a permission in settings can kill the app, so a resumed scan names its denials again.
-    const notices = scan.results.flatMap(({ checkId, skipReason }) =>
-      skipReason === 'permission_denied' ? [{ checkId, interruption: skipReason }] : [],
-    );
     atOpening = detection.getState().availability;
-    store.setState({ ...FRESH, notices });
-    carryOn(scan);
+    current.set(scan);
+    carryOn();
+  }
+
+  const choicesOn = (checkId: CheckId) =>
+    choicesFor(step.getState(), recordOn(checkId), verdictOn(checkId));
+
+  /** `failedParts` is which of a check's parts the user names in failing it. */
+  function answer(checkId: CheckId, choice: Choice, failedParts?: PartId[]) {
+    if (checkId !== place.getState().checkId || !choicesOn(checkId)[choice]) return;
+    const reason = verdictOn(checkId)?.reason;
+    leave(
+      choice === 'keep' ? { by: choice } : { by: 'answer', outcome: choice, failedParts, reason },
+    );
+    carryOn();
+  }
+
+  /** Shows a check's answer, or runs it if it has none. */
+  function goTo(checkId: CheckId) {
+    leave({ by: 'move' });
+    if (!current.scan().plan.includes(checkId)) current.set(extendPlan(current.scan(), [checkId]));
+    arrive(checkId);
   }
 
   return {
-    store,
-    host,
+    place,
+    step,
+    scene,
+    answer,
+    goTo: whileOpen(goTo),
+    setInDialog: attention.setInDialog,
 
-    /** With nothing picked, a full scan. */
-    async start(picked?: CheckId[]) {
-      const availability = await detected();
-      if (scanInHand()) return;
+    /** With nothing picked, a full scan. It takes the place of a saved scan that is still in hand. */
+    async start(picked?: CheckId[], retestOf?: string) {
+      const availability = await detection.getState().freshen();
+      if (current.isUnsaved()) return;
       const { identity } = phone;
-      open(beginScan({ id: system.newId(), now: Date.now(), identity, availability, picked }));
+      open(
+        beginScan({
+          id: system.newId(),
+          now: Date.now(),
+          identity,
+          availability,
+          picked,
+          retestOf,
+        }),
+      );
     },
 
     async resume(scan: Scan) {
-      await detected();
-      if (!scanInHand()) open(scan);
+      await detection.getState().freshen();
+      if (!current.isUnsaved()) open(scan);
     },
 
-    /** `failedParts` is which of a check's parts the user names in failing it. */
-    answer(choice: Choice, failedParts?: PartId[]) {
-      if (!store.getState().resting) settle(choice, failedParts);
+    /** Starts the current check, or runs it again. */
+    run: async () => host?.start(),
+
+    /** With its last part gone, the check as a whole is one that the phone doesn't have. */
+    disownPart(checkId: CheckId, part: PartId, disowned: boolean) {
+      if (checkId !== place.getState().checkId) return;
+      if (!canDisownPart(recordOn(checkId), part, verdictOn(checkId))) return;
+      amend(checkId, (record) => setDisowned(record, part, disowned));
+      if (partsToTry(recordOn(checkId)).length === 0) answer(checkId, 'unavailable');
     },
 
-    setNote(checkId: CheckId, note: string | null) {
-      const scan = scanInHand();
-      const result = scan && resultOf(scan, checkId);
-      store.setState(({ drafts }) => ({ drafts: { ...drafts, [checkId]: note } }));
-      if (result) current.set(withResult(scan, { ...result, note }));
-    },
+    setNote: whileOpen((checkId: CheckId, note: string | null) =>
+      amend(checkId, (record) => ({ ...record, note })),
+    ),
 
     /** From the result of a stopped scan, this returns to where it stopped. */
-    goBack() {
-      const scan = scanInHand();
-      const { checkId } = store.getState();
-      if (!scan) return;
-      const previous =
-        checkId === null
-          ? (firstUnanswered(scan) ?? scan.plan.at(-1))
-          : scan.plan[scan.plan.indexOf(checkId) - 1];
-      if (previous) moveTo(previous);
-    },
+    goBack: whileOpen(() => {
+      const scan = current.scan();
+      const { checkId } = place.getState();
+      const previous = checkId
+        ? scan.plan[scan.plan.indexOf(checkId) - 1]
+        : (firstDue(scan) ?? scan.plan.at(-1));
+      if (previous) goTo(previous);
+    }),
 
-    /** Runs again the checks that a notice names. */
-    tryAgain(checkIds: CheckId[]) {
-      const scan = scanInHand();
-      if (!scan) return;
-      const isOther = ({ checkId }: { checkId: CheckId }) => !checkIds.includes(checkId);
-      store.setState(({ notices }) => ({ notices: notices.filter(isOther) }));
-      carryOn({ ...scan, results: scan.results.filter(isOther) });
-    },
+    /** Runs these checks, in the plan or not. Each keeps its answer until it gets a new one. */
+    tryAgain: whileOpen((checkIds: CheckId[]) => {
+      leave({ by: 'move' });
+      current.set(requeue(current.scan(), checkIds));
+      carryOn();
+    }),
 
-    /** Shows the result of the scan as it stands, and saves it. */
-    savePartial(scan: Scan) {
-      const { checkId } = store.getState();
-      current.set(scan);
-      // Stopping must not drop a failure that is on the screen.
-      if (checkId && stanceOf(host.step.getState()) === 'fail') {
-        settle(checkById(checkId).trial.failureBinds ? 'fail' : 'skipped');
-      }
-      store.setState({ notices: [] });
-      moveTo(null);
+    /** Saves the scan in hand as it stands, or an `unfinished` one, and shows its result. */
+    savePartial(unfinished?: Scan) {
+      if (unfinished && !current.isUnsaved()) current.set(unfinished);
+      leave({ by: 'move' });
+      arrive();
       return current.save();
     },
 
-    close() {
-      moveTo(null);
-      current.close();
+    /** Discards an unsaved scan, unless it is `kept` to be resumed. */
+    close(options?: { kept: boolean }) {
+      leave({ by: 'move' });
+      arrive();
+      current.close(options);
     },
   };
-}
-
-export function noteOf(scan: Scan, drafts: RunnerState['drafts'], checkId: CheckId) {
-  return resultOf(scan, checkId)?.note ?? drafts[checkId] ?? null;
 }

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { Scan } from '@/lib/scan/scan';
+import type { Scan } from '@/lib/model/scan';
 import { concludeScan } from '@/lib/scan/transitions';
 import type { Repository } from '@/lib/storage/repository';
 
@@ -13,10 +13,25 @@ interface CurrentScanState {
 
 const EMPTY: CurrentScanState = { scan: null, saving: false, unwritten: null };
 
+interface History {
+  reload(): unknown;
+  /** Never rejects: it tells the user why it failed. */
+  discard(scanId: string): Promise<unknown>;
+}
+
 /** Holds the scan in hand, and writes the whole of it on each change, so one write mends any before it. */
-export function createCurrentScan(repository: Repository, onSaved: () => void) {
+export function createCurrentScan(repository: Repository, history: History) {
   const store = createStore(() => EMPTY);
+  /** The newest stored scan that is in progress and not in hand. Undefined until looked for. */
+  const unfinished = createStore<Scan | null | undefined>(() => undefined);
   let writesBegun = 0;
+
+  async function findUnfinished() {
+    // Home already says so when the database cannot be read.
+    const found = await repository.findUnfinished().catch(() => null);
+    unfinished.setState(store.getState().scan ? null : found, true);
+  }
+  void findUnfinished();
 
   async function write(scan: Scan) {
     const turn = ++writesBegun;
@@ -25,7 +40,7 @@ export function createCurrentScan(repository: Repository, onSaved: () => void) {
       () => true,
       () => false,
     );
-    if (written && !inProgress) onSaved();
+    if (written && !inProgress) history.reload();
     if (turn !== writesBegun) return written;
 
     const unwritten = inProgress ? 'progress' : 'save';
@@ -33,10 +48,31 @@ export function createCurrentScan(repository: Repository, onSaved: () => void) {
     return written;
   }
 
+  async function discard({ id }: Scan) {
+    unfinished.setState(null);
+    await history.discard(id);
+    await findUnfinished();
+  }
+
+  const isUnsaved = () => store.getState().scan?.status === 'in_progress';
+
   return {
     store,
+    unfinished,
+    discard,
+    isUnsaved,
+    /** Whether its checks may still change. */
+    isOpen: () => isUnsaved() && !store.getState().saving,
+
+    scan() {
+      const { scan } = store.getState();
+      if (!scan) throw new Error('No scan is in hand.');
+      return scan;
+    },
 
     set(scan: Scan) {
+      if (scan === store.getState().scan) return;
+      unfinished.setState(null);
       store.setState({ scan });
       // A change made during Save must not put the stored scan back in progress.
       void write(store.getState().saving ? concludeScan(scan) : scan);
@@ -50,14 +86,14 @@ export function createCurrentScan(repository: Repository, onSaved: () => void) {
       return write(concludeScan(scan));
     },
 
-    /** Lets go of the scan, which discards it unless it was saved. */
-    close() {
+    /** Lets go of the scan, which discards it unless it was saved or is to be `kept` for later. */
+    close({ kept = false } = {}) {
       const { scan, saving } = store.getState();
       writesBegun++;
       store.setState(EMPTY);
-      if (scan?.status !== 'in_progress' || saving) return;
-      // If this fails, the scan is only offered again at the next launch.
-      void Promise.allSettled([repository.remove(scan.id)]);
+      if (scan?.status !== 'in_progress' || saving) void findUnfinished();
+      else if (kept) unfinished.setState(scan, true);
+      else void discard(scan);
     },
   };
 }

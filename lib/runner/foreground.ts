@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { System } from '@/lib/services';
+import type { System } from '@/lib/system/system';
 
 export function trackForeground(system: System) {
   const store = createStore(() => true);

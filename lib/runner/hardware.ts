@@ -8,6 +8,7 @@ const HANDOVER_LIMIT_MS = 1_500;
 /** Opens sessions so that each can be released at any moment, even while it is still opening. */
 export function createHardware(phone: Phone) {
   let handover: Promise<unknown> = Promise.resolve();
+  let awake: { opened: Promise<unknown>; release(): void } | undefined;
 
   function lease<Name extends SessionName>(
     name: Name,
@@ -32,7 +33,14 @@ export function createHardware(phone: Phone) {
     return { name, opened, release, isReleased: () => released };
   }
 
-  return { lease };
+  function keepAwake(wanted: boolean) {
+    if (wanted) awake ??= lease('awake', null, { onEvent() {}, onError() {} });
+    else awake = void awake?.release();
+    // A screen that dims is no reason to stop a scan.
+    awake?.opened.catch(() => {});
+  }
+
+  return { lease, keepAwake };
 }
 
 export type Hardware = ReturnType<typeof createHardware>;

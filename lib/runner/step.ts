@@ -1,20 +1,20 @@
-import type { SetupStep, Verdict } from '@/lib/availability/verdict';
-
-import type { Finding } from './trial';
-
-/** How a check can end without an answer. */
-export type Interruption = 'permission_denied' | 'timeout' | 'unavailable';
+import type { Source } from '@/lib/model/record';
+import type { SetupStep, Verdict } from '@/lib/model/verdict';
+import type { Interruption } from '@/lib/scan/leave-check';
+import type { Finding } from '@/lib/trials/trial';
 
 /** Where the current check stands. */
 export type Step =
-  /** Gone back to: it shows its outcome and waits. `rerun` is how running it again just ended. */
+  /** Answered: it shows its outcome and waits. `rerun` is how running it again just ended. */
   | { name: 'review'; rerun?: Interruption }
   | { name: 'setup'; setup: SetupStep }
   /** The part should answer and does not. */
   | { name: 'missing'; reason: string; retried: boolean }
-  /** Waiting for its start button. */
-  | { name: 'idle' }
+  /** Waiting for its start button, or for a dialog to close. */
+  | { name: 'idle'; startLabel?: string }
   | { name: 'running'; finding: Finding };
+
+export const STARTING: Finding = { stance: 'waiting', title: 'Starting…' };
 
 /** The step that keeps a check from running, if its verdict calls for one. */
 export function obstacleIn(verdict: Verdict, retried = false): Step | undefined {
@@ -25,4 +25,5 @@ export function obstacleIn(verdict: Verdict, retried = false): Step | undefined 
 
 export const stanceOf = (step: Step) => (step.name === 'running' ? step.finding.stance : undefined);
 
-export const hasGrounds = (step: Step) => stanceOf(step) === 'pass' || stanceOf(step) === 'judge';
+export const groundsIn = ({ stance }: Finding): Source | null =>
+  stance === 'pass' ? 'phone' : stance === 'judge' ? 'user' : null;

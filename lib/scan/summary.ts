@@ -1,10 +1,14 @@
-import { isEvaluated, type Outcome, type Scan } from './scan';
+import { isEvaluated, type Outcome } from '@/lib/model/record';
+import type { Scan } from '@/lib/model/scan';
+
+import { type Headline, headlineOf } from './headline';
 
 /** What a list shows of a scan, and all that must stand beside its grade. */
 export interface ScanSummary extends Pick<
   Scan,
   'id' | 'startedAt' | 'label' | 'deviceModel' | 'mode' | 'status' | 'score' | 'grade'
 > {
+  headline: Headline;
   failedCount: number;
   testedCount: number;
   /** The checks that this phone could have run, planned or not. */
@@ -12,8 +16,8 @@ export interface ScanSummary extends Pick<
 }
 
 export function summarise(scan: Scan): ScanSummary {
-  const { id, startedAt, label, deviceModel, mode, status, score, grade, results } = scan;
-  const count = (wanted: Outcome) => results.filter(({ outcome }) => outcome === wanted).length;
+  const { id, startedAt, label, deviceModel, mode, status, score, grade, records } = scan;
+  const count = (wanted: Outcome) => records.filter(({ outcome }) => outcome === wanted).length;
 
   return {
     id,
@@ -24,9 +28,10 @@ export function summarise(scan: Scan): ScanSummary {
     status,
     score,
     grade,
+    headline: headlineOf(scan),
     failedCount: count('fail'),
-    testedCount: results.filter(isEvaluated).length,
-    availableCount: scan.catalogueSize - count('unavailable'),
+    testedCount: records.filter(isEvaluated).length,
+    availableCount: scan.catalogue.length - count('unavailable'),
   };
 }
 

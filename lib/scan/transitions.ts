@@ -1,31 +1,39 @@
 import { CATEGORY_IDS } from '@/data/categories';
 import { checkById, CHECKS } from '@/data/checks';
-import { type Availability, isAvailable } from '@/lib/availability/verdict';
-import type { Identity } from '@/lib/phone/phone';
+import type { CheckId } from '@/lib/model/check';
+import type { Identity } from '@/lib/model/hardware';
+import { type CheckRecord, hasFlaw, isEvaluated } from '@/lib/model/record';
+import { recordOf, type Scan } from '@/lib/model/scan';
+import { type Availability, type CheckVerdict, isAvailable } from '@/lib/model/verdict';
+import { isSameData } from '@/utils/same-data';
 
-import type { CheckDef, CheckId } from './check';
-import { type CheckResult, isEvaluated, resultOf, type Scan, type Unreported } from './scan';
+import { withVerdict } from './observation';
 import { gradeOf, scoreOf } from './score';
 
-export type NewResult = Pick<CheckResult, 'checkId' | 'outcome' | 'at'> & Partial<CheckResult>;
-
-const completeResult = (result: NewResult): CheckResult => ({
-  skipReason: null,
-  reason: null,
-  source: null,
-  measured: null,
-  note: null,
-  ...result,
+/** A part that answers again takes with it the flaws that only followed from its absence. */
+const withoutEffectsOf = (checkId: CheckId, record: CheckRecord) => ({
+  ...record,
+  flaws: record.flaws.filter(({ cause }) => cause !== checkId),
 });
 
-function findUnreported(check: CheckDef, availability: Availability): Unreported[] {
-  const whole = availability[check.id];
-  const candidates = check.parts?.map(({ id }) => ({ partId: id, verdict: whole?.parts[id] })) ?? [
-    { partId: null, verdict: whole },
-  ];
-  return candidates.flatMap(({ partId, verdict }) =>
-    verdict?.kind === 'not_reported' ? [{ checkId: check.id, partId, reason: verdict.reason }] : [],
-  );
+/** Returns the very same scan when nothing changes, so that nothing is written or redrawn. */
+export function amendRecord(
+  scan: Scan,
+  checkId: CheckId,
+  amend: (record: CheckRecord) => CheckRecord,
+): Scan {
+  const before = recordOf(scan, checkId);
+  const after = amend(before);
+  if (isSameData(before, after)) return scan;
+
+  const recovered = hasFlaw(before, 'not_reported') && !hasFlaw(after, 'not_reported');
+  const records = scan.records.includes(before) ? scan.records : [...scan.records, before];
+  return {
+    ...scan,
+    records: records.map((record) =>
+      record === before ? after : recovered ? withoutEffectsOf(checkId, record) : record,
+    ),
+  };
 }
 
 interface Beginning {
@@ -35,13 +43,12 @@ interface Beginning {
   availability: Availability;
   /** Left out for a full scan. */
   picked?: CheckId[];
+  retestOf?: string;
 }
 
-export function beginScan({ id, now, identity, availability, picked }: Beginning): Scan {
-  const ids = CHECKS.map((check) => check.id);
-  const canRun = (checkId: CheckId) => isAvailable(availability[checkId]);
-
-  return {
+export function beginScan({ id, now, identity, availability, picked, retestOf }: Beginning): Scan {
+  const catalogue = CHECKS.map((check) => check.id);
+  const blank: Scan = {
     id,
     startedAt: now,
     finishedAt: null,
@@ -50,43 +57,71 @@ export function beginScan({ id, now, identity, availability, picked }: Beginning
     status: 'in_progress',
     score: null,
     grade: null,
+    platform: identity.platform,
     deviceModel: identity.model,
     osVersion: identity.osVersion,
-    catalogueSize: CHECKS.length,
-    plan: ids.filter((checkId) => canRun(checkId) && (picked?.includes(checkId) ?? true)),
-    unreported: CHECKS.flatMap((check) => findUnreported(check, availability)),
-    results: ids
-      .filter((checkId) => !canRun(checkId))
-      .map((checkId) => {
-        const reason = availability[checkId]?.reason ?? null;
-        return completeResult({ checkId, outcome: 'unavailable', reason, at: now });
-      }),
+    retestOf: retestOf ?? null,
+    catalogue,
+    plan: catalogue.filter(
+      (checkId) => isAvailable(availability[checkId]) && (picked?.includes(checkId) ?? true),
+    ),
+    reruns: [],
+    records: [],
     categoryScores: [],
   };
+
+  const firstRecord = (record: CheckRecord, verdict: CheckVerdict): CheckRecord =>
+    isAvailable(verdict)
+      ? withVerdict(record, verdict)
+      : { ...record, outcome: 'unavailable', reason: verdict.reason, at: now };
+
+  return Object.entries(availability).reduce(
+    (scan, [checkId, verdict]) =>
+      amendRecord(scan, checkId, (record) => firstRecord(record, verdict)),
+    blank,
+  );
 }
 
-/** Replaces any earlier result of the same check. */
-export function withResult(scan: Scan, result: NewResult): Scan {
-  const others = scan.results.filter(({ checkId }) => checkId !== result.checkId);
-  return { ...scan, results: [...others, completeResult(result)] };
-}
+export const isAnswered = (scan: Scan, checkId: CheckId) =>
+  recordOf(scan, checkId).outcome !== null;
 
-export const firstUnanswered = (scan: Scan): CheckId | undefined =>
-  scan.plan.find((checkId) => !resultOf(scan, checkId));
+export const isDue = (scan: Scan, checkId: CheckId) =>
+  !isAnswered(scan, checkId) || scan.reruns.includes(checkId);
+
+export const firstDue = (scan: Scan) => scan.plan.find((checkId) => isDue(scan, checkId));
+
+export const extendPlan = (scan: Scan, checkIds: CheckId[]): Scan => ({
+  ...scan,
+  plan: scan.catalogue.filter((id) => scan.plan.includes(id) || checkIds.includes(id)),
+});
+
+/** Makes the checks due, whether they were answered, unanswered or outside the plan. */
+export const requeue = (scan: Scan, checkIds: CheckId[]): Scan => ({
+  ...extendPlan(scan, checkIds),
+  reruns: [...new Set([...scan.reruns, ...checkIds.filter((id) => isAnswered(scan, id))])],
+});
+
+/** A reading over its limit fails its check, so stopping before confirming it changes nothing. */
+const failIfOverLimit = (record: CheckRecord, at: number): CheckRecord =>
+  record.outcome === null && hasFlaw(record, 'over_limit')
+    ? { ...record, outcome: 'fail', source: 'phone', hindrance: null, at }
+    : record;
 
 /** Scores the scan as it stands. A saved scan keeps the scores that it was saved with. */
 export function concludeScan(scan: Scan): Scan {
   if (scan.status !== 'in_progress') return scan;
-  const score = scoreOf(scan.results);
+  const finishedAt = Math.max(scan.startedAt, ...scan.records.map(({ at }) => at ?? 0));
+  const records = scan.records.map((record) => failIfOverLimit(record, finishedAt));
+  const closed = { ...scan, records, reruns: [], finishedAt };
+  const score = scoreOf(records);
 
   return {
-    ...scan,
-    status: firstUnanswered(scan) ? 'partial' : 'complete',
-    finishedAt: Math.max(scan.startedAt, ...scan.results.map(({ at }) => at)),
+    ...closed,
+    status: firstDue(closed) ? 'partial' : 'complete',
     score,
     grade: score === null ? null : gradeOf(score),
     categoryScores: CATEGORY_IDS.map((category) => {
-      const own = scan.results.filter(({ checkId }) => checkById(checkId).category === category);
+      const own = records.filter(({ checkId }) => checkById(checkId).category === category);
       return { category, score: scoreOf(own), evaluatedCount: own.filter(isEvaluated).length };
     }),
   };

@@ -1,13 +1,6 @@
-import type { Scan } from '@/lib/scan/scan';
+import type { Prefs } from '@/lib/model/prefs';
+import type { Scan } from '@/lib/model/scan';
 import type { ScanSummary } from '@/lib/scan/summary';
-
-export type Appearance = 'system' | 'light' | 'dark';
-
-export interface Prefs {
-  appearance: Appearance;
-}
-
-export const DEFAULT_PREFS: Prefs = { appearance: 'system' };
 
 /**
  * Calls apply in the order made, awaited or not. Each rejects when the database cannot do it, and

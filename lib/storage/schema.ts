@@ -57,6 +57,11 @@ export const MIGRATIONS = [
     value TEXT NOT NULL
   ) STRICT, WITHOUT ROWID;
   `,
+  `
+  ALTER TABLE scans ADD COLUMN details_json TEXT;
+  ALTER TABLE scans ADD COLUMN headline_json TEXT;
+  ALTER TABLE check_results ADD COLUMN record_json TEXT
+  `,
 ];
 
 export class NewerDatabaseError extends Error {

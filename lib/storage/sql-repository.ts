@@ -1,6 +1,8 @@
+import { DEFAULT_PREFS } from '@/lib/model/prefs';
+
 import { createConnection } from './connection';
 import type { Database, SqlValue } from './database';
-import { DEFAULT_PREFS, type Repository } from './repository';
+import type { Repository } from './repository';
 import { readScan, readSummaries, readUnfinishedScan, writeScan } from './scan-rows';
 
 async function readPrefs(database: Database) {

@@ -1,8 +1,10 @@
 import { labelFor } from '@/data/destinations';
-import type { Destination } from '@/lib/phone/phone';
-import type { Action, Finding, Rig } from '@/lib/runner/trial';
+import type { Flaw } from '@/lib/model/flaw';
+import type { Destination } from '@/lib/model/hardware';
 
-type Extras = Pick<Finding, 'actions' | 'again'>;
+import type { Action, Finding, Rig } from './trial';
+
+type Extras = Pick<Finding, 'actions' | 'again' | 'flaw' | 'hindrance'>;
 
 const finding =
   (stance: Finding['stance']) =>
@@ -14,8 +16,15 @@ const finding =
   });
 
 export const waiting = finding('waiting');
+
+/** Something is amiss. It counts against the part only with a `flaw`. */
 export const doubtful = finding('doubt');
-export const failing = finding('fail');
+
+export const failing = (
+  title: string,
+  detail: string,
+  flaw: Flaw & { kind: 'over_limit' | 'failure' },
+) => finding('fail')(title, detail, { flaw });
 
 /** The phone has done its share, and the user answers the question. */
 export const asking = finding('judge');

@@ -1,7 +1,7 @@
-import { describeMeasured, type Measured } from '@/data/measures';
-import type { Finding, Rig, Trial } from '@/lib/runner/trial';
+import { describeMeasured, type Measured } from '@/lib/model/measures';
 
 import { doubtful } from './findings';
+import type { Finding, Rig, Trial } from './trial';
 
 export interface Gauged {
   finding: Finding;
@@ -22,8 +22,8 @@ export const readOnGauge = (take: (rig: Rig) => Promise<Gauged | null>): Trial =
 });
 
 export function showOnGauge(rig: Rig, { finding, measured, share, limit }: Gauged) {
-  rig.measure({ unusable: undefined, ...measured });
-  const readouts = describeMeasured({ ...measured, unusable: undefined });
+  rig.measure(measured);
+  const readouts = describeMeasured(measured);
   rig.show({ surface: 'gauge', share, limit, readouts });
   const worthRepeating = finding.stance === 'fail' || finding.stance === 'doubt';
   rig.report(worthRepeating ? { ...finding, again: 'Read again' } : finding);
@@ -33,7 +33,8 @@ export const implausible = (measured: Measured = {}): Gauged => ({
   finding: doubtful(
     'The reading can’t be right',
     'Read it again. If it stays like this, that can mean a fault.',
+    { flaw: { kind: 'implausible', seen: 'Gave a reading that can’t be right.' } },
   ),
-  measured: { ...measured, unusable: 'implausible' },
+  measured,
   share: 0,
 });

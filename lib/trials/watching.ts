@@ -1,13 +1,16 @@
 import { SENSOR_LIMIT_MS } from '@/constants/limits';
+import { type Flaw, RESTART_ADVICE } from '@/lib/model/flaw';
 import type { Readings } from '@/lib/phone/readings';
 import type { SessionName, Sessions } from '@/lib/phone/sessions';
-import type { Rig } from '@/lib/runner/trial';
 
 import { doubtful } from './findings';
+import type { Rig } from './trial';
 
 export const POLL_MS = 300;
 /** Time to read the instructions and cover a sensor. */
 export const COVERING_MS = 8_000;
+
+const NO_READING: Flaw = { kind: 'no_reading', seen: 'Gave no reading.', advice: RESTART_ADVICE };
 
 export type SensorName = Extract<
   SessionName,
@@ -26,7 +29,9 @@ export async function listen<Name extends SensorName>(
     return onSample(sample);
   });
   rig.after(SENSOR_LIMIT_MS, () => {
-    if (!heard) rig.end('timeout');
+    if (heard) return;
+    rig.report(doubtful('No reading came', undefined, { flaw: NO_READING }));
+    rig.end('timeout');
   });
   return hold;
 }
@@ -54,7 +59,7 @@ export async function within<Value>(rig: Rig, ms: number, work: Promise<Value>) 
 export function doubtIfStuck(rig: Rig, afterMs: number, isStuck: () => boolean, advice: string) {
   rig.after(afterMs, () => {
     if (!isStuck()) return;
-    rig.measure({ unusable: 'frozen' });
-    rig.report(doubtful('The reading isn’t changing', advice));
+    const flaw: Flaw = { kind: 'frozen', seen: 'Its reading never changed.' };
+    rig.report(doubtful('The reading isn’t changing', advice, { flaw }));
   });
 }

@@ -1,5 +1,6 @@
+import { DEFAULT_PREFS } from '@/lib/model/prefs';
 import { summarise } from '@/lib/scan/summary';
-import { DEFAULT_PREFS, type Repository } from '@/lib/storage/repository';
+import type { Repository } from '@/lib/storage/repository';
 import { withoutNonNumbers } from '@/lib/storage/scan-rows';
 
 const copyOf = (value) => JSON.parse(JSON.stringify(value ?? null, withoutNonNumbers));

@@ -6,8 +6,14 @@ import { savedScan } from './scans';
 export const everyCheck = (resultFor) =>
   Object.fromEntries(CHECKS.map((check, index) => [check.id, resultFor(check, index)]));
 
+export const PASSED_PART = { tried: 'phone', outcome: 'pass' };
+
 export const allPassed = () =>
-  everyCheck(({ kind }) => ({ outcome: 'pass', source: kind === 'auto' ? 'phone' : 'user' }));
+  everyCheck(({ kind, parts = [] }) => ({
+    outcome: 'pass',
+    source: kind === 'auto' ? 'phone' : 'user',
+    parts: Object.fromEntries(parts.map(({ id }) => [id, PASSED_PART])),
+  }));
 
 /** A full scan with every kind of outcome and warning in it. */
 export const troubledScan = (fields = {}) =>
@@ -22,20 +28,24 @@ export const troubledScan = (fields = {}) =>
       'battery.charging': {
         outcome: 'pass',
         source: 'phone',
-        measured: { cable: 'pass', pad: 'not_tried' },
+        parts: { cable: PASSED_PART },
       },
       'sensors.accelerometer': {
         outcome: 'skipped',
         skipReason: 'user',
-        measured: { unusable: 'frozen' },
+        flaws: [{ kind: 'frozen', seen: 'Its reading never changed.' }],
       },
-      'sensors.gyroscope': { outcome: 'skipped', skipReason: 'timeout' },
+      'sensors.gyroscope': {
+        outcome: 'skipped',
+        skipReason: 'timeout',
+        flaws: [{ kind: 'no_reading', seen: 'Gave no reading.' }],
+      },
       'sensors.compass': { outcome: 'skipped', skipReason: 'user' },
       'sensors.barometer': { outcome: 'unavailable', reason: 'This phone has no pressure sensor.' },
       'controls.buttons': {
         outcome: 'fail',
         source: 'user',
-        measured: { volumeUp: 'pass', volumeDown: 'fail', power: 'pass' },
+        parts: { volumeUp: PASSED_PART, volumeDown: { outcome: 'fail' }, power: PASSED_PART },
       },
     },
     {

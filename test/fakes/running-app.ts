@@ -1,10 +1,8 @@
-import { DOUBLE_PRESS_MS } from '@/constants/limits';
-import { checkById } from '@/data/checks';
 import { PHONES } from '@/dev/phones';
 import { createSimulator } from '@/dev/simulator/simulator';
 import { createApp } from '@/lib/create-app';
+import { recordOf } from '@/lib/model/scan';
 import { choicesFor } from '@/lib/runner/choices';
-import { resultOf } from '@/lib/scan/scan';
 
 import { createMemoryRepository } from './memory-repository';
 
@@ -42,8 +40,9 @@ export async function runChecks(
   await pass();
 
   const scan = () => currentScan.store.getState().scan;
-  const checkId = () => runner.store.getState().checkId;
-  const step = () => runner.host.step.getState();
+  const checkId = () => runner.place.getState().checkId;
+  const step = () => runner.step.getState();
+  const record = (id = checkId()) => recordOf(scan(), id);
 
   return {
     ...app,
@@ -52,17 +51,11 @@ export async function runChecks(
     scan,
     checkId,
     step,
-    result: (id) => resultOf(scan(), id),
-    scene: () => runner.host.live.getState().scene,
-    measured: () => runner.host.live.getState().measured,
-    choices() {
-      const { failureStands, ...buttons } = choicesFor(
-        checkById(checkId()),
-        step(),
-        resultOf(scan(), checkId()),
-      );
-      return buttons;
-    },
+    record,
+    /** The kinds of the flaws that are stored against a check. */
+    flaws: (id?) => record(id).flaws.map(({ kind }) => kind),
+    scene: () => runner.scene.getState(),
+    choices: () => choicesFor(step(), record(), app.detection.getState().availability[checkId()]),
     held: () => [...sessions.keys()].filter((name) => name !== 'awake'),
 
     async emit(name, ...events) {
@@ -74,12 +67,11 @@ export async function runChecks(
       await pass(ms);
     },
     async answer(choice, failedParts?) {
-      await pass(DOUBLE_PRESS_MS);
-      runner.answer(choice, failedParts);
+      runner.answer(checkId(), choice, failedParts);
       await pass();
     },
     async start() {
-      await runner.host.start();
+      await runner.run();
       await pass();
     },
     async act(label) {

@@ -1,5 +1,5 @@
 import { CHECKS } from '@/data/checks';
-import { beginScan, concludeScan, withResult } from '@/lib/scan/transitions';
+import { amendRecord, beginScan, concludeScan } from '@/lib/scan/transitions';
 
 export const NOON = Date.UTC(2027, 0, 5, 12);
 
@@ -18,7 +18,7 @@ function availabilityWith(verdicts = {}) {
   );
 }
 
-/** `outcomes` maps a check id to an outcome, or to the fields of a result. */
+/** `outcomes` maps a check id to an outcome, or to the fields of a record. */
 export function scanInProgress(outcomes = {}, { verdicts, picked, ...fields } = {}) {
   const begun = beginScan({
     id: 'scan',
@@ -29,10 +29,18 @@ export function scanInProgress(outcomes = {}, { verdicts, picked, ...fields } = 
   });
   return Object.entries(outcomes).reduce(
     (scan, [checkId, given], index) =>
-      withResult(scan, {
-        checkId,
-        at: scan.startedAt + 1000 * (index + 1),
-        ...(typeof given === 'string' ? { outcome: given } : given),
+      amendRecord(scan, checkId, (record) => {
+        const { parts = {}, ...rest } = typeof given === 'string' ? { outcome: given } : given;
+        const merged = Object.entries(record.parts).map(([id, part]) => [
+          id,
+          { ...part, ...parts[id] },
+        ]);
+        return {
+          ...record,
+          at: scan.startedAt + 1000 * (index + 1),
+          ...rest,
+          parts: Object.fromEntries(merged),
+        };
       }),
     { ...begun, ...fields },
   );

@@ -1,3 +1,4 @@
+import type { Verdict } from '@/lib/model/verdict';
 import type { AndroidValues } from '@/lib/phone/facts';
 
 import type { AndroidEvidence } from '../evidence';
@@ -10,7 +11,6 @@ import {
   READY,
   worthTrying,
 } from '../reasons';
-import type { Verdict } from '../verdict';
 import { declares } from './flags';
 
 const STATUS = { usable: 0, notAnswering: 1, noneEnrolled: 11, noHardware: 12, needsUpdate: 15 };
@@ -40,7 +40,8 @@ const NEEDS_UPDATE = needsSetup(
 );
 
 /** Android answers by strength, not by method, so the flags have to say which method answered. */
-type Findings = AndroidValues['biometrics'] & Record<'hasReader' | 'hasFace' | 'hasIris', boolean>;
+type BiometricFacts = AndroidValues['biometrics'] &
+  Record<'hasReader' | 'hasFace' | 'hasIris', boolean>;
 
 function judgeStatus(method: typeof FACE, status: number, screenLock: boolean): Verdict {
   if (status === STATUS.noHardware) return notReported(method.part);
@@ -51,12 +52,12 @@ function judgeStatus(method: typeof FACE, status: number, screenLock: boolean): 
 }
 
 /** Something too weak for the fingerprint prompt answers, and no flag says that it is a camera. */
-const hasUnnamedWeakMethod = ({ weak, strong, hasFace, hasIris }: Findings) =>
+const hasUnnamedWeakMethod = ({ weak, strong, hasFace, hasIris }: BiometricFacts) =>
   strong === STATUS.noHardware && weak !== STATUS.noHardware && !hasFace && !hasIris;
 
-function judgeFingerprint(findings: Findings): Verdict {
-  const { strong, screenLock, hasReader, hasFace, hasIris } = findings;
-  if (hasUnnamedWeakMethod(findings)) return couldNotTell(FINGERPRINT.part);
+function judgeFingerprint(facts: BiometricFacts): Verdict {
+  const { strong, screenLock, hasReader, hasFace, hasIris } = facts;
+  if (hasUnnamedWeakMethod(facts)) return couldNotTell(FINGERPRINT.part);
   if (!hasReader) {
     if (hasFace || hasIris || strong === STATUS.noHardware) return notFitted(FINGERPRINT.part);
     if (strong === STATUS.notAnswering) return couldNotTell(FINGERPRINT.part);
@@ -64,9 +65,9 @@ function judgeFingerprint(findings: Findings): Verdict {
   return judgeStatus(FINGERPRINT, strong, screenLock);
 }
 
-function judgeFace(findings: Findings): Verdict {
-  const { weak, strong, screenLock, hasReader, hasFace } = findings;
-  if (hasUnnamedWeakMethod(findings) && !hasReader) return couldNotTell(FACE.part);
+function judgeFace(facts: BiometricFacts): Verdict {
+  const { weak, strong, screenLock, hasReader, hasFace } = facts;
+  if (hasUnnamedWeakMethod(facts) && !hasReader) return couldNotTell(FACE.part);
   if (!hasFace || weak === STATUS.noHardware) {
     return notExposed('This phone doesn’t offer face unlock to apps.');
   }
@@ -84,11 +85,11 @@ export function judgeBiometrics(evidence: AndroidEvidence) {
     return { fingerprint: couldNotTell(FINGERPRINT.part), face: couldNotTell(FACE.part) };
   }
 
-  const findings = {
+  const facts = {
     ...biometrics,
     hasReader: declares(evidence, 'fingerprint') === true,
     hasFace: declares(evidence, 'biometrics.face') || features.includes(SAMSUNG_FACE),
     hasIris: declares(evidence, 'biometrics.iris') === true,
   };
-  return { fingerprint: judgeFingerprint(findings), face: judgeFace(findings) };
+  return { fingerprint: judgeFingerprint(facts), face: judgeFace(facts) };
 }

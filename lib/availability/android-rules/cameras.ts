@@ -1,3 +1,4 @@
+import { isAvailable, type Verdict } from '@/lib/model/verdict';
 import type { AndroidCamera } from '@/lib/phone/facts';
 
 import {
@@ -17,7 +18,6 @@ import {
   READY,
   suspect,
 } from '../reasons';
-import { isAvailable, type Verdict } from '../verdict';
 import { anyOf, weigh } from '../witnesses';
 import { declares } from './flags';
 import { canFocus, findLenses } from './lenses';

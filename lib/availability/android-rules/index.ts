@@ -1,3 +1,5 @@
+import type { CapabilityVerdicts, Verdict } from '@/lib/model/verdict';
+
 import type { AndroidEvidence } from '../evidence';
 import {
   couldNotTell,
@@ -8,7 +10,6 @@ import {
   suspect,
   worthTrying,
 } from '../reasons';
-import type { CapabilityVerdicts, Verdict } from '../verdict';
 import { anyOf, weigh } from '../witnesses';
 import { judgeBiometrics } from './biometrics';
 import { judgeCameras } from './cameras';

@@ -1,8 +1,8 @@
+import type { Verdict } from '@/lib/model/verdict';
 import type { AndroidValues, Radio } from '@/lib/phone/facts';
 
 import type { AndroidEvidence } from '../evidence';
 import { couldNotTell, needsSetup, type PartName, READY, switchedOff } from '../reasons';
-import type { Verdict } from '../verdict';
 import { anyOf, weigh } from '../witnesses';
 import { declares, isDataOnly } from './flags';
 

@@ -1,7 +1,8 @@
+import type { Verdict } from '@/lib/model/verdict';
+
 import type { AndroidEvidence } from '../evidence';
 import { readyWith } from '../reasons';
 import { SENSOR_PARTS, type SensorPart } from '../sensor-parts';
-import type { Verdict } from '../verdict';
 import { anyOf, weigh } from '../witnesses';
 import { declares, makesCalls } from './flags';
 

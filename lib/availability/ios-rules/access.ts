@@ -1,8 +1,8 @@
-import type { Permission } from '@/lib/phone/phone';
+import type { Permission } from '@/lib/model/hardware';
+import { isAvailable, type Verdict } from '@/lib/model/verdict';
 
 import type { IosEvidence } from '../evidence';
 import { needsSetup, readyWith } from '../reasons';
-import { isAvailable, type Verdict } from '../verdict';
 
 /** As the phone's Settings name them. */
 const NAMES: Record<Permission, string> = {

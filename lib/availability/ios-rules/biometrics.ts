@@ -1,4 +1,5 @@
 import type { IphoneModel } from '@/data/iphone-models';
+import type { Verdict } from '@/lib/model/verdict';
 import type { IosValues } from '@/lib/phone/facts';
 
 import type { IosEvidence } from '../evidence';
@@ -11,7 +12,6 @@ import {
   READY,
   readyWith,
 } from '../reasons';
-import type { Verdict } from '../verdict';
 import type { Expectation } from './expectation';
 
 type Method = IphoneModel['biometric'];

@@ -1,9 +1,9 @@
+import type { CapabilityVerdicts } from '@/lib/model/verdict';
 import type { IosValues } from '@/lib/phone/facts';
 
 import type { IosEvidence } from '../evidence';
 import { couldNotTell, needsSetup, notExposed, notFitted, type PartName, READY } from '../reasons';
 import { SENSOR_PARTS } from '../sensor-parts';
-import type { CapabilityVerdicts } from '../verdict';
 import { weigh } from '../witnesses';
 import { behindAccess, isWithheld } from './access';
 import { judgeBiometrics } from './biometrics';

@@ -2,10 +2,10 @@ import { authenticateAsync, type LocalAuthenticationError } from 'expo-local-aut
 
 import type { Sessions } from '../sessions';
 
-type Outcome = Sessions['biometric']['event'];
+type PromptResult = Sessions['biometric']['event'];
 export type Method = Sessions['biometric']['options']['method'];
 
-const OUTCOMES: Partial<Record<LocalAuthenticationError, Outcome>> = {
+const RESULTS: Partial<Record<LocalAuthenticationError, PromptResult>> = {
   user_cancel: 'cancelled',
   app_cancel: 'cancelled',
   system_cancel: 'cancelled',
@@ -21,8 +21,8 @@ const OUTCOMES: Partial<Record<LocalAuthenticationError, Outcome>> = {
 /** "not_available" merges several causes, which `whyUnavailable` tells apart where it can. */
 export async function promptBiometric(
   method: Method,
-  whyUnavailable: () => Promise<Outcome | undefined>,
-): Promise<Outcome> {
+  whyUnavailable: () => Promise<PromptResult | undefined>,
+): Promise<PromptResult> {
   const result = await authenticateAsync({
     promptMessage: `Test ${method} unlock`,
     // Otherwise the right passcode counts as a match.
@@ -35,7 +35,7 @@ export async function promptBiometric(
   if (result.success) return 'matched';
 
   const { error } = result;
-  const outcome = error === 'not_available' ? await whyUnavailable() : OUTCOMES[error];
-  if (!outcome) throw new Error(`The phone could not start ${method} unlock.`, { cause: error });
-  return outcome;
+  const known = error === 'not_available' ? await whyUnavailable() : RESULTS[error];
+  if (!known) throw new Error(`The phone could not start ${method} unlock.`, { cause: error });
+  return known;
 }

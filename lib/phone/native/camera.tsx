@@ -4,7 +4,7 @@ import { createRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
-import { isRefusal, type Answer } from '../phone';
+import { isRefusal, type Reply } from '../phone';
 import type { Sessions } from '../sessions';
 import { session } from './session';
 
@@ -18,7 +18,7 @@ export interface FoundCamera {
   hasTorch: boolean;
 }
 
-export type FindCamera = (options: Sessions['camera']['options']) => Answer<FoundCamera>;
+export type FindCamera = (options: Sessions['camera']['options']) => Reply<FoundCamera>;
 
 interface Shown {
   id: number;

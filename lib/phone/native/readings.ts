@@ -3,12 +3,13 @@ import { totalMemory } from 'expo-device';
 import { File, Paths } from 'expo-file-system';
 import { getFreeDiskStorageAsync, getTotalDiskCapacityAsync } from 'expo-file-system/legacy';
 
+import type { ThermalLevel } from '@/lib/model/hardware';
 import { sharedHardware } from '@/modules/hardware';
 
-import type { BatteryReading, Readings, ThermalLevel } from '../readings';
+import type { BatteryReading, Readings } from '../readings';
 import { through } from './linked';
 
-const TRIAL_BYTES = 64 * 1024;
+const TEST_FILE_BYTES = 64 * 1024;
 /** With less than this free, either system may refuse an app's writes. */
 const NEARLY_FULL_BYTES = 50e6;
 const NO_SPACE = /ENOSPC|no space|out of space|enough space/i;
@@ -38,14 +39,15 @@ export async function readStorage(): Promise<Readings['storage']> {
   return { freeBytes, totalBytes };
 }
 
-export async function tryStorage(): Promise<Readings['storageTrial']> {
-  const file = new File(Paths.cache, 'storage-trial.bin');
-  const written = Uint8Array.from({ length: TRIAL_BYTES }, () => Math.random() * 256);
+export async function writeTestFile(): Promise<Readings['testFile']> {
+  const file = new File(Paths.cache, 'test-file.bin');
+  const written = Uint8Array.from({ length: TEST_FILE_BYTES }, () => Math.random() * 256);
   try {
     file.create({ overwrite: true });
     file.write(written);
     const read = await file.bytes();
-    const intact = read.length === TRIAL_BYTES && read.every((byte, at) => byte === written[at]);
+    const intact =
+      read.length === TEST_FILE_BYTES && read.every((byte, at) => byte === written[at]);
     return { result: intact ? 'intact' : 'corrupt' };
   } catch (error) {
     if (NO_SPACE.test(String(error)) || (await getFreeDiskStorageAsync()) < NEARLY_FULL_BYTES) {

@@ -1,8 +1,9 @@
 import { Barometer, Gyroscope, type DeviceSensor } from 'expo-sensors';
 
+import type { Vector } from '@/lib/model/hardware';
 import { sharedHardware } from '@/modules/hardware';
 
-import type { SessionName, Sessions, Vector } from '../sessions';
+import type { SessionName, Sessions } from '../sessions';
 import { session } from './session';
 
 export const SAMPLE_MS = 50;

@@ -1,12 +1,12 @@
 import { openBluetooth } from './bluetooth';
 import { openMicrophone } from './microphone';
-import { readMemory, readStorage, tryStorage } from './readings';
+import { readMemory, readStorage, writeTestFile } from './readings';
 import { openAwake } from './screen';
 import { openBarometer, openGyroscope, openProximity } from './sensors';
 
 /** The part of a phone that is the same on both platforms. */
 export const shared = {
-  read: { storage: readStorage, storageTrial: tryStorage, memory: readMemory },
+  read: { storage: readStorage, testFile: writeTestFile, memory: readMemory },
   open: {
     gyroscope: openGyroscope,
     barometer: openBarometer,

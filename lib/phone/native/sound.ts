@@ -1,7 +1,7 @@
-import { durationS } from '@/lib/sound/clips';
+import type { Clip } from '@/lib/model/hardware';
+import { durationS } from '@/lib/signals/clips';
 
 import type { AudioRoute } from '../readings';
-import type { Clip } from '../sessions';
 import type { Scope } from './session';
 
 const POLL_MS = 100;

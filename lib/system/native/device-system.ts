@@ -3,7 +3,7 @@ import { NavigationBar } from 'expo-navigation-bar';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { AccessibilityInfo, Appearance, AppState, BackHandler, Platform } from 'react-native';
 
-import type { System } from '@/lib/services';
+import type { System } from '../system';
 
 /** Holds the splash until `hideSplash`, so it must be called before the first render. */
 export function createDeviceSystem(): System {

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { CATEGORIES } from '@/data/categories';
 import { checkById, CHECKS } from '@/data/checks';
+import { makeTrial } from '@/lib/trials';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
@@ -50,7 +51,7 @@ export async function traceBorder(page, sides = 4) {
 
 /** Does what the check's instructions ask of a finger. The simulated phone does the rest. */
 export async function carryOut(page, checkId) {
-  const { idle, startLabel } = checkById(checkId).trial;
+  const { idle, startLabel } = makeTrial(checkById(checkId).trial);
   const onIphone = page.url().includes('iphone');
   if (startLabel) await press(page, startLabel);
 

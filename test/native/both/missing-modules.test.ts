@@ -19,7 +19,7 @@ test('the probes that need no missing module still answer', async () => {
 
 test('battery and storage are still read, with no guess at the plug', async () => {
   device.charge.state = 2;
-  expect(await answering(devicePhone.read)).toEqual(['battery', 'storage', 'storageTrial']);
+  expect(await answering(devicePhone.read)).toEqual(['battery', 'storage', 'testFile']);
   expect(await devicePhone.read.battery()).toMatchObject({ plug: 'hidden', temperatureC: null });
 });
 

@@ -47,7 +47,7 @@ describe('the storage trial', () => {
   afterEach(() => expect(Paths.cache.list()).toEqual([]));
 
   test('reads back what it wrote', async () => {
-    expect(await read.storageTrial()).toEqual({ result: 'intact' });
+    expect(await read.testFile()).toEqual({ result: 'intact' });
   });
 
   test.each([
@@ -57,7 +57,7 @@ describe('the storage trial', () => {
     spyOn(File.prototype, 'bytes').mockImplementation(async function () {
       return spoil(this.bytesSync());
     });
-    expect(await read.storageTrial()).toEqual({ result: 'corrupt' });
+    expect(await read.testFile()).toEqual({ result: 'corrupt' });
   });
 
   test.each([
@@ -66,11 +66,11 @@ describe('the storage trial', () => {
   ])('knows a full disk by "%s" with %d bytes free', async (message, freeBytes) => {
     device.freeBytes = freeBytes;
     failWrites(message);
-    expect(await read.storageTrial()).toEqual({ result: 'full' });
+    expect(await read.testFile()).toEqual({ result: 'full' });
   });
 
   test('blames neither the disk nor its fullness for any other error', async () => {
     failWrites('Missing permission');
-    await expect(read.storageTrial()).rejects.toThrow('Missing permission');
+    await expect(read.testFile()).rejects.toThrow('Missing permission');
   });
 });

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+import { UNASKED_MOVE_HOLD_MS } from '@/constants/limits';
 import { CATEGORIES } from '@/data/categories';
 import { checkById, CHECKS } from '@/data/checks';
 
@@ -25,6 +26,7 @@ export const shownCheck = () => {
 };
 
 export async function press(name) {
+  if (screen.queryByRole('button', { name, disabled: true })) await pass(UNASKED_MOVE_HOLD_MS);
   fireEvent.press(screen.getByRole('button', { name }));
   await pass(500);
 }

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { DOUBLE_PRESS_MS } from '@/constants/limits';
-import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/edge-grid';
+import { makeTrial } from '@/lib/trials';
+import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/display/edge-grid';
 
 import { canPass, happen, press, shownCheck } from './app';
 import { moveApp } from './app-state';
@@ -88,7 +89,7 @@ const PARTS_PLAYED = {
 export async function passFullScan() {
   await press('Full scan');
   for (let check = shownCheck(); check; check = shownCheck()) {
-    const { startLabel, idle } = check.trial;
+    const { startLabel, idle } = makeTrial(check.trial);
     if (startLabel) await press(startLabel);
     if (idle.fills) await pass(DOUBLE_PRESS_MS);
     for (const { name } of idle.fills ?? []) await press(`${name} screen. Next`);

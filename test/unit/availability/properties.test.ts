@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { CHECKS } from '@/data/checks';
 import { PHONES } from '@/dev/phones';
 import { detect } from '@/lib/availability/detect';
-import { isAvailable } from '@/lib/availability/verdict';
+import { isAvailable } from '@/lib/model/verdict';
 
 import { androidFacts, anyFacts, iosFacts, soundFacts } from './arbitrary-facts';
 import { idsOfKind, launch, unavailableIds } from './support';

@@ -2,7 +2,7 @@ import { PHONES } from '@/dev/phones';
 import { flags } from '@/dev/phones/android-parts';
 import { createDetection } from '@/lib/availability/create-detection';
 import { detect } from '@/lib/availability/detect';
-import { isAvailable } from '@/lib/availability/verdict';
+import { isAvailable } from '@/lib/model/verdict';
 
 export const factsOf = (name, changes = {}) => ({
   platform: PHONES[name].platform,

@@ -1,5 +1,3 @@
-import { capture, print, share } from './native-modules';
-
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as fc from 'fast-check';
@@ -8,6 +6,8 @@ import { deviceExporter } from '@/lib/report/native/device-exporter';
 import { buildReport } from '@/lib/report/report';
 import { sharePdfReport, shareScoreCard } from '@/lib/report/share';
 import { troubledScan } from '@/test/fakes/report-scans';
+
+import { capture, print, share } from './native-modules';
 
 const VIEW_TAG = 7;
 const PDF = 'Onceover-report-Galaxy-S24-Plus-5-Jan-2027.pdf';

@@ -1,4 +1,4 @@
-import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/edge-grid';
+import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/display/edge-grid';
 import { pass, runChecks } from '@/test/fakes/running-app';
 
 jest.useFakeTimers();

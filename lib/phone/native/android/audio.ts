@@ -1,4 +1,4 @@
-import { durationS } from '@/lib/sound/clips';
+import { durationS } from '@/lib/signals/clips';
 import { androidHardware } from '@/modules/hardware';
 
 import type { AudioRoute } from '../../readings';

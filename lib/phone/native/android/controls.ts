@@ -1,8 +1,8 @@
 import { cancelAuthenticate } from 'expo-local-authentication';
 
+import type { HardwareButton } from '@/lib/model/hardware';
 import { androidHardware } from '@/modules/hardware';
 
-import type { HardwareButton } from '../../sessions';
 import { promptBiometric } from '../biometric';
 import { watchLeaving } from '../leaving';
 import { session } from '../session';

@@ -1,6 +1,6 @@
 import { manufacturer, modelName, osVersion } from 'expo-device';
 
-import type { Identity } from '../../phone';
+import type { Identity } from '@/lib/model/hardware';
 
 const maker = (manufacturer ?? '').replace(/^./, (first) => first.toUpperCase());
 const model = modelName ?? 'phone';

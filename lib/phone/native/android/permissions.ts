@@ -1,6 +1,8 @@
 import { PermissionsAndroid, Platform, type Permission as Name } from 'react-native';
 
-import type { Answer, Permission } from '../../phone';
+import type { Permission } from '@/lib/model/hardware';
+
+import type { Reply } from '../../phone';
 import { bluetoothLinked } from '../bluetooth';
 import { requestCamera, requester, requestMicrophone } from '../permissions';
 
@@ -22,13 +24,13 @@ function asking(asked: Name[], needed = asked) {
   return requester(look, () => PermissionsAndroid.requestMultiple(asked).then(look));
 }
 
-async function requestBluetooth(): Answer<'granted'> {
+async function requestBluetooth(): Reply<'granted'> {
   if (!bluetoothLinked) return 'unsupported';
   // Before Android 12 a Bluetooth scan counts as locating the phone.
   return asking(Number(Platform.Version) >= ANDROID_12 ? NEARBY : LOCATION)();
 }
 
-const REQUESTS: Record<Permission, () => Answer<'granted'>> = {
+const REQUESTS: Record<Permission, () => Reply<'granted'>> = {
   camera: requestCamera,
   microphone: requestMicrophone,
   // The location session reports a grant that is only approximate.

@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
-import type { Destination } from '../../phone';
+import type { Destination } from '@/lib/model/hardware';
+
 import INTENTS from './intents.json';
 
 export async function visit(destination: Destination) {

@@ -2,13 +2,15 @@ import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from
 import { Pedometer } from 'expo-sensors';
 import { BleManager, State } from 'react-native-ble-plx';
 
-import type { Answer, Permission } from '../../phone';
+import type { Permission } from '@/lib/model/hardware';
+
+import type { Reply } from '../../phone';
 import { bluetoothLinked, isSettled } from '../bluetooth';
 import { requestCamera, requester, requestMicrophone } from '../permissions';
 import { probeAccess } from './probes';
 
 /** Creating a manager is what prompts, and its state stays unknown until the user answers. */
-async function promptForBluetooth(): Answer<'granted'> {
+async function promptForBluetooth(): Reply<'granted'> {
   const manager = new BleManager();
   try {
     const state = await new Promise<State>((resolve, reject) => {
@@ -22,14 +24,14 @@ async function promptForBluetooth(): Answer<'granted'> {
   }
 }
 
-async function requestBluetooth(): Answer<'granted'> {
+async function requestBluetooth(): Reply<'granted'> {
   if (!bluetoothLinked) return 'unsupported';
   const access = await probeAccess();
   if (access === 'unsupported' || access.bluetooth === 'undetermined') return promptForBluetooth();
   return access.bluetooth === 'granted' ? 'granted' : 'denied';
 }
 
-const REQUESTS: Record<Permission, () => Answer<'granted'>> = {
+const REQUESTS: Record<Permission, () => Reply<'granted'>> = {
   camera: requestCamera,
   microphone: requestMicrophone,
   location: requester(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),

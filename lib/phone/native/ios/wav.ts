@@ -1,4 +1,5 @@
-import type { Clip } from '../../sessions';
+import type { Clip } from '@/lib/model/hardware';
+
 import { bytesOf } from '../sound';
 
 const HEADER_BYTES = 44;

@@ -1,0 +1,4 @@
+export interface CameraScenes {
+  viewfinder: { caption?: string };
+  lenses: { tried: boolean[] };
+}
