@@ -14,11 +14,16 @@ import { type PhoneName, PHONES } from './phones';
 import { createPreviewExporter } from './share-sheet';
 import { lendHelpingHands } from './simulator/helping-hands';
 import { createSimulator } from './simulator/simulator';
+import { DrawnViewfinder } from './simulator/viewfinder';
 import { createPreviewRepository } from './storage';
 
 /** Hands the real app a simulated phone, and returns the page to show. */
 export function launch(phoneName: PhoneName) {
-  const simulator = createSimulator(PHONES[phoneName], { ...address, loudspeaker: playInBrowser });
+  const simulator = createSimulator(PHONES[phoneName], {
+    ...address,
+    loudspeaker: playInBrowser,
+    Viewfinder: DrawnViewfinder,
+  });
   const { phone, system, world } = simulator;
   const isDiskFull = () => world.getState().diskFull;
   const navigation = createNavigationContainerRef<StackRoutes>();

@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { Destination, Permission, HardwareButton } from '@/lib/model/hardware';
 import type { Phone } from '@/lib/phone/phone';
 import type { System } from '@/lib/system/system';
@@ -8,12 +10,15 @@ import { type ProbeTiming, simulateProbes } from './probes';
 import { simulateReadings } from './readings';
 import { simulateSessions } from './sessions';
 import { createWorkbench, type Surroundings } from './sessions/script';
-import { DrawnViewfinder } from './viewfinder';
-import { createWorld, type World } from './world';
+import { createWorld, type World, type WorldStore } from './world';
 
 const VOLUME_STEPS = { volumeUp: 0.25, volumeDown: -0.25 };
 
-type Options = ProbeTiming & Pick<Surroundings, 'loudspeaker'>;
+type Options = ProbeTiming &
+  Pick<Surroundings, 'loudspeaker'> & {
+    /** Left out where there is no screen. */
+    Viewfinder?: ComponentType<{ world: WorldStore }>;
+  };
 
 /** A phone and its system, with the controls that a person holding it would have. */
 export function createSimulator(profile: PhoneProfile, options: Options = {}) {
@@ -48,7 +53,7 @@ export function createSimulator(profile: PhoneProfile, options: Options = {}) {
     ),
     request,
     visit: async (destination: Destination) => world.setState({ away: destination }),
-    Viewfinder: () => <DrawnViewfinder world={world} />,
+    Viewfinder: () => options.Viewfinder && <options.Viewfinder world={world} />,
   };
 
   const system: System = {

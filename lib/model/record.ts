@@ -30,6 +30,8 @@ export interface CheckRecord {
   at: number | null;
   note: string | null;
 
+  /** Detection could not tell whether the phone has the part. */
+  unsure: boolean;
   measured: Measured;
   parts: Partial<Record<PartId, PartRecord>>;
   /** One of each kind at most, for the check and for each part. */
@@ -48,6 +50,7 @@ export const blankRecord = (checkId: CheckId): CheckRecord => ({
   source: null,
   at: null,
   note: null,
+  unsure: false,
   measured: {},
   parts: {},
   flaws: [],

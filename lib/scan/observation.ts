@@ -65,6 +65,9 @@ export function withVerdict(record: CheckRecord, verdict: CheckVerdict): CheckRe
 
   return {
     ...record,
+    unsure:
+      verdict.kind === 'could_not_tell' ||
+      (verdict.kind === 'needs_setup' && verdict.disownable === true),
     flaws: unreported.reduce(withFlaw, record.flaws),
     parts: Object.fromEntries(parts),
   };
