@@ -11,13 +11,14 @@ import { detect } from './detect';
 import { gatherFacts } from './gather-facts';
 import { lacksLocalModule } from './missing-modules';
 
-const FRESHEN_LIMIT_MS = 400;
+/** How long the facts that have come wait for the rest. */
+export const STRAGGLER_WAIT_MS = 400;
 
 export interface DetectionState {
   /** Null until the first probes have answered. */
   availability: Availability | null;
   localModuleMissing: boolean;
-  /** Probes again. Never rejects. */
+  /** Probes again. Never rejects, and is safe to call on a timer. */
   refresh(): Promise<Availability>;
   /** Probes again before a scan, and waits only a moment for a probe that hangs. */
   freshen(): Promise<Availability>;
@@ -31,35 +32,37 @@ function reuseUnchanged(known: Availability | null, fresh: Availability): Availa
 }
 
 export function createDetection({ phone, system }: { phone: Phone; system: System }) {
-  let roundsStarted = 0;
-  let roundShown = 0;
+  const gatherer = gatherFacts(phone.probes);
 
-  const detection = createStore<DetectionState>((set, get) => ({
+  const detection = createStore<DetectionState>(() => ({
     availability: null,
     localModuleMissing: false,
-    freshen() {
-      const fresh = get().refresh();
-      const fallback = () => get().availability ?? fresh;
-      return pTimeout(fresh, { milliseconds: FRESHEN_LIMIT_MS, fallback });
-    },
-    async refresh() {
-      const round = ++roundsStarted;
-      const facts = await gatherFacts(phone.probes);
-      const known = get().availability;
-      if (known && round < roundShown) return known;
-
-      roundShown = round;
-      const availability = reuseUnchanged(known, detect(facts));
-      if (availability !== known)
-        set({ availability, localModuleMissing: lacksLocalModule(facts) });
-      return availability;
-    },
+    refresh: () => probe({ afresh: false }),
+    freshen: () =>
+      pTimeout(probe({ afresh: true }), { milliseconds: STRAGGLER_WAIT_MS, fallback: judge }),
   }));
 
-  const { refresh } = detection.getState();
-  void refresh();
+  function judge(): Availability {
+    const facts = gatherer.soFar();
+    const known = detection.getState().availability;
+    const availability = reuseUnchanged(known, detect(facts));
+    if (availability !== known)
+      detection.setState({ availability, localModuleMissing: lacksLocalModule(facts) });
+    return availability;
+  }
+
+  /** Judges the facts together when all come promptly, and otherwise each as it comes. */
+  async function probe(options: { afresh: boolean }) {
+    const answers = gatherer.ask(options);
+    const wait = setTimeout(() => answers.forEach((one) => one.then(judge)), STRAGGLER_WAIT_MS);
+    await Promise.all(answers);
+    clearTimeout(wait);
+    return judge();
+  }
+
+  void probe({ afresh: true });
   system.onForegroundChange((inForeground) => {
-    if (inForeground) void refresh();
+    if (inForeground) void probe({ afresh: true });
   });
 
   return { detection, selection: createSelection(detection) };

@@ -11,6 +11,7 @@ export interface SelectionState {
   picked: CheckId[];
   pick(ids: CheckId[]): void;
   drop(ids: CheckId[]): void;
+  clear(): void;
 }
 
 export function createSelection(detection: StoreApi<DetectionState>) {
@@ -25,6 +26,7 @@ export function createSelection(detection: StoreApi<DetectionState>) {
     picked: [],
     pick: (ids) => set(({ picked }) => ({ picked: selectable([...picked, ...ids]) })),
     drop: (ids) => set(({ picked }) => ({ picked: picked.filter((id) => !ids.includes(id)) })),
+    clear: () => set({ picked: [] }),
   }));
 
   detection.subscribe(() => selection.setState(({ picked }) => ({ picked: selectable(picked) })));

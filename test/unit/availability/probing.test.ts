@@ -1,12 +1,13 @@
 import { PROBE_LIMIT_MS } from '@/constants/limits';
 import { INTERNAL_STORAGE } from '@/dev/phones/android-parts';
+import { STRAGGLER_WAIT_MS } from '@/lib/availability/create-detection';
+import { pass, runChecks } from '@/test/fakes/running-app';
 
 import { android, COMPLETE, idsOfKind, idsWhere, launch, unavailableIds } from './support';
 
 const OFF = { present: true, on: false };
 const CAMERA_IDS = idsWhere(android(), (_, id) => id.startsWith('camera.'));
 
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 const hang = () => new Promise(() => {});
 const after = (ms, value) => () => new Promise((resolve) => setTimeout(resolve, ms, value));
 const unsupported = (...facts) =>
@@ -59,24 +60,80 @@ test('coming back to the app probes again, and leaving it does not', async () =>
   expect(verdicts()['connectivity.nfc'].kind).toBe('ready');
 });
 
-test('an older, slower round never overwrites a newer one', async () => {
-  const { probes, refresh, verdicts } = launch('android-complete', { nfc: after(900, OFF) });
-  const older = refresh();
+test('an answer from before a visit to settings never overwrites one from after it', async () => {
+  const { probes, setForeground, verdicts } = launch('android-complete', { nfc: after(900, OFF) });
   probes.nfc = after(100, COMPLETE.nfc);
-  const newer = refresh();
-  await pass(900);
+  setForeground(true);
 
-  expect(verdicts()['connectivity.nfc'].kind).toBe('ready');
-  expect(await older).toBe(await newer);
+  for (const ms of [100, 800]) {
+    await pass(ms);
+    expect(verdicts()['connectivity.nfc'].kind).toBe('ready');
+  }
 });
 
-test('rounds that overlap behind a hung probe still land', async () => {
-  const { refresh, verdicts } = launch('android-complete', { cameras: hang });
-  await pass(PROBE_LIMIT_MS / 2);
-  void refresh();
-  await pass(PROBE_LIMIT_MS / 2);
+describe('beside a probe that hangs', () => {
+  test('the other facts are judged after a moment, and a slow one as soon as it comes', async () => {
+    const { verdicts } = launch('android-damaged', { wifi: hang, nfc: after(900, OFF) });
+    await pass(STRAGGLER_WAIT_MS);
+    expect(verdicts()['camera.rear'].kind).toBe('not_reported');
+    expect(verdicts()['connectivity.nfc'].kind).toBe('could_not_tell');
 
-  expect(verdicts()['connectivity.nfc'].kind).toBe('ready');
+    await pass(900 - STRAGGLER_WAIT_MS);
+    expect(verdicts()['connectivity.nfc'].kind).toBe('needs_setup');
+  });
+
+  test('polling neither calls it again nor, once its time is up, waits for it', async () => {
+    const cameras = jest.fn(hang);
+    const { refresh, values } = launch('android-complete', { cameras });
+    void refresh();
+    await pass(PROBE_LIMIT_MS);
+
+    values.nfc = OFF;
+    expect((await refresh())['connectivity.nfc'].kind).toBe('needs_setup');
+    expect(cameras).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['it has answered at last', ({ refresh }) => pass(60_000).then(refresh)],
+    ['the app comes back', ({ setForeground }) => setForeground(true)],
+    ['a scan starts', ({ detection }) => detection.getState().freshen()],
+  ])('it is asked again once %s', async (_, happen) => {
+    const app = launch('android-complete', { cameras: after(60_000, 'too late') });
+    await pass(PROBE_LIMIT_MS);
+    app.probes.cameras = async () => COMPLETE.cameras;
+
+    await happen(app);
+    await pass();
+    expect(app.verdicts()).toEqual(android());
+  });
+
+  test('a scan that starts keeps what the probe last said', async () => {
+    const { detection, probes } = launch('android-damaged');
+    await pass();
+    probes.cameras = hang;
+
+    const fresh = detection.getState().freshen();
+    await pass(STRAGGLER_WAIT_MS);
+    expect((await fresh)['camera.rear'].kind).toBe('not_reported');
+  });
+});
+
+test.each([
+  ['at once', {}, 0],
+  ['after a moment, while a probe hangs', { cameras: hang }, STRAGGLER_WAIT_MS],
+])('a full scan takes in a card that was just put in, and starts %s', async (_, probes, ms) => {
+  const app = await runChecks(null, {
+    on: 'android-reset',
+    adapt: (phone) => Object.assign(phone.probes.each, probes),
+  });
+  await pass(ms);
+  expect(app.detection.getState().availability['controls.sdcard'].kind).toBe('no_card');
+
+  await app.set({ card: true });
+  void app.runner.start();
+  await pass(ms);
+  expect(app.scan().plan).toContain('controls.sdcard');
+  expect(app.record('controls.sdcard')).toMatchObject({ outcome: null, reason: null });
 });
 
 test('a round that changes nothing tells no one, and one change renews only its verdict', async () => {
