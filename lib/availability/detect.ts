@@ -1,5 +1,6 @@
 import { CHECKS } from '@/data/checks';
 import type { CheckDef } from '@/data/checks/check-def';
+import type { Capability } from '@/lib/model/capability';
 import type {
   Availability,
   CapabilityVerdicts,
@@ -10,6 +11,7 @@ import type {
 import type { Facts } from '@/lib/phone/facts';
 
 import { judgeAndroid } from './android-rules';
+import { withCause } from './causes';
 import { siftAndroid, siftIos } from './evidence';
 import { judgeIos } from './ios-rules';
 import { judgeMissingModules } from './missing-modules';
@@ -32,15 +34,16 @@ const better = (a: Verdict, b: Verdict) => (DISTANCE[b.kind] < DISTANCE[a.kind] 
 const worse = (a: Verdict, b: Verdict) => (DISTANCE[b.kind] > DISTANCE[a.kind] ? b : a);
 
 function judgeCheck(
-  { requires, parts = [] }: CheckDef,
+  { id, requires, parts = [] }: CheckDef,
   verdicts: CapabilityVerdicts,
 ): CheckVerdict {
-  const needs = requires.map((capability) => verdicts[capability]);
-  if (parts.length > 0) needs.push(parts.map((part) => verdicts[part.requires]).reduce(better));
+  const judge = (capability: Capability) => withCause(verdicts, capability, id);
+  const needs = requires.map(judge);
+  if (parts.length > 0) needs.push(parts.map((part) => judge(part.requires)).reduce(better));
 
   return {
     ...(needs.length > 0 ? needs.reduce(worse) : READY),
-    parts: Object.fromEntries(parts.map((part) => [part.id, verdicts[part.requires]])),
+    parts: Object.fromEntries(parts.map((part) => [part.id, judge(part.requires)])),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Destination } from '@/lib/model/hardware';
-import type { Verdict } from '@/lib/model/verdict';
+import type { SetupStep, Verdict } from '@/lib/model/verdict';
 
 /** A part as a sentence names it, with its article if it takes one: "a compass", "NFC". */
 export type PartName = string;
@@ -12,19 +12,30 @@ export const readyWith = (remark: string): Verdict => ({
   reason: `${AVAILABLE}. ${remark}`,
 });
 
-export const needsSetup = (title: string, remedy: string, destination?: Destination): Verdict => ({
+export const needsSetup = (setup: SetupStep): Verdict => ({
   kind: 'needs_setup',
-  reason: `${title}.`,
-  setup: { title, remedy, destination },
+  reason: `${setup.title}.`,
+  setup,
 });
 
 /** A switch that will not stay on is how a dead radio looks. */
-export const switchedOff = (name: string, destination: Destination) =>
-  needsSetup(
-    `${name} is switched off`,
-    'Switch it on and come back: the check starts by itself. If it won’t stay on, choose Fail.',
+export const switchedOff = (label: string, destination: Destination, own?: Partial<SetupStep>) =>
+  needsSetup({
+    name: label,
+    title: `${label} is switched off`,
+    remedy: 'Switch it on in settings.',
+    ifStuck: 'If it won’t stay on, choose Fail.',
     destination,
-  );
+    ...own,
+  });
+
+export const locationOff = (own?: Partial<SetupStep>) =>
+  switchedOff('Location', 'location', { name: 'location', ...own });
+
+export const IF_ENROLMENT_STICKS = 'If that won’t finish, choose Fail.';
+
+/** Where the phone's two witnesses cannot settle whether a part is fitted, the user may. */
+export const upToUser = (verdict: Verdict): Verdict => ({ ...verdict, disownable: true });
 
 export const suspect = (finding: string): Verdict => ({
   kind: 'not_reported',

@@ -13,10 +13,14 @@ export type VerdictKind =
   | 'not_in_build';
 
 export interface SetupStep {
+  /** As a list in mid-sentence names it: "Wi-Fi", "a fingerprint". */
+  name: string;
   /** Such as "NFC is switched off". */
   title: string;
-  /** What to do about it. */
+  /** What to do about it, in words that fit any screen. */
   remedy: string;
+  /** Said only during the check: "If it won’t stay on, choose Fail." */
+  ifStuck?: string;
   /** Left out where no settings page helps. */
   destination?: Destination;
 }
@@ -27,6 +31,8 @@ export interface Verdict {
   reason: string;
   /** Present exactly when the kind is "needs_setup". */
   setup?: SetupStep;
+  /** A permission that the user refused. The check stays runnable, so that it ends as a denial. */
+  refusal?: SetupStep;
   /** A software proximity sensor, whose readings may never reach an app. */
   virtual?: boolean;
   /** The phone cannot settle whether it has the part, so the user may say that it has none. */

@@ -17,6 +17,8 @@ import {
   type PartName,
   READY,
   suspect,
+  upToUser,
+  worthTrying,
 } from '../reasons';
 import { anyOf, weigh } from '../witnesses';
 import { declares } from './flags';
@@ -28,11 +30,13 @@ const BACKWARD_COMPATIBLE = 0;
 const MONOCHROME = 5;
 const INFRARED = 6;
 
-const BLOCKED = needsSetup(
-  'The camera is blocked',
-  'A work profile or a parental control has switched it off. Ask whoever manages this phone to allow it.',
-  'security',
-);
+const BLOCKED = needsSetup({
+  name: 'the camera',
+  title: 'The camera is blocked',
+  remedy:
+    'A work profile or a parental control has switched it off. Ask whoever manages this phone to allow it.',
+  destination: 'security',
+});
 
 const takesPictures = ({ capabilities, colourFilter }: AndroidCamera) =>
   (capabilities.length === 0 || capabilities.includes(BACKWARD_COMPATIBLE)) &&
@@ -51,8 +55,9 @@ const listsOnlySideLenses = (evidence: AndroidEvidence, rear: AndroidCamera[]) =
   rear.every((camera) => camera.id !== MAIN_ID && focuses(camera) === false);
 
 /** No flag declares a lens and many makers hide theirs, so an unlisted one is never "not fitted". */
-const hidden = (lens: PartName) =>
-  notExposed(`If this phone has ${lens}, it doesn’t show it to apps.`);
+const NO_OTHER_LENS = notExposed(`If this phone has ${EITHER_LENS}, it doesn’t show it to apps.`);
+const maybeHidden = (lens: PartName) =>
+  upToUser(worthTrying(`Android can hide ${lens} from apps.`));
 
 type RearParts = Omit<CameraVerdicts, 'rearCamera' | 'frontCamera'>;
 
@@ -75,9 +80,12 @@ function withoutRearCamera(rearCamera: Verdict): RearParts {
 
 function judgeRearParts(evidence: AndroidEvidence, rear: AndroidCamera[]): RearParts {
   const found = findLenses(rear);
+  const onTheBack = evidence.cameras?.list.filter(({ facing }) => facing === FACING.back);
   const judgeLens = (lens: keyof typeof found) => {
     if (found[lens]) return READY;
-    return hidden(found.ultraWide || found.telephoto ? CAMERA_PARTS[lens] : EITHER_LENS);
+    if (found.ultraWide || found.telephoto) return maybeHidden(CAMERA_PARTS[lens]);
+    // A phone that lists even its depth or macro camera is unlikely to be hiding a better one.
+    return onTheBack?.length === 1 ? maybeHidden(EITHER_LENS) : NO_OTHER_LENS;
   };
   const lamp = {
     expected: declares(evidence, 'camera.flash'),

@@ -1,8 +1,15 @@
+import type { Verdict } from '@/lib/model/verdict';
+
 import type { AndroidEvidence } from '../evidence';
+import { upToUser } from '../reasons';
 import { anyOf, type Testimony } from '../witnesses';
 
 export const declares = ({ features }: AndroidEvidence, feature: string): Testimony =>
   features?.includes(`android.hardware.${feature}`);
+
+/** For the few parts whose flag is often set on versions of a model that lack them. */
+export const doubtFlag = (verdict: Verdict) =>
+  verdict.kind === 'not_reported' ? upToUser(verdict) : verdict;
 
 /** A tablet with a SIM slot: it has a modem, but makes no calls. */
 export const isDataOnly = (evidence: AndroidEvidence) =>

@@ -8,6 +8,7 @@ import {
   READY,
   readyWith,
   suspect,
+  upToUser,
   worthTrying,
 } from '../reasons';
 import { anyOf, weigh } from '../witnesses';
@@ -75,10 +76,12 @@ function judgeSdCard({ volumes }: AndroidEvidence): Verdict {
     };
   }
   if (states.every((state) => state === 'unmounted')) {
-    return needsSetup(
-      'The SD card is ejected',
-      'Take it out and put it back, or mount it in the storage settings. If it won’t mount, choose Fail.',
-    );
+    return needsSetup({
+      name: 'the SD card',
+      title: 'The SD card is ejected',
+      remedy: 'Take it out and put it back, or mount it in the storage settings.',
+      ifStuck: 'If it won’t mount, choose Fail.',
+    });
   }
   return states.includes('unmountable') ? readyWith('A card is in, but it won’t open.') : READY;
 }
@@ -100,7 +103,9 @@ export function judgeAndroid(evidence: AndroidEvidence): CapabilityVerdicts {
     // Only two fingers can be the second witness.
     multitouch: declares(evidence, 'touchscreen.multitouch') ? READY : couldNotTell('multi-touch'),
     cableCharging: READY,
-    wirelessCharging: worthTrying('Android doesn’t say whether a phone can charge wirelessly.'),
+    wirelessCharging: upToUser(
+      worthTrying('Android doesn’t say whether a phone can charge wirelessly.'),
+    ),
     memory: READY,
     vibration: weigh('a vibration motor', {
       expected: makesCalls(evidence),

@@ -2,33 +2,47 @@ import type { Verdict } from '@/lib/model/verdict';
 import type { AndroidValues, Radio } from '@/lib/phone/facts';
 
 import type { AndroidEvidence } from '../evidence';
-import { couldNotTell, needsSetup, type PartName, READY, switchedOff } from '../reasons';
+import {
+  couldNotTell,
+  locationOff,
+  needsSetup,
+  type PartName,
+  READY,
+  switchedOff,
+} from '../reasons';
 import { anyOf, weigh } from '../witnesses';
-import { declares, isDataOnly } from './flags';
+import { declares, doubtFlag, isDataOnly } from './flags';
 
 const SIM = { absent: [1], locked: [2, 3, 4], ready: [5], unusable: [7, 8, 9] };
 /** Android 12, the first that finds Bluetooth devices with location off. */
 const SCANS_WITHOUT_LOCATION = 31;
 
+const FLIGHT_MODE = needsSetup({
+  name: 'the mobile network',
+  title: 'Flight mode is on',
+  remedy: 'Switch it off in settings.',
+  destination: 'mobile',
+});
+
 const hasSim = (simStates: number[], kind: keyof typeof SIM) =>
   simStates.some((state) => SIM[kind].includes(state));
 
 function judgeService({ airplaneMode, simStates }: AndroidValues['telephony']): Verdict {
-  const step = (title: string, remedy: string) => needsSetup(title, remedy, 'mobile');
-  if (airplaneMode) {
-    return step('Flight mode is on', 'Switch it off and come back: the check starts by itself.');
-  }
+  const step = (title: string, remedy: string, ifStuck?: string) =>
+    needsSetup({ name: 'a SIM', title, remedy, ifStuck, destination: 'mobile' });
+  if (airplaneMode) return FLIGHT_MODE;
   if (hasSim(simStates, 'ready')) return READY;
   if (hasSim(simStates, 'locked')) {
     return step('The SIM is locked', 'Enter its code, or try a SIM from another network.');
   }
   if (hasSim(simStates, 'unusable')) {
-    return step('The SIM can’t be used', 'Try another SIM. If none works, choose Fail.');
+    return step('The SIM can’t be used', 'Try another SIM.', 'If none works, choose Fail.');
   }
   if (hasSim(simStates, 'absent')) {
     return step(
       'No SIM found',
-      'Put in a SIM or add an eSIM. If one is already in, it or its reader may be faulty.',
+      'Put in a SIM or add an eSIM.',
+      'If one is already in, it or its reader may be faulty.',
     );
   }
   return couldNotTell('a SIM');
@@ -50,11 +64,9 @@ const isOff = (radio?: Radio) => radio !== undefined && radio.present && !radio.
 
 function judgeDiscovery({ build, gps }: AndroidEvidence): Verdict {
   if (!build || build.apiLevel >= SCANS_WITHOUT_LOCATION || !isOff(gps)) return READY;
-  return needsSetup(
-    'Location is switched off',
-    'This version of Android finds Bluetooth devices only with location on. Switch it on and come back.',
-    'location',
-  );
+  return locationOff({
+    ifStuck: 'This version of Android finds Bluetooth devices only with location on.',
+  });
 }
 
 export function judgeRadios(evidence: AndroidEvidence) {
@@ -77,7 +89,7 @@ export function judgeRadios(evidence: AndroidEvidence) {
     mobileNetwork: judgeMobile(evidence),
     bluetoothAudio: bluetoothRadio,
     bluetooth: bluetoothRadio.kind === 'ready' ? judgeDiscovery(evidence) : bluetoothRadio,
-    gps: isOff(gps) ? switchedOff('Location', 'location') : fitted('GPS', gps, 'location.gps'),
-    nfc: isOff(nfc) ? switchedOff('NFC', 'nfc') : fitted('NFC', nfc, 'nfc'),
+    gps: isOff(gps) ? locationOff() : fitted('GPS', gps, 'location.gps'),
+    nfc: isOff(nfc) ? switchedOff('NFC', 'nfc') : doubtFlag(fitted('NFC', nfc, 'nfc')),
   };
 }

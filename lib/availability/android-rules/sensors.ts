@@ -4,7 +4,7 @@ import type { AndroidEvidence } from '../evidence';
 import { readyWith } from '../reasons';
 import { SENSOR_PARTS, type SensorPart } from '../sensor-parts';
 import { anyOf, weigh } from '../witnesses';
-import { declares, makesCalls } from './flags';
+import { declares, doubtFlag, makesCalls } from './flags';
 
 const TYPES = { accelerometer: 1, compass: 2, gyroscope: 4, light: 5, barometer: 6, proximity: 8 };
 
@@ -33,10 +33,10 @@ export function judgeSensors(evidence: AndroidEvidence): Record<SensorPart, Verd
 
   return {
     accelerometer: judge('accelerometer'),
-    gyroscope: judge('gyroscope'),
-    compass: judge('compass'),
+    gyroscope: doubtFlag(judge('gyroscope')),
+    compass: doubtFlag(judge('compass')),
     proximity: isVirtual ? VIRTUAL_PROXIMITY : judge('proximity'),
     light: judge('light'),
-    barometer: judge('barometer'),
+    barometer: doubtFlag(judge('barometer')),
   };
 }

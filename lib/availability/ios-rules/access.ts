@@ -30,7 +30,7 @@ export function behindAccess({ access }: IosEvidence, permission: Permission, ve
   const name = NAMES[permission];
   if (access?.[permission] === 'restricted' && isAvailable(verdict)) {
     const remedy = permission === 'motion' ? FITNESS_TRACKING : SCREEN_TIME;
-    return needsSetup(`${name} access is restricted`, remedy);
+    return needsSetup({ name: `${name} access`, title: `${name} access is restricted`, remedy });
   }
   if (access?.[permission] === 'denied' && verdict.kind === 'ready') {
     return readyWith(`Allow ${name} access in Settings first.`);

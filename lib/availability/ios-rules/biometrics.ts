@@ -5,6 +5,7 @@ import type { IosValues } from '@/lib/phone/facts';
 import type { IosEvidence } from '../evidence';
 import {
   couldNotTell,
+  IF_ENROLMENT_STICKS,
   needsSetup,
   notExposed,
   notFitted,
@@ -31,16 +32,19 @@ function judgeOwn(method: Method, { type, error }: Biometry, sure: boolean): Ver
   switch (error) {
     case ERROR.noPasscode:
     case ERROR.notEnrolled:
-      return needsSetup(
-        `${name} isn’t set up`,
-        `Set it up in Settings, under ${name} & Passcode, then come back. If that won’t finish, choose Fail.`,
-        'security',
-      );
+      return needsSetup({
+        name,
+        title: `${name} isn’t set up`,
+        remedy: `Set it up in Settings, under ${name} & Passcode.`,
+        ifStuck: IF_ENROLMENT_STICKS,
+        destination: 'security',
+      });
     case ERROR.lockedOut:
-      return needsSetup(
-        `${name} is locked after too many tries`,
-        'Lock the phone and open it with the passcode, then come back.',
-      );
+      return needsSetup({
+        name,
+        title: `${name} is locked after too many tries`,
+        remedy: 'Lock the phone and open it with the passcode.',
+      });
     case ERROR.refusedOrFaulty:
       // Touch ID asks for no permission, so it cannot have been refused.
       return method === 'faceId'

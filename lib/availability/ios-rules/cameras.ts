@@ -1,4 +1,5 @@
 import type { ExtraLens } from '@/data/iphone-models';
+import type { Verdict } from '@/lib/model/verdict';
 import type { IosCamera } from '@/lib/phone/facts';
 
 import {
@@ -14,10 +15,12 @@ import { weigh } from '../witnesses';
 import { behindAccess, isWithheld } from './access';
 import type { Expectation } from './expectation';
 
-const TORCH_RESTING = needsSetup(
-  'The torch can’t be used just now',
-  'iOS switches it off when the phone is hot, so let it cool. If it stays off on a cool phone, choose Fail.',
-);
+const LAMP_RESTING = needsSetup({
+  name: 'the flash',
+  title: 'The phone may be too hot for its flash',
+  remedy: 'iOS switches the flash and torch off in the heat. Let the phone cool.',
+  ifStuck: 'If it stays off on a cool phone, choose Fail.',
+});
 
 const UNLISTED = worthTrying('Couldn’t check the cameras without access to them.');
 
@@ -44,16 +47,21 @@ export function judgeCameras(evidence: IosEvidence, expectation: Expectation): C
   const judge = (part: CameraPart, among: typeof cameras, has: (camera: IosCamera) => boolean) =>
     weigh(CAMERA_PARTS[part], { ...expectation, listed: among?.some(has) });
 
-  const torch = judge('torch', rear, (camera) => camera.hasTorch);
-  const torchRests = torch.kind === 'ready' && !rear?.some((camera) => camera.torchAvailable);
+  // The flash and the torch are one lamp.
+  const lampRests =
+    !withheld &&
+    rear?.some((camera) => camera.hasTorch) &&
+    !rear.some((camera) => camera.torchAvailable);
+  const unlessResting = (lamp: Verdict) =>
+    lampRests && lamp.kind === 'ready' ? LAMP_RESTING : lamp;
   const verdicts = {
     // With the main lens gone, another rear lens would take its place in the preview.
     rearCamera: judge('rearCamera', rear, (camera) => camera.type === 'wide'),
     frontCamera: judge('frontCamera', cameras, (camera) => camera.position === 'front'),
     ...judgeLenses(rear, expectation),
     autofocus: judge('autofocus', rear, (camera) => camera.autofocus),
-    flash: judge('flash', rear, (camera) => camera.hasFlash),
-    torch: torchRests && !withheld ? TORCH_RESTING : torch,
+    flash: unlessResting(judge('flash', rear, (camera) => camera.hasFlash)),
+    torch: unlessResting(judge('torch', rear, (camera) => camera.hasTorch)),
   };
 
   return reviseCameras(verdicts, (verdict) => {

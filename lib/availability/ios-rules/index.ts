@@ -2,7 +2,7 @@ import type { CapabilityVerdicts } from '@/lib/model/verdict';
 import type { IosValues } from '@/lib/phone/facts';
 
 import type { IosEvidence } from '../evidence';
-import { couldNotTell, needsSetup, notExposed, notFitted, type PartName, READY } from '../reasons';
+import { couldNotTell, locationOff, notExposed, notFitted, type PartName, READY } from '../reasons';
 import { SENSOR_PARTS } from '../sensor-parts';
 import { weigh } from '../witnesses';
 import { behindAccess, isWithheld } from './access';
@@ -10,11 +10,9 @@ import { judgeBiometrics } from './biometrics';
 import { judgeCameras } from './cameras';
 import { expectationOf } from './expectation';
 
-const LOCATION_OFF = needsSetup(
-  'Location is switched off',
-  'Switch on Location Services in Settings, under Privacy & Security, then come back.',
-  'location',
-);
+const LOCATION_OFF = locationOff({
+  remedy: 'Switch on Location Services in Settings, under Privacy & Security.',
+});
 
 const hidden = (reading: string) => notExposed(`iOS doesn’t let apps read the ${reading}.`);
 
