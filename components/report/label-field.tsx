@@ -9,6 +9,7 @@ import { space } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { RenameDialog } from './rename-dialog';
+import { UserText } from './user-text';
 
 const EXAMPLE = 'Such as “Seller’s phone”';
 
@@ -38,7 +39,7 @@ export function LabelField({ label, onChange }: LabelFieldProps) {
           <Text variant="label" tone="muted">
             Label (optional)
           </Text>
-          <Text tone={label === null ? 'muted' : 'ink'}>{label ?? EXAMPLE}</Text>
+          <UserText tone={label === null ? 'muted' : 'ink'}>{label ?? EXAMPLE}</UserText>
         </View>
         <Icon name="pencil" />
       </Target>

@@ -4,6 +4,8 @@ import { Text } from '@/components/ui/text';
 import { space, stroke } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
+import { UserText } from './user-text';
+
 /** The user's own words, tagged and set apart so that they cannot pass for the app's. */
 export function Quote({ tag, text }: { tag: string; text: string }) {
   const palette = usePalette();
@@ -12,7 +14,7 @@ export function Quote({ tag, text }: { tag: string; text: string }) {
       <Text variant="label" tone="muted">
         {tag}
       </Text>
-      <Text>{text}</Text>
+      <UserText>{text}</UserText>
     </View>
   );
 }
