@@ -29,7 +29,7 @@ export function CheckHeading({ check, place }: { check: CheckDef; place: string 
       >
         {check.title}
       </Text>
-      <Text variant={short ? 'body' : 'instruction'} testID="instructions">
+      <Text variant="instruction" testID="instructions">
         {instructions}
       </Text>
     </View>

@@ -2,7 +2,6 @@ import type { StoreApi } from 'zustand';
 
 import type { CheckDef } from '@/data/checks/check-def';
 import type { DetectionState } from '@/lib/availability/create-detection';
-import { type Flaw, RESTART_ADVICE } from '@/lib/model/flaw';
 import type { CheckRecord } from '@/lib/model/record';
 import { type CheckVerdict, isAvailable } from '@/lib/model/verdict';
 import type { Refusal } from '@/lib/phone/phone';
@@ -16,6 +15,12 @@ import { isSameData } from '@/utils/same-data';
 
 import { type Attempt, type Device, startAttempt } from './attempt';
 import type { Attention } from './attention';
+import {
+  COULD_NOT_RUN,
+  PAGE_WOULD_NOT_OPEN,
+  STILL_WILL_NOT_RUN,
+  STOPPED_ANSWERING,
+} from './mishaps';
 import { groundsIn, obstacleIn, stanceOf, STARTING, type Step } from './step';
 
 /** Quick settings flip a switch without the app leaving the foreground, so switches are polled. */
@@ -24,29 +29,6 @@ const SWITCH_POLL_MS = 1_000;
 export const PAUSE_LIMIT_MS = 10_000;
 /** These take in nothing private, and their checks themselves send the app to the background. */
 const KEPT_IN_BACKGROUND = ['buttons', 'biometric', 'fullScreen'];
-
-const COULD_NOT_RUN: Finding = {
-  stance: 'error',
-  title: 'The check couldn’t run',
-  detail: 'That may be the software, so it says nothing about the part. Retry, or skip it.',
-  again: 'Retry',
-  hindrance: 'The check couldn’t run.',
-};
-const STILL_WILL_NOT_RUN: Finding = {
-  ...COULD_NOT_RUN,
-  title: 'It still won’t run',
-  detail: 'That can mean a fault. Close any app that may be using the part, then retry.',
-  flaw: {
-    kind: 'wont_open',
-    seen: 'Wouldn’t run, even on a second try.',
-    advice: RESTART_ADVICE,
-  },
-};
-const STOPPED_ANSWERING: Flaw = {
-  kind: 'no_reading',
-  seen: 'The phone listed this part, but it didn’t answer.',
-  advice: RESTART_ADVICE,
-};
 
 interface Hosting {
   check: CheckDef;
@@ -140,11 +122,13 @@ export function hostCheck(hosting: Hosting) {
         return reply;
       },
       onError(origin) {
-        // A part that may not be fitted cannot be blamed for not opening.
-        const counts = origin === 'part' && verdict.kind !== 'could_not_tell';
         show(trial.idle);
-        report(counts && erredLastTime ? STILL_WILL_NOT_RUN : COULD_NOT_RUN);
-        erredLastTime ||= counts;
+        if (origin === 'settings') return report(PAGE_WOULD_NOT_OPEN);
+        // A part that may not be fitted cannot be blamed for not opening.
+        report(
+          erredLastTime && verdict.kind !== 'could_not_tell' ? STILL_WILL_NOT_RUN : COULD_NOT_RUN,
+        );
+        erredLastTime = true;
       },
     });
   }

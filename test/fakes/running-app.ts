@@ -9,19 +9,19 @@ import { createMemoryRepository } from './memory-repository';
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 /**
- * Starts a scan on a phone whose sessions say only what the test has them `emit`. `adapt` may
- * change the phone first. Needs fake timers.
+ * Starts a scan on a phone whose sessions say only what the test has them `emit`, unless they are
+ * `live`. `adapt` may change the phone first. Needs fake timers.
  */
 export async function runChecks(
   picked,
-  { on = 'android-complete', world, read, adapt, repository } = {},
+  { on = 'android-complete', world, read, adapt, repository, live } = {},
 ) {
   const simulator = createSimulator(typeof on === 'string' ? PHONES[on] : on);
   const { phone, system } = simulator;
   const sessions = new Map();
   simulator.set(world ?? {});
 
-  for (const name of Object.keys(phone.open)) {
+  for (const name of live ? [] : Object.keys(phone.open)) {
     phone.open[name] = async (options, listener) => {
       sessions.set(name, { options, listener });
       return { release: () => sessions.delete(name), async setLevel() {}, async fireFlash() {} };
@@ -81,4 +81,13 @@ export async function runChecks(
       await pass();
     },
   };
+}
+
+/** The app after a kill, with its unfinished scan resumed. */
+export async function relaunch({ repository }, { resume = true, ...options } = {}) {
+  await pass();
+  const app = await runChecks(null, { repository, ...options });
+  if (resume) await app.runner.resume(app.currentScan.unfinished.getState());
+  await pass();
+  return app;
 }

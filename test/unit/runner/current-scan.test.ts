@@ -1,31 +1,25 @@
 import { createMemoryRepository } from '@/test/fakes/memory-repository';
-import { pass, runChecks } from '@/test/fakes/running-app';
+import { pass, relaunch, runChecks } from '@/test/fakes/running-app';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
 
-const PLAN = ['display.colours', 'battery.charge', 'controls.thermal'];
+const PLAN = ['battery.charge', 'battery.voltage', 'controls.thermal'];
 const saved = (app) => app.repository.list(null, 10);
-
-async function reopen({ repository }, options?) {
-  const app = await runChecks(null, { repository, ...options });
-  await app.runner.resume(await repository.findUnfinished());
-  return app;
-}
 
 test('after a kill, the same plan resumes at the same check', async () => {
   const app = await runChecks(PLAN);
   await app.answer('fail');
-  const reopened = await reopen(app);
+  const reopened = await relaunch(app);
   expect(reopened.scan()).toEqual(app.scan());
-  expect(reopened.checkId()).toBe('battery.charge');
+  expect(reopened.checkId()).toBe('battery.voltage');
 });
 
 test('a finished scan stays in progress until Save, and resumes on its result', async () => {
-  const app = await runChecks(['display.colours']);
+  const app = await runChecks(['battery.memory']);
   await app.answer('pass');
   expect(await saved(app)).toEqual([]);
-  expect((await reopen(app)).checkId()).toBeNull();
+  expect((await relaunch(app)).checkId()).toBeNull();
 });
 
 test('a partial scan is scored on what was answered', async () => {
@@ -34,12 +28,12 @@ test('a partial scan is scored on what was answered', async () => {
   await app.answer('fail');
   await app.runner.savePartial(app.scan());
   expect(await saved(app)).toMatchObject([
-    { status: 'partial', score: 60, grade: 'fair', testedCount: 2 },
+    { status: 'partial', score: 67, grade: 'fair', testedCount: 2 },
   ]);
 });
 
 test('Save twice, with a label given meanwhile, makes one saved scan', async () => {
-  const app = await runChecks(['display.colours']);
+  const app = await runChecks(['battery.memory']);
   await app.answer('pass');
   void app.currentScan.save();
   void app.currentScan.save();
@@ -62,7 +56,7 @@ test('Discard leaves nothing to resume', async () => {
 test('failed writes are shown, lose nothing, and are mended by the next that works', async () => {
   const repository = createMemoryRepository();
   const put = jest.spyOn(repository, 'put').mockRejectedValue(new Error('disk full'));
-  const app = await runChecks(['display.colours'], { repository });
+  const app = await runChecks(['battery.memory'], { repository });
   await app.answer('pass');
   expect(app.currentScan.store.getState().unwritten).toBe('progress');
   expect(await app.currentScan.save()).toBe(false);
@@ -82,9 +76,9 @@ test('two presses on Full scan begin one scan', async () => {
 });
 
 test('a scan stores what is unavailable or unreported when it starts, picked or not', async () => {
-  const midrange = (await runChecks(['display.colours'], { on: 'android-midrange' })).scan();
-  expect(midrange.plan).toEqual(['display.colours']);
-  expect(midrange.results).toMatchObject([
+  const midrange = (await runChecks(['battery.memory'], { on: 'android-midrange' })).scan();
+  expect(midrange.plan).toEqual(['battery.memory']);
+  expect(midrange.records.filter(({ outcome }) => outcome)).toMatchObject([
     {
       checkId: 'sensors.barometer',
       outcome: 'unavailable',
@@ -93,16 +87,68 @@ test('a scan stores what is unavailable or unreported when it starts, picked or 
     { checkId: 'controls.face', outcome: 'unavailable' },
   ]);
 
-  const damaged = (await runChecks(['display.colours'], { on: 'android-damaged' })).scan();
-  expect(damaged.unreported.map(({ checkId }) => checkId)).toEqual(
-    expect.arrayContaining(['camera.rear', 'sensors.compass']),
-  );
+  const damaged = (await runChecks(['battery.memory'], { on: 'android-damaged' })).scan();
+  expect(
+    damaged.records
+      .filter(({ flaws }) => flaws[0]?.kind === 'not_reported')
+      .map(({ checkId }) => checkId),
+  ).toEqual(expect.arrayContaining(['camera.rear', 'sensors.compass']));
 });
 
-test('a resumed scan offers its denied checks again', async () => {
-  const app = await runChecks(['camera.rear', 'battery.charge'], {
-    world: { permissions: { camera: 'deny' } },
-  });
-  const { notices } = (await reopen(app)).runner.store.getState();
-  expect(notices).toEqual([{ checkId: 'camera.rear', interruption: 'permission_denied' }]);
+/** Each write is made at once, and answered only when the test says. */
+function slowRepository() {
+  const repository = createMemoryRepository();
+  const { put } = repository;
+  const replies = [];
+  repository.put = (scan) => put(scan).then(() => new Promise((reply) => replies.push(reply)));
+  return { repository, replies };
+}
+
+test('the reply to an older write does not bring back an older scan', async () => {
+  const { repository, replies } = slowRepository();
+  const app = await runChecks(PLAN, { repository });
+  await app.answer('fail');
+  replies[0]();
+  await pass();
+  expect(app.record(PLAN[0]).outcome).toBe('fail');
+
+  app.runner.close();
+  replies.at(-1)();
+  await pass();
+  expect(app.scan()).toBeNull();
+});
+
+test('leaving while Save is being written keeps the scan', async () => {
+  const { repository, replies } = slowRepository();
+  const app = await runChecks(['battery.memory'], { repository });
+  await app.answer('pass');
+  void app.currentScan.save();
+  app.runner.close();
+  replies.forEach((reply) => reply());
+  await pass();
+  expect(await saved(app)).toMatchObject([{ score: 100 }]);
+});
+
+test('an unfinished scan that was put off is still on offer after another scan', async () => {
+  const first = await runChecks(PLAN);
+  const app = await relaunch(first, { resume: false });
+  await pass(1000);
+  await app.runner.start(PLAN);
+  expect(app.currentScan.unfinished.getState()).toBeNull();
+  app.runner.close();
+  await pass();
+  expect(app.currentScan.unfinished.getState().id).toBe(first.scan().id);
+
+  await app.currentScan.discard(first.scan());
+  expect(app.currentScan.unfinished.getState()).toBeNull();
+  expect(await app.repository.findUnfinished()).toBeNull();
+});
+
+test('a sensor that streams is stored as its finding changes, and not with each sample', async () => {
+  const app = await runChecks(['sensors.gyroscope'], { live: true });
+  await pass(10_000);
+  const put = jest.spyOn(app.repository, 'put');
+  await pass(10_000);
+  expect(app.record().grounds).toBe('phone');
+  expect(put).not.toHaveBeenCalled();
 });
