@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { type ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ExportButtons } from '@/components/report/export-buttons';
 import { LabelField } from '@/components/report/label-field';
+import { CompareOffer, SettingsButton, TestButton } from '@/components/report/next-steps';
 import { ReportBody } from '@/components/report/report-body';
 import { HoldAfterMove } from '@/components/runner/hold-after-move';
 import { Notices } from '@/components/runner/notices';
@@ -16,7 +18,12 @@ import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useSystemBack } from '@/hooks/use-system-back';
+import { speakHeadline } from '@/lib/history/wording';
+import type { CheckId } from '@/lib/model/check';
 import type { Scan } from '@/lib/model/scan';
+import type { Entry, ListId } from '@/lib/report/lists';
+import { buildReport } from '@/lib/report/report';
+import { noticesOf } from '@/lib/scan/notices';
 import { concludeScan } from '@/lib/scan/transitions';
 
 export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
@@ -24,14 +31,34 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
   const { saving, unwritten } = useStore(currentScan.store);
   const scroll = useRef<ScrollView>(null);
   const [asking, setAsking] = useState(false);
+  const [retesting, setRetesting] = useState(false);
 
-  const concluded = concludeScan(scan);
+  const report = buildReport(concludeScan(scan));
   const canChangeAnswers = scan.status === 'in_progress' && !saving;
   const saved = scan.status !== 'in_progress' && unwritten === null;
-  const done = () => (saved ? onLeave() : setAsking(true));
+  const denial = noticesOf(scan).find(({ interruption }) => interruption === 'permission_denied');
+  // A fresh denial has a notice, and that has the link.
+  const needsSettingsLink = denial && !(denial.fresh && canChangeAnswers);
 
-  useSystemBack(done);
-  useAnnouncement(saved ? 'Saved to History' : 'Result');
+  function done() {
+    // A retest that is starting needs this screen to arrive on.
+    if (retesting) return;
+    if (saved) onLeave();
+    else setAsking(true);
+  }
+
+  // Compare can lie over this screen, and Back is then its own.
+  useSystemBack(done, useIsFocused());
+  useAnnouncement(saved ? 'Saved to History' : `Result. ${speakHeadline(report.headline)}`);
+
+  const open = ({ id, checkIds }: Entry, list: ListId) =>
+    list === 'untested' ? runner.tryAgain(checkIds) : runner.goTo(id);
+
+  async function retest(checkIds: CheckId[]) {
+    setRetesting(true);
+    await runner.start(checkIds, scan.id);
+    setRetesting(false);
+  }
 
   async function save(onSaved?: () => void) {
     setAsking(false);
@@ -59,13 +86,43 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
             busy={saving}
             onPress={save}
           />
-          <ExportButtons scan={concluded} />
+          <ExportButtons report={report} />
         </HoldAfterMove>
       }
     >
       <UnwrittenBanner />
-      {canChangeAnswers && <Notices scan={scan} fresh />}
-      <ReportBody scan={concluded} />
+      <ReportBody
+        report={report}
+        onOpen={canChangeAnswers ? open : undefined}
+        underScore={
+          <>
+            {canChangeAnswers && <Notices scan={scan} fresh />}
+            {scan.retestOf !== null && (
+              <CompareOffer
+                scanIds={[scan.retestOf, scan.id]}
+                save={saved ? undefined : save}
+                busy={saving}
+              />
+            )}
+          </>
+        }
+        underLists={
+          <>
+            {needsSettingsLink && <SettingsButton />}
+            {canChangeAnswers && (
+              <TestButton verb="Test" checkIds={report.toTest} onPress={runner.tryAgain} />
+            )}
+            {saved && (
+              <TestButton
+                verb="Retest"
+                checkIds={report.toRetest}
+                busy={retesting}
+                onPress={retest}
+              />
+            )}
+          </>
+        }
+      />
       <LabelField label={scan.label} onChange={(label) => currentScan.set({ ...scan, label })} />
 
       {asking && (

@@ -12,8 +12,11 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHead } from '@/components/ui/screen-head';
 import { space } from '@/constants/tokens';
+import { useApp } from '@/contexts/app-context';
 import { useHistory } from '@/hooks/use-history';
 import { useSavedScan } from '@/hooks/use-saved-scan';
+import type { CheckId } from '@/lib/model/check';
+import { buildReport } from '@/lib/report/report';
 
 import type { StackRoutes } from './routes';
 
@@ -22,15 +25,22 @@ export function ScanDetailScreen({
   route,
 }: NativeStackScreenProps<StackRoutes, 'ScanDetail'>) {
   const { scanId } = route.params;
+  const { runner } = useApp();
   const { scan, retry, rename } = useSavedScan(scanId);
   const remove = useHistory((history) => history.remove);
   const [renaming, setRenaming] = useState(false);
-  const loaded = typeof scan === 'string' ? null : scan;
+  const report = scan && typeof scan === 'object' ? buildReport(scan) : null;
 
   function deleteScan() {
     remove(scanId);
     // Unlike going back, a second press of this leads nowhere further.
     navigation.popTo('Tabs');
+  }
+
+  function retest(checkIds: CheckId[]) {
+    void runner.start(checkIds, scanId);
+    // So that Done leads to the list with the new scan in it, not back to the old one.
+    navigation.replace('Scan');
   }
 
   const actions = (
@@ -42,8 +52,8 @@ export function ScanDetailScreen({
 
   return (
     <Screen
-      head={<ScreenHead title="Scan" onBack={navigation.goBack} trailing={loaded && actions} />}
-      foot={loaded && <ExportButtons scan={loaded} leading />}
+      head={<ScreenHead title="Scan" onBack={navigation.goBack} trailing={report && actions} />}
+      foot={report && <ExportButtons report={report} leading />}
     >
       {scan === 'loading' && <LoadingScans />}
       {scan === 'unreadable' && (
@@ -63,11 +73,21 @@ export function ScanDetailScreen({
           detail="Go back to see the scans that are still saved."
         />
       )}
-      {loaded && <FullReport scan={loaded} />}
-      {loaded && renaming && (
+      {scan === 'damaged' && (
+        <EmptyState
+          icon="file-alert"
+          tone="warning"
+          title="This scan is damaged"
+          detail="What was stored can’t be read. Your other scans are not affected."
+        >
+          <Button label="Delete scan" kind="danger" onPress={deleteScan} />
+        </EmptyState>
+      )}
+      {report && <FullReport report={report} onRetest={retest} />}
+      {report && renaming && (
         <RenameDialog
           title="Rename scan"
-          label={loaded.label}
+          label={report.label}
           rename={rename}
           onClose={() => setRenaming(false)}
         />

@@ -4,6 +4,8 @@ export const fills = {
   cyan: '#4FD4FF',
   amber: '#FFB020',
   red: '#FF6B61',
+  rose: '#FFB4AD',
+  grey: '#DDE2EB',
 } as const;
 
 export const ON_FILL = '#0A0D14';

@@ -15,6 +15,12 @@ export const countOf = (count: number, noun: string) => `${count} ${noun}${count
 export const joinList = (items: string[]) =>
   [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' and ');
 
+export const capitalise = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** Drops a first capital, but not from a name such as "Bluetooth", "Wi-Fi" or "NFC". */
+export const midSentence = (text: string) =>
+  text.replace(/^(?!Android|Bluetooth|Wi-Fi|\w+ ID)[A-Z](?![A-Z])/, (first) => first.toLowerCase());
+
 const date = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'short', year: 'numeric' });
 const time = new Intl.DateTimeFormat('en-GB', { hour: '2-digit', minute: '2-digit' });
 

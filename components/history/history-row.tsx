@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { UserText } from '@/components/report/user-text';
 import { Coverage } from '@/components/score/coverage';
 import { GradeBadge } from '@/components/score/grade-badge';
+import { HeadlineLine } from '@/components/score/headline';
 import { Card } from '@/components/ui/card';
 import { ChoiceRow } from '@/components/ui/choice-row';
 import { Target } from '@/components/ui/target';
@@ -55,9 +57,9 @@ function ScanCard({ summary, swiping, onDelete }: ScanCardProps) {
         style={({ pressed }) => [styles.body, pressed && { backgroundColor: palette.brandWash }]}
       >
         <View style={styles.line}>
-          <Text variant="strong" style={styles.name}>
+          <UserText variant="strong" style={styles.name}>
             {nameOf(summary)}
-          </Text>
+          </UserText>
           {!stacked && figure}
         </View>
         <View style={[styles.line, styles.wrapping]}>
@@ -67,6 +69,7 @@ function ScanCard({ summary, swiping, onDelete }: ScanCardProps) {
           {stacked && figure}
           <GradeBadge grade={summary.grade} />
         </View>
+        <HeadlineLine headline={summary.headline} />
         <Coverage summary={summary} narrow={stacked} />
       </Target>
     </Card>

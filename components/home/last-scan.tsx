@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Coverage } from '@/components/score/coverage';
 import { GradeBadge } from '@/components/score/grade-badge';
+import { HeadlineLine } from '@/components/score/headline';
 import { Card, cardStyle } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Target } from '@/components/ui/target';
@@ -38,6 +39,7 @@ function ScanCard({ summary }: { summary: ScanSummary }) {
         </Text>
         <Icon name="chevron-right" tone="muted" />
       </View>
+      <HeadlineLine headline={summary.headline} />
       <View style={stacked ? styles.column : styles.row}>
         {summary.score !== null && <Text style={scoreStyle}>{summary.score}</Text>}
         <View style={[styles.column, styles.grade, !stacked && styles.rest]}>
@@ -57,7 +59,7 @@ function NoScans() {
       <View style={[styles.column, styles.rest]}>
         <Text variant="section">No scans yet</Text>
         <Text variant="small" tone="muted">
-          A full scan guides you through each part of this phone, then gives it a score.
+          A full scan takes about 10 minutes. Have a charger, headphones and a SIM at hand.
         </Text>
       </View>
     </Card>

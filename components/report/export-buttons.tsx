@@ -5,8 +5,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { space } from '@/constants/tokens';
 import { type ExportKind, useExport } from '@/hooks/use-export';
 import { useStacked } from '@/hooks/use-stacked';
-import type { Scan } from '@/lib/model/scan';
-import { buildReport } from '@/lib/report/report';
+import type { Report } from '@/lib/report/report';
 
 import { ScoreCard } from './score-card';
 
@@ -20,14 +19,12 @@ const WORDS = {
 };
 
 interface ExportButtonsProps {
-  scan: Scan;
-  disabled?: boolean;
+  report: Report;
   /** Makes Export PDF the screen's main action. */
   leading?: boolean;
 }
 
-export function ExportButtons({ scan, disabled, leading }: ExportButtonsProps) {
-  const report = buildReport(scan);
+export function ExportButtons({ report, leading }: ExportButtonsProps) {
   const { busy, failed, start, captureCard, dismissFailure } = useExport(report);
   // The foot is fixed, so large text gets shorter words rather than a second row.
   const cramped = useStacked();
@@ -35,9 +32,7 @@ export function ExportButtons({ scan, disabled, leading }: ExportButtonsProps) {
   const propsOf = (kind: ExportKind) => ({
     label: cramped || busy === kind ? WORDS[kind].short : WORDS[kind].label,
     spokenLabel: WORDS[kind].label,
-    disabled,
     busy: busy === kind,
-    resting: busy !== null,
     onPress: () => start(kind),
   });
 

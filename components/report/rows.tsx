@@ -3,119 +3,155 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { Target } from '@/components/ui/target';
+import { Text, type TextProps } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
-import { fills, type Tone } from '@/constants/palettes';
-import { space, stroke } from '@/constants/tokens';
+import type { Tone } from '@/constants/palettes';
+import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 import { useStacked } from '@/hooks/use-stacked';
 import { type CheckLine, STATUSES } from '@/lib/report/check-line';
-import type { Failure } from '@/lib/report/report';
-import type { Warning } from '@/lib/report/warnings';
+import type { Entry, ListId } from '@/lib/report/lists';
 
 import { Quote } from './quote';
 
-interface RowProps {
-  mark: { icon: IconName; tone: Tone };
-  title: string;
-  /** Beside the title, or under it when text is large. */
-  tag?: ReactNode;
-  facts: string[];
-  note?: string | null;
-  remark: string | null;
-  testID: string;
+interface Mark {
+  icon: IconName;
+  tone: Tone;
 }
 
-function Row({ mark, title, tag, facts, note = null, remark, testID }: RowProps) {
+const MARKS: Record<ListId, Mark> = {
+  failed: STATUSES.fail,
+  flawed: { icon: 'alert', tone: 'warning' },
+  disowned: { icon: 'account-voice', tone: 'ink' },
+  untested: { icon: 'checkbox-blank-outline', tone: 'muted' },
+};
+
+interface RowProps {
+  mark: Mark;
+  title: string;
+  /** Beside the title, or under it where there is no room. */
+  tag?: ReactNode;
+  onPress?(): void;
+  testID: string;
+  children: ReactNode;
+}
+
+function Row({ mark, title, tag, onPress, testID, children }: RowProps) {
   const palette = usePalette();
   const stacked = useStacked();
+  const style = [styles.row, { borderColor: palette.line }];
+  const chevron = onPress && <Icon name="chevron-right" tone="muted" />;
 
-  return (
-    <View accessible testID={testID} style={[styles.row, { borderColor: palette.line }]}>
+  const content = (
+    <>
       {!stacked && <Icon name={mark.icon} tone={mark.tone} />}
       <View style={styles.words}>
-        <View style={stacked ? styles.stackedHead : styles.head}>
+        <View style={styles.head}>
           <Text variant="strong" style={styles.title}>
             {title}
           </Text>
+          {stacked && <Icon name={mark.icon} tone={mark.tone} size={28} />}
           {tag}
+          {stacked && chevron}
         </View>
-        {facts.map((fact) => (
-          <Text key={fact} variant="small">
-            {fact}
-          </Text>
-        ))}
-        {remark !== null && (
-          <Text variant="small" tone="muted">
-            {remark}
-          </Text>
-        )}
-        {note !== null && <Quote tag="Note" text={note} />}
+        {children}
       </View>
+      {!stacked && chevron}
+    </>
+  );
+
+  return onPress ? (
+    <Target
+      role="button"
+      testID={testID}
+      onPress={onPress}
+      style={({ pressed }) => [style, pressed && { backgroundColor: palette.brandWash }]}
+    >
+      {content}
+    </Target>
+  ) : (
+    <View accessible testID={testID} style={style}>
+      {content}
     </View>
   );
 }
 
-export function FailureRow({ failure }: { failure: Failure }) {
-  const { check, isKeyPart, readings, note, nextStep } = failure;
-  return (
-    <Row
-      testID={`failed-${check.id}`}
-      mark={STATUSES.fail}
-      title={check.title}
-      tag={isKeyPart && <Badge label="Key part" fill={fills.red} />}
-      facts={readings}
-      remark={nextStep}
-      note={note}
-    />
-  );
+/** Each line that has any words. */
+function Lines({ lines, ...rest }: TextProps & { lines: (string | null)[] }) {
+  return lines.filter(Boolean).map((line, index) => (
+    <Text key={index} variant="small" {...rest}>
+      {line}
+    </Text>
+  ));
 }
 
-export function WarningRow({ warning: { id, title, names, meaning } }: { warning: Warning }) {
-  return (
-    <Row
-      testID={`warning-${id}`}
-      mark={{ icon: 'alert', tone: 'warning' }}
-      title={title}
-      facts={[names.join(', ')]}
-      remark={meaning}
-    />
-  );
-}
-
-export function OutcomeRow({
-  line: { check, status, readings, basis, note },
+export function EntryRow({
+  list,
+  entry,
+  onPress,
 }: {
-  line: CheckLine;
+  list: ListId;
+  entry: Entry;
+  onPress?(): void;
 }) {
+  const { id, title, badge, evidence, advice, notes } = entry;
+  return (
+    <Row
+      testID={`${list}-${id}`}
+      mark={MARKS[list]}
+      title={title}
+      tag={badge && <Badge small {...badge} />}
+      onPress={onPress}
+    >
+      <Lines lines={[evidence]} />
+      <Lines lines={[advice]} tone="muted" />
+      {notes.map((note) => (
+        <Quote key={note.tag} {...note} />
+      ))}
+    </Row>
+  );
+}
+
+export function OutcomeRow({ line }: { line: CheckLine }) {
+  const { check, status, flaws, readings, parts, basis, note } = line;
   const outcome = STATUSES[status];
+  const stacked = useStacked();
   return (
     <Row
       testID={`outcome-${check.id}`}
-      mark={outcome}
+      mark={flaws.length > 0 && status !== 'fail' ? MARKS.flawed : outcome}
       title={check.title}
       tag={
-        <Text variant="smallStrong" tone={outcome.tone}>
+        <Text variant="smallStrong" tone={outcome.tone} style={!stacked && styles.status}>
           {outcome.title}
         </Text>
       }
-      facts={readings}
-      remark={basis}
-      note={note}
-    />
+    >
+      <Lines lines={flaws} variant="smallStrong" tone={status === 'fail' ? 'fail' : 'warning'} />
+      <Lines lines={[...readings, ...parts]} />
+      <Lines lines={[basis]} tone="muted" />
+      {note !== null && <Quote tag="Note" text={note} />}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.md, paddingTop: space.sm, borderTopWidth: stroke.quiet },
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    gap: space.sm,
+    paddingVertical: space.sm,
+    borderTopWidth: stroke.quiet,
+  },
   words: { flex: 1, gap: 2 },
   head: {
     minHeight: 24,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
+    columnGap: space.sm,
   },
-  stackedHead: { alignItems: 'flex-start', gap: space.xs },
   title: { flexShrink: 1 },
+  status: { marginLeft: 'auto' },
 });

@@ -50,6 +50,7 @@ export const styles = StyleSheet.create({
   },
 
   text: { ...type('medium', 14), color: ink },
+  rest: { flex: 1, minWidth: 0 },
   strong: { fontFamily: fonts.bold },
   muted: { color: muted },
   fail: { color: fail },
@@ -59,8 +60,20 @@ export const styles = StyleSheet.create({
   brand: { ...type('black', 16), ...capitals, flex: 1 },
   tag: { ...type('bold', 12), ...capitals, lineHeight: scaled(19), color: muted },
   model: { ...type('black', 21, 1.2), ...capitals },
-  label: { ...across(space.sm), alignItems: 'flex-start', marginTop: scaled(space.xs) },
-  labelText: { flex: 1, minWidth: 0 },
+  label: {
+    ...across(space.sm),
+    alignItems: 'flex-start',
+    marginTop: scaled(space.xs),
+    overflow: 'hidden',
+  },
+
+  band: {
+    ...across(10),
+    marginHorizontal: scaled(-space.lg),
+    paddingHorizontal: scaled(space.lg),
+    paddingVertical: scaled(10),
+  },
+  headline: { ...type('black', 18, 1.25), ...capitals },
 
   verdict: across(space.lg),
   score: type('black', 84, 1.05),
@@ -76,11 +89,11 @@ export const styles = StyleSheet.create({
   grade: { ...type('black', 12), ...capitals, color: ON_FILL },
   failedCount: type('bold', 16),
 
-  categories: { gap: scaled(7) },
+  categories: { gap: scaled(6) },
   category: across(10),
-  categoryTitle: { ...type('bold', 15), width: scaled(100) },
-  track: { flex: 1, height: scaled(10), borderRadius: scaled(2), backgroundColor: line },
-  bar: { height: '100%', borderRadius: scaled(2) },
+  categoryWords: { width: scaled(96) },
+  categoryTitle: type('bold', 15, 1.2),
+  tested: { ...type('medium', 12, 1.2), color: muted },
   figure: { ...type('black', 16), width: scaled(36), textAlign: 'right' },
 
   findings: {

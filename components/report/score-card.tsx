@@ -1,26 +1,44 @@
-import { useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Text, type TextProps, type TextStyle, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { Icon } from '@/components/ui/icon';
 import { Mark } from '@/components/ui/mark';
+import { ON_FILL } from '@/constants/palettes';
 import { themes } from '@/constants/themes';
 import { DISCLAIMER, NOT_ENOUGH_TESTS } from '@/constants/wording';
 import { GRADES } from '@/data/grades';
-import { type CategoryReport, NOT_TESTED, type Report } from '@/lib/report/report';
-import { countOf } from '@/utils/format';
+import { HEADLINES } from '@/data/headlines';
+import { LIST_TITLES } from '@/lib/report/lists';
+import { BEYOND_TITLE, type CategoryReport, NOT_TESTED, type Report } from '@/lib/report/report';
+import { countOf, midSentence } from '@/utils/format';
+import { flattenText } from '@/utils/user-text';
 
 import { scaled, styles } from './score-card-styles';
+import { Segments } from './segments';
 
-/** More untested checks than this are counted, not named. Key parts are always named. */
-const MOST_UNTESTED_NAMED = 8;
+/** More lesser checks than this are counted, not named. */
+const MOST_UNTESTED_NAMED = 14;
 
 /** Not the kit's Text, which follows the system's text size. */
 function Words({ style, ...rest }: TextProps) {
   return <Text allowFontScaling={false} style={[styles.text, style]} {...rest} />;
 }
 
-function Verdict({ report: { score, grade, coverage, failures } }: { report: Report }) {
+function Band({ headline: { kind, detail } }: Pick<Report, 'headline'>) {
+  const { title, icon, fill } = HEADLINES[kind];
+  return (
+    <View style={[styles.band, { backgroundColor: fill }]}>
+      <Icon name={icon} size={scaled(28)} colour={ON_FILL} />
+      <View style={styles.rest}>
+        <Words style={styles.headline}>{title}</Words>
+        <Words>{detail}</Words>
+      </View>
+    </View>
+  );
+}
+
+function Score({ report: { score, grade, coverage, lists } }: { report: Report }) {
   return (
     <View style={styles.verdict}>
       {score !== null && <Words style={styles.score}>{score}</Words>}
@@ -28,7 +46,7 @@ function Verdict({ report: { score, grade, coverage, failures } }: { report: Rep
         <View style={[styles.badge, grade && { backgroundColor: GRADES[grade].fill }]}>
           <Words style={styles.grade}>{grade ? GRADES[grade].title : NOT_ENOUGH_TESTS}</Words>
         </View>
-        <Words style={[styles.failedCount, failures.length > 0 && styles.fail]}>
+        <Words style={[styles.failedCount, lists.failed.length > 0 && styles.fail]}>
           {coverage.failed}
         </Words>
         <Words style={styles.muted}>{coverage.extent}</Words>
@@ -37,47 +55,73 @@ function Verdict({ report: { score, grade, coverage, failures } }: { report: Rep
   );
 }
 
-function CategoryRow({ category: { icon, shortTitle, bar } }: { category: CategoryReport }) {
+function CategoryRow({
+  category: { icon, shortTitle, tested, bar },
+}: {
+  category: CategoryReport;
+}) {
   return (
     <View style={styles.category}>
       <Icon name={icon} size={scaled(20)} />
-      <Words style={styles.categoryTitle}>{shortTitle}</Words>
-      {bar ? (
+      <View style={styles.categoryWords}>
+        <Words style={styles.categoryTitle}>{shortTitle}</Words>
+        <Words style={styles.tested}>{tested}</Words>
+      </View>
+      {bar && (
         <>
-          <View style={styles.track}>
-            <View style={[styles.bar, { width: `${bar.score}%`, backgroundColor: bar.fill }]} />
+          <View style={styles.rest}>
+            <Segments segments={bar.segments} scale={scaled(1)} />
           </View>
-          <Words style={styles.figure}>{bar.score}</Words>
+          <Words style={styles.figure}>{bar.figure}</Words>
         </>
-      ) : (
-        <Words style={styles.muted}>{NOT_TESTED}</Words>
       )}
     </View>
   );
 }
 
-function Finding({ title, names, tint }: { title: string; names: string[]; tint?: TextStyle }) {
-  if (names.length === 0) return null;
+function Paragraph({
+  title,
+  tint,
+  children,
+}: {
+  title: string;
+  tint?: TextStyle;
+  children: ReactNode;
+}) {
+  if (!children) return null;
   return (
     <Words style={styles.finding}>
       <Words style={[styles.finding, styles.strong, tint]}>{`${title}: `}</Words>
-      {names.join(', ')}
+      {children}
     </Words>
   );
 }
 
-function Findings({ report: { failures, warnings, untested } }: { report: Report }) {
-  const tooMany = untested.length > MOST_UNTESTED_NAMED;
+function Lists({ report: { lists, leftOut, beyond } }: { report: Report }) {
+  const briefs = (list: keyof typeof lists) => lists[list].map(({ brief }) => brief);
+  const { key, others } = leftOut;
+  const lesser =
+    others.length > MOST_UNTESTED_NAMED ? [countOf(others.length, 'lesser check')] : others;
+
   return (
     <View style={styles.findings}>
-      <Finding title="Failed" names={failures.map(({ name }) => name)} tint={styles.fail} />
-      {warnings.map(({ id, title, names }) => (
-        <Finding key={id} title={title} names={names} tint={styles.warning} />
+      <Paragraph title={LIST_TITLES.failed} tint={styles.fail}>
+        {briefs('failed').join(', ')}
+      </Paragraph>
+      <Paragraph title={LIST_TITLES.flawed} tint={styles.warning}>
+        {briefs('flawed').join(', ')}
+      </Paragraph>
+      {lists.disowned.map(({ id, title, badge, evidence }) => (
+        <Paragraph key={id} title={title} tint={badge ? styles.warning : undefined}>
+          {midSentence(evidence)}
+        </Paragraph>
       ))}
-      <Finding
-        title={warnings.length > 0 ? 'Also not tested' : NOT_TESTED}
-        names={tooMany ? [countOf(untested.length, 'check')] : untested}
-      />
+      <Paragraph title={NOT_TESTED}>
+        {[...key, ...briefs('untested'), ...lesser].join(', ')}
+      </Paragraph>
+      <Words style={styles.disclaimer}>
+        {`${BEYOND_TITLE}: ${beyond.map(({ title }) => midSentence(title)).join(', ')}.`}
+      </Words>
       <Words style={styles.disclaimer}>{DISCLAIMER}</Words>
     </View>
   );
@@ -107,22 +151,23 @@ export function ScoreCard({ report, onDrawn }: { report: Report; onDrawn(card: V
               <Words style={styles.tag}>{report.scope}</Words>
             </View>
             <View>
-              <Words style={styles.model}>{report.deviceModel}</Words>
+              <Words style={styles.model}>{report.phone}</Words>
               <Words style={styles.muted}>{report.systemAndDate}</Words>
               {report.label !== null && (
                 <View style={styles.label}>
                   <Words style={styles.tag}>Label</Words>
-                  <Words style={styles.labelText}>{report.label}</Words>
+                  <Words style={styles.rest}>{flattenText(report.label)}</Words>
                 </View>
               )}
             </View>
-            <Verdict report={report} />
+            <Band headline={report.headline} />
+            <Score report={report} />
             <View style={styles.categories}>
               {report.categories.map((category) => (
                 <CategoryRow key={category.id} category={category} />
               ))}
             </View>
-            <Findings report={report} />
+            <Lists report={report} />
           </View>
         </View>
       </View>

@@ -1,10 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { GradeBadge } from '@/components/score/grade-badge';
+import { HeadlineBand } from '@/components/score/headline';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { NOT_ENOUGH_TESTS } from '@/constants/wording';
+import { HEADLINES } from '@/data/headlines';
 import { useCountUp } from '@/hooks/use-count-up';
 import { useStacked } from '@/hooks/use-stacked';
 import type { Report } from '@/lib/report/report';
@@ -30,30 +32,37 @@ function CountingScore({ score }: { score: number }) {
   );
 }
 
-export function ScorePanel({ report: { score, grade, coverage, failures } }: { report: Report }) {
+export function ScorePanel({ report }: { report: Report }) {
+  const { headline, score, grade, coverage, lists } = report;
   const { fontScale } = useWindowDimensions();
   const stacked = useStacked() || score === null;
   return (
-    <Card lead testID="score-panel" style={stacked ? styles.stack : styles.row}>
-      {score === null ? (
-        <>
-          <Text variant="reading">{NOT_ENOUGH_TESTS}</Text>
-          <Text tone="muted">A score needs at least one check passed or failed.</Text>
-        </>
-      ) : (
-        <CountingScore score={score} />
-      )}
-      <View
-        style={[styles.verdict, !stacked && { flexGrow: 1, flexBasis: VERDICT_WIDTH * fontScale }]}
-      >
-        {grade !== null && <GradeBadge grade={grade} />}
-        <View style={styles.coverage}>
-          <Text variant="strong" tone={failures.length > 0 ? 'fail' : 'ink'}>
-            {coverage.failed}
-          </Text>
-          <Text variant="small" tone="muted">
-            {coverage.extent}
-          </Text>
+    <Card lead testID="score-panel" style={styles.card}>
+      <HeadlineBand testID="headline" {...HEADLINES[headline.kind]} detail={headline.detail} />
+      <View style={[styles.body, stacked ? styles.stack : styles.row]}>
+        {score === null ? (
+          <>
+            <Text variant="reading">{NOT_ENOUGH_TESTS}</Text>
+            <Text tone="muted">A score needs at least one check passed or failed.</Text>
+          </>
+        ) : (
+          <CountingScore score={score} />
+        )}
+        <View
+          style={[
+            styles.verdict,
+            !stacked && { flexGrow: 1, flexBasis: VERDICT_WIDTH * fontScale },
+          ]}
+        >
+          {grade !== null && <GradeBadge grade={grade} />}
+          <View style={styles.coverage}>
+            <Text variant="strong" tone={lists.failed.length > 0 ? 'fail' : 'ink'}>
+              {coverage.failed}
+            </Text>
+            <Text variant="small" tone="muted">
+              {coverage.extent}
+            </Text>
+          </View>
         </View>
       </View>
     </Card>
@@ -61,6 +70,8 @@ export function ScorePanel({ report: { score, grade, coverage, failures } }: { r
 }
 
 const styles = StyleSheet.create({
+  card: { padding: 0 },
+  body: { padding: space.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.lg },
   stack: { alignItems: 'flex-start', gap: space.xs },
   verdict: { maxWidth: '100%', alignItems: 'flex-start', gap: space.sm },

@@ -7,11 +7,15 @@ import { usePalette } from '@/hooks/use-palette';
 import { Text } from './text';
 
 /** With no fill it is a quiet outline. */
-export function Badge({ label, fill }: { label: string; fill?: string }) {
+export function Badge({ label, fill, small }: { label: string; fill?: string; small?: boolean }) {
   const palette = usePalette();
   return (
     <View
-      style={[styles.badge, { backgroundColor: fill, borderColor: fill ? ON_FILL : palette.line }]}
+      style={[
+        styles.badge,
+        small && styles.small,
+        { backgroundColor: fill, borderColor: fill ? ON_FILL : palette.line },
+      ]}
     >
       <Text variant="badge" centred style={{ color: fill ? ON_FILL : palette.muted }}>
         {label}
@@ -28,4 +32,5 @@ const styles = StyleSheet.create({
     borderWidth: stroke.quiet,
     borderRadius: 3,
   },
+  small: { paddingHorizontal: space.xs, paddingVertical: 0 },
 });

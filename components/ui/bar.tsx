@@ -13,15 +13,20 @@ interface BarProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Decoration: the figure beside a bar carries its meaning. Reanimated honours "reduce motion". */
-export function Bar({ share, colour, style }: BarProps) {
-  const palette = usePalette();
+/** Moves from 0 to `share`. Reanimated honours "reduce motion". */
+export function useFilling(share: number) {
   const filled = useSharedValue(0);
-  const width = useAnimatedStyle(() => ({ width: `${filled.get() * 100}%` }));
-
   useEffect(() => {
     filled.set(withTiming(clamp(share), { duration: motionMs.fill }));
   }, [filled, share]);
+  return filled;
+}
+
+/** Decoration: the figure beside a bar carries its meaning. */
+export function Bar({ share, colour, style }: BarProps) {
+  const palette = usePalette();
+  const filled = useFilling(share);
+  const width = useAnimatedStyle(() => ({ width: `${filled.get() * 100}%` }));
 
   return (
     <View aria-hidden style={[styles.track, { backgroundColor: palette.line }, style]}>

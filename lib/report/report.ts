@@ -1,50 +1,49 @@
+import { BEYOND_ANY_APP } from '@/data/beyond-any-app';
 import { CATEGORIES, CATEGORY_IDS } from '@/data/categories';
-import { isKeyPart } from '@/data/checks/check-def';
-import { GRADES } from '@/data/grades';
+import { checkById } from '@/data/checks';
+import type { Segment } from '@/data/segments';
 import type { Category } from '@/lib/model/check';
 import { recordOf, type Scan } from '@/lib/model/scan';
-import { gradeOf } from '@/lib/scan/score';
+import type { Headline } from '@/lib/scan/headline';
+import { standingOf } from '@/lib/scan/standing';
 import { describeCoverage, summarise } from '@/lib/scan/summary';
-import { formatDateTime } from '@/utils/format';
+import { formatDateTime, toGigabytes } from '@/utils/format';
 
 import { type CheckLine, describeRecord } from './check-line';
-import { findWarnings, nameParts, qualify, type Warning } from './warnings';
+import { LIST_TITLES, listsOf } from './lists';
 
-export const NOT_TESTED = 'Not tested';
+export const NOT_TESTED = LIST_TITLES.untested;
+export const BEYOND_TITLE = 'What no app can check';
+
+/** Android leaves the system’s own room out of the total that it reports. */
+const LEAST_REPORTED_SHARE = 0.65;
 
 export type CategoryReport = (typeof CATEGORIES)[Category] & {
   id: Category;
-  /** Null when nothing in the category was evaluated. */
-  bar: { score: number; fill: string } | null;
-  /** "4 of 6 tested" */
+  /** Null when nothing in the category was evaluated or is flawed. */
+  bar: { figure: string; segments: Segment[] } | null;
+  /** "4 of 6 tested", or with no bar, "Not tested" */
   tested: string;
   lines: CheckLine[];
 };
 
-export interface Failure extends CheckLine {
-  isKeyPart: boolean;
-  /** The check's title, with the parts of it that failed. */
-  name: string;
-  nextStep: string;
-}
-
 /** All that Result, Scan detail, the score card and the PDF say about a scan. */
-export interface Report extends Pick<
-  Scan,
-  'deviceModel' | 'startedAt' | 'label' | 'score' | 'grade'
-> {
+export interface Report
+  extends
+    Pick<Scan, 'deviceModel' | 'startedAt' | 'label' | 'score' | 'grade'>,
+    ReturnType<typeof listsOf> {
+  headline: Headline;
+  /** "Flagship X9 · 128 GB" */
+  phone: string;
   /** "Full scan", "Custom scan" and so on. */
   scope: string;
   /** "Android 15 · 5 Jan 2027, 14:32" */
   systemAndDate: string;
   /** Stands beside the grade: "2 failed" and "35 of 40 tested · Partial". */
   coverage: { failed: string; extent: string };
-  /** Key parts first. */
-  failures: Failure[];
-  warnings: Warning[];
-  /** The checks that were skipped or not run, less those that a warning names. */
-  untested: string[];
   categories: CategoryReport[];
+  /** What no app can check, and where to look on this kind of phone. */
+  beyond: { title: string; where: string }[];
 }
 
 function describeScope({ mode, status }: Scan) {
@@ -52,63 +51,54 @@ function describeScope({ mode, status }: Scan) {
   return mode === 'full' ? 'Full scan' : 'Custom scan';
 }
 
-function describeCategory(scan: Scan, id: Category, allLines: CheckLine[]): CategoryReport {
+/** Storage is sold in powers of two, and a phone reports a little less than it was sold with. */
+function describePhone(scan: Scan) {
+  const { totalBytes } = recordOf(scan, 'battery.storage').measured;
+  if (!totalBytes) return scan.deviceModel;
+  const reported = Math.round(toGigabytes(totalBytes));
+  const sold = 2 ** Math.ceil(Math.log2(reported));
+  const size = reported >= sold * LEAST_REPORTED_SHARE ? sold : reported;
+  const capacity = size % 1024 === 0 && size > 0 ? `${size / 1024}\u00A0TB` : `${size}\u00A0GB`;
+  return `${scan.deviceModel} · ${capacity}`;
+}
+
+function describeCategory(scan: Scan, id: Category): CategoryReport {
   const { score = null, evaluatedCount = 0 } =
     scan.categoryScores.find(({ category }) => category === id) ?? {};
-  const lines = allLines.filter(({ check }) => check.category === id);
-  const available = lines.filter(({ status }) => status !== 'unavailable');
+  const records = scan.catalogue
+    .filter((checkId) => checkById(checkId).category === id)
+    .map((checkId) => recordOf(scan, checkId));
+  const segments = records.map(standingOf).filter((standing) => standing !== 'absent');
+  const isTelling = score !== null || segments.includes('flawed');
 
   return {
     ...CATEGORIES[id],
     id,
-    bar: score === null ? null : { score, fill: GRADES[gradeOf(score)].fill },
-    tested: `${evaluatedCount} of ${available.length} tested`,
-    lines,
+    bar: isTelling ? { figure: `${score ?? '—'}`, segments } : null,
+    tested: isTelling ? `${evaluatedCount} of ${segments.length} tested` : NOT_TESTED,
+    lines: records.map(describeRecord),
   };
-}
-
-function listFailures(scan: Scan, lines: CheckLine[]): Failure[] {
-  const failures = lines
-    .filter(({ status }) => status === 'fail')
-    .map((line) => ({
-      ...line,
-      isKeyPart: isKeyPart(line.check),
-      name: qualify(
-        line.check.title,
-        nameParts(recordOf(scan, line.check.id), ({ outcome }) => outcome === 'fail'),
-      ),
-      nextStep: `What to try: ${line.check.advice}`,
-    }));
-  return [...failures.filter((one) => one.isKeyPart), ...failures.filter((one) => !one.isKeyPart)];
-}
-
-function listUntested(lines: CheckLine[], warnings: Warning[]) {
-  const named = warnings.flatMap(({ names }) => names);
-  return lines
-    .filter(({ status }) => status === 'skipped' || status === 'not_run')
-    .map(({ check }) => check.title)
-    .filter((title) => !named.some((name) => name === title || name.startsWith(`${title} (`)));
 }
 
 /** Takes a concluded scan. Its scores are shown as stored, never worked out again. */
 export function buildReport(scan: Scan): Report {
   const { deviceModel, osVersion, startedAt, label, score, grade } = scan;
-  const { failed, tested, qualifiers } = describeCoverage(summarise(scan));
-  const warnings = findWarnings(scan);
-  const lines = scan.catalogue.map((checkId) => describeRecord(recordOf(scan, checkId)));
+  const summary = summarise(scan);
+  const { failed, tested, qualifiers } = describeCoverage(summary);
 
   return {
+    ...listsOf(scan),
     deviceModel,
     startedAt,
     label,
     score,
     grade,
+    headline: summary.headline,
+    phone: describePhone(scan),
     scope: describeScope(scan),
     systemAndDate: `${osVersion} · ${formatDateTime(startedAt)}`,
     coverage: { failed, extent: [tested, ...qualifiers].join(' · ') },
-    failures: listFailures(scan, lines),
-    warnings,
-    untested: listUntested(lines, warnings),
-    categories: CATEGORY_IDS.map((id) => describeCategory(scan, id, lines)),
+    categories: CATEGORY_IDS.map((id) => describeCategory(scan, id)),
+    beyond: BEYOND_ANY_APP.map((item) => ({ title: item.title, where: item[scan.platform] })),
   };
 }

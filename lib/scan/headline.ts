@@ -1,7 +1,7 @@
-import { checkById } from '@/data/checks';
-import { isKeyPart } from '@/data/checks/check-def';
-import { type CheckRecord, isEvaluated } from '@/lib/model/record';
-import { recordOf, type Scan } from '@/lib/model/scan';
+import type { Scan } from '@/lib/model/scan';
+import { capitalise, countOf, joinList } from '@/utils/format';
+
+import { type Concern, concernsOf, hasDispute } from './concerns';
 
 /** Stored, and in order from the worst. */
 export const HEADLINE_KINDS = [
@@ -20,20 +20,51 @@ export interface Headline {
   detail: string;
 }
 
-const isKey = ({ checkId }: CheckRecord) => isKeyPart(checkById(checkId));
+const MOST_NAMED = 3;
 
-const RULES: [HeadlineKind, (record: CheckRecord) => boolean][] = [
-  ['key_part_failed', (record) => record.outcome === 'fail' && isKey(record)],
-  ['fault_found', ({ outcome }) => outcome === 'fail'],
-  ['signs_of_fault', ({ flaws }) => flaws.length > 0],
-  ['not_fully_tested', (record) => isKey(record) && !isEvaluated(record)],
-];
+const namesIn = (concerns: Concern[]) => concerns.flatMap(({ names }) => names);
+const keyIn = (concerns: Concern[]) => concerns.filter(({ isKey }) => isKey);
+
+/** "Rear camera, and 3 more problems" */
+function nameProblems(worst: Concern[], total: number) {
+  const named = worst.slice(0, MOST_NAMED);
+  const [names, more] = [namesIn(named), total - named.length];
+  return capitalise(
+    more > 0 ? `${names.join(', ')}, and ${countOf(more, 'more problem')}` : joinList(names),
+  );
+}
+
+/** "Left out: charging, mobile network and 9 more" */
+function nameGaps(key: Concern[], untested: Concern[]) {
+  const named = key.slice(0, MOST_NAMED);
+  const more = new Set([...key, ...untested]).size - named.length;
+  return `Left out: ${joinList([...namesIn(named), ...(more > 0 ? [`${more} more`] : [])])}`;
+}
+
+/** "4 checks and wireless charging left out; compass said to be absent" */
+function countTheRest(untested: Concern[], disowned: Concern[]) {
+  const inPart = untested.filter(({ parts }) => parts.length > 0);
+  const whole = untested.length - inPart.length;
+  const leftOut = joinList([...(whole > 0 ? [countOf(whole, 'check')] : []), ...namesIn(inPart)]);
+  const disputed = joinList(namesIn(disowned.filter(({ record }) => hasDispute(record))));
+  const remarks = [leftOut && `${leftOut} left out`, disputed && `${disputed} said to be absent`];
+  return capitalise(remarks.filter(Boolean).join('; ')) || 'Every available check passed';
+}
 
 export function headlineOf(scan: Scan): Headline {
-  const records = scan.catalogue.map((checkId) => recordOf(scan, checkId));
-  for (const [kind, holds] of RULES) {
-    const titles = records.filter(holds).map(({ checkId }) => checkById(checkId).title);
-    if (titles.length > 0) return { kind, detail: titles.join(', ') };
+  const { failed, flawed, untested, disowned } = concernsOf(scan);
+  const faults: [HeadlineKind, Concern[]][] = [
+    ['key_part_failed', keyIn(failed)],
+    ['fault_found', failed],
+    ['signs_of_fault', flawed],
+  ];
+  for (const [kind, worst] of faults) {
+    if (worst.length > 0)
+      return { kind, detail: nameProblems(worst, failed.length + flawed.length) };
   }
-  return { kind: 'no_faults', detail: 'Every key part passed' };
+
+  const keyGaps = keyIn([...untested, ...disowned]);
+  return keyGaps.length > 0
+    ? { kind: 'not_fully_tested', detail: nameGaps(keyGaps, untested) }
+    : { kind: 'no_faults', detail: countTheRest(untested, disowned) };
 }

@@ -54,3 +54,30 @@ export const troubledScan = (fields = {}) =>
       ...fields,
     },
   );
+
+export const REAR_DEPENDANTS = [
+  'camera.lenses',
+  'camera.autofocus',
+  'camera.flash',
+  'camera.torch',
+];
+export const SKIPPED = { outcome: 'skipped', skipReason: 'user' };
+export const FAILED = { outcome: 'fail', source: 'user' };
+export const DISOWNED = { outcome: 'unavailable', source: 'user' };
+export const each = (checkIds, given) => Object.fromEntries(checkIds.map((id) => [id, given]));
+
+export const unreported = (part) => ({
+  kind: 'not_reported',
+  reason: `This model should have ${part}, but the phone doesn’t report it.`,
+});
+export const NO_REAR_CAMERA = {
+  'camera.rear': unreported('a rear camera'),
+  ...each(REAR_DEPENDANTS, {
+    kind: 'not_reported',
+    reason: 'This needs the rear camera, but the phone doesn’t report it.',
+    cause: 'camera.rear',
+  }),
+};
+
+/** A full scan in which all else passed. */
+export const scanWith = (outcomes, fields?) => savedScan({ ...allPassed(), ...outcomes }, fields);

@@ -1,13 +1,14 @@
 import html from 'html-template-tag';
 
+import { flattenText } from '@/utils/user-text';
+
 import {
   BODY_TYPE,
   FULL_WIDTH,
-  type PrintType,
   QUOTE_GAP,
   ROW_PADDING,
   ROW_RULE,
-  TAG_WIDTH,
+  TAG_LETTER_WIDTH,
 } from './layout';
 import type { Block } from './paginate';
 import { textHeight } from './text-height';
@@ -33,22 +34,23 @@ export const textCell = (width: number, text: string, className = ''): Block => 
 });
 
 /** The user's own words, tagged and set apart so that they cannot pass for the report's. */
-export function quote(tag: string, text: string | null, type: PrintType): Block {
-  if (text === null) return { markup: '', height: 0 };
+export function quote(tag: string, typed: string | null, type = BODY_TYPE): Block {
+  if (typed === null) return { markup: '', height: 0 };
+  const text = flattenText(typed);
   return {
     markup: html`<div class="quote">
       <span class="tag">${tag}</span>
       <p dir="auto">${text}</p>
     </div>`,
-    height: QUOTE_GAP + textHeight(text, FULL_WIDTH - TAG_WIDTH, type),
+    height: QUOTE_GAP + textHeight(text, FULL_WIDTH - TAG_LETTER_WIDTH * tag.length, type),
   };
 }
 
-export function row(cells: Block[], note: string | null = null): Block {
+export function row(cells: Block[], quotes: Block[] = []): Block {
   const sideBySide = {
     markup: html`<div class="cells">${markupOf(cells)}</div>`,
     height: Math.max(...cells.map(({ height }) => height)),
   };
-  const { markup, height } = stack('row', [sideBySide, quote('Note', note, BODY_TYPE)]);
+  const { markup, height } = stack('row', [sideBySide, ...quotes]);
   return { markup, height: height + 2 * ROW_PADDING + ROW_RULE };
 }

@@ -28,7 +28,9 @@ export const TITLE_TYPE: PrintType = { size: 30, line: 36 };
 export const ROW_PADDING = 5;
 export const ROW_RULE = 1;
 export const HEADING_HEIGHT = 46;
-export const SCORE_HEIGHT = 262;
-/** The room for the word "Note" or "Label" before the user's own text. */
-export const TAG_WIDTH = 52;
+export const SCORE_HEIGHT = 278;
+/** The headline's band, less the line that names the parts. */
+export const BAND = { height: 46, textWidth: 590 };
+/** The most room for each letter of "Note" or "Label" before the user's own text. */
+export const TAG_LETTER_WIDTH = 13;
 export const QUOTE_GAP = 4;

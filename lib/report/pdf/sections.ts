@@ -1,35 +1,32 @@
 import html from 'html-template-tag';
 
-import { NOT_ENOUGH_TESTS } from '@/constants/wording';
-import { GRADES } from '@/data/grades';
+import { fills } from '@/constants/palettes';
 
 import { type CheckLine, STATUSES } from '../check-line';
-import { type CategoryReport, type Failure, NOT_TESTED, type Report } from '../report';
-import type { Warning } from '../warnings';
+import { type Entry, LIST_IDS, LIST_TITLES, type ListId, runOn } from '../lists';
+import { BEYOND_TITLE, type Report } from '../report';
 import { markupCell, quote, row, stack, textCell } from './blocks';
-import { COLUMNS, FULL_WIDTH, SCORE_HEIGHT, SUBTITLE_TYPE, TITLE_TYPE } from './layout';
-import type { Block, Group } from './paginate';
+import { BODY_TYPE, COLUMNS, FULL_WIDTH, SUBTITLE_TYPE, TITLE_TYPE } from './layout';
+import type { Group } from './paginate';
+import { scorePanel } from './score-panel';
 import { textHeight } from './text-height';
 
-const HOW_SCORED =
-  'Out of 100, from the checks that passed or failed. Key parts count most. Untested checks do not count.';
-
-const BEYOND_ANY_APP = {
-  'Activation lock': 'Watch the seller sign out of their accounts and reset the phone.',
-  Blacklisting: 'Ask a network whether the phone is reported lost or stolen.',
-  'Carrier lock': 'Put in your own SIM and make a call.',
-  'Battery wear': 'Look for battery health in the phone’s settings.',
-  'Swapped parts': 'Ask for repair receipts, and look for a parts history in settings.',
+const TINTS: Record<ListId, string> = {
+  failed: 'fail',
+  flawed: 'warning',
+  disowned: '',
+  untested: '',
 };
 
-const nameCell = (name: string) => textCell(COLUMNS.name, name, 'strong');
-const alarmBadge = (label: string) => html`<span class="badge alarm">${label}</span>`;
+const nameCell = (name: string, tint = '') => textCell(COLUMNS.name, name, `strong ${tint}`);
+const badge = (label: string, fill: string) =>
+  html`<span class="badge" style="background: ${fill}">${label}</span>`;
 
-const identity = ({ deviceModel, systemAndDate, label }: Report) =>
+const identity = ({ phone, systemAndDate, label }: Report) =>
   stack('subtitle', [
     {
-      markup: html`<h1>${deviceModel}</h1>`,
-      height: textHeight(deviceModel.toUpperCase(), FULL_WIDTH, TITLE_TYPE),
+      markup: html`<h1>${phone}</h1>`,
+      height: textHeight(phone.toUpperCase(), FULL_WIDTH, TITLE_TYPE),
     },
     {
       markup: html`<p class="muted">${systemAndDate}</p>`,
@@ -38,89 +35,60 @@ const identity = ({ deviceModel, systemAndDate, label }: Report) =>
     quote('Label', label, SUBTITLE_TYPE),
   ]);
 
-function categoryRow({ title, tested, bar }: CategoryReport) {
-  const outcome = bar
-    ? `<td><div class="track"><div style="width: ${bar.score}%; background: ${bar.fill}"></div></div></td>
-       <td class="figure">${bar.score}</td>`
-    : `<td class="muted" colspan="2">${NOT_TESTED}</td>`;
-  return html`<tr>
-    <th scope="row">${title}</th>
-    <td class="tested muted">${tested}</td>
-    $${outcome}
-  </tr>`;
-}
-
-function scorePanel({ score, grade, coverage, failures, categories }: Report): Block {
-  const { title, fill } = grade ? GRADES[grade] : { title: NOT_ENOUGH_TESTS, fill: 'none' };
-  const markup = html`<div class="lead">
-    <div class="shadow">
-      <div class="card">
-        <div class="verdict">
-          <div class="score">${String(score ?? '')}</div>
-          <span class="badge" style="background: ${fill}">${title}</span>
-          <p class="subtitle strong ${failures.length > 0 ? 'fail' : ''}">${coverage.failed}</p>
-          <p class="muted">${coverage.extent}</p>
-        </div>
-        <table>
-          ${categories.map(categoryRow)}
-        </table>
-      </div>
-    </div>
-    <p class="scale">${HOW_SCORED}</p>
-  </div>`;
-  return { markup, height: SCORE_HEIGHT };
-}
-
-const failureRow = ({ check, isKeyPart, readings, nextStep, note }: Failure) =>
+const entryRow = (list: ListId, entry: Entry) =>
   row(
     [
-      textCell(COLUMNS.name, check.title, 'strong fail'),
-      markupCell(COLUMNS.status, isKeyPart ? alarmBadge('Key part') : ''),
+      nameCell(entry.title, TINTS[list]),
+      markupCell(COLUMNS.status, entry.badge ? badge(entry.badge.label, entry.badge.fill) : ''),
       stack('', [
-        textCell(COLUMNS.detail, readings.join(' · ')),
-        textCell(COLUMNS.detail, nextStep, 'muted'),
+        textCell(COLUMNS.detail, entry.evidence),
+        textCell(COLUMNS.detail, entry.advice, 'muted'),
       ]),
     ],
-    note,
+    entry.notes.map(({ tag, text }) => quote(tag, text)),
   );
 
-const warningRow = ({ title, names, meaning }: Warning) =>
-  row([
-    textCell(COLUMNS.name, title, 'strong warning'),
-    stack('', [textCell(COLUMNS.wide, names.join(', ')), textCell(COLUMNS.wide, meaning, 'muted')]),
-  ]);
+function leftOutRows({ leftOut }: Report) {
+  const names = runOn(leftOut);
+  if (!names) return [];
+  const { strong, plain } = names;
+  const markup = html`<p><span class="strong">${strong}</span>${plain}</p>`;
+  return [row([{ markup, height: textHeight(strong + plain, FULL_WIDTH, BODY_TYPE) }])];
+}
 
-function checkRow({ check, status, basis, readings, note }: CheckLine) {
+function checkRow({ check, status, basis, flaws, readings, parts, note }: CheckLine) {
   const { title, tone } = STATUSES[status];
+  const failed = status === 'fail';
   return row(
     [
       nameCell(check.title),
-      status === 'fail'
-        ? markupCell(COLUMNS.status, alarmBadge(title))
+      failed
+        ? markupCell(COLUMNS.status, badge(title, fills.red))
         : textCell(COLUMNS.status, title, `strong ${tone}`),
       stack('', [
         textCell(COLUMNS.detail, basis ?? '', 'muted'),
-        textCell(COLUMNS.detail, readings.join(' · ')),
+        textCell(COLUMNS.detail, flaws.join(' '), `strong ${failed ? 'fail' : 'warning'}`),
+        ...[readings.join(' · '), ...parts].map((line) => textCell(COLUMNS.detail, line)),
       ]),
     ],
-    note,
+    [quote('Note', note)],
   );
 }
 
 export const sectionsOf = (report: Report): Group[] => [
   { title: null, blocks: [identity(report), scorePanel(report)] },
-  { title: 'Failed checks', blocks: report.failures.map(failureRow) },
-  { title: 'Worth knowing', blocks: report.warnings.map(warningRow) },
-  ...report.categories.map(({ title, lines }) => ({ title, blocks: lines.map(checkRow) })),
-  {
-    title: 'What no app can check',
+  ...LIST_IDS.map((list) => ({
+    title: LIST_TITLES[list],
     blocks: [
-      stack(
-        '',
-        Object.entries(BEYOND_ANY_APP).map(([name, advice]) =>
-          row([nameCell(name), textCell(COLUMNS.wide, advice, 'muted')]),
-        ),
-      ),
+      ...(list === 'untested' ? leftOutRows(report) : []),
+      ...report.lists[list].map((entry) => entryRow(list, entry)),
     ],
+  })),
+  {
+    title: BEYOND_TITLE,
+    blocks: report.beyond.map(({ title, where }) =>
+      row([nameCell(title), textCell(COLUMNS.wide, where, 'muted')]),
+    ),
   },
+  ...report.categories.map(({ title, lines }) => ({ title, blocks: lines.map(checkRow) })),
 ];

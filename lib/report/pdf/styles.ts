@@ -9,9 +9,7 @@ import {
   QUOTE_GAP,
   ROW_PADDING,
   ROW_RULE,
-  SCORE_HEIGHT,
   SUBTITLE_TYPE,
-  TAG_WIDTH,
   TITLE_TYPE,
   type PrintType,
 } from './layout';
@@ -33,8 +31,8 @@ export const fontFaces = (fonts: FontFiles) =>
 const sized = (type: PrintType) => `font-size: ${type.size}px; line-height: ${type.line}px;`;
 
 /**
- * Nothing here hides overflow, and a page has only a least height: text that outgrew its estimate
- * would spill onto another sheet rather than be lost.
+ * A page has only a least height, and so has all that holds running text: text that outgrew its
+ * estimate would spill onto another sheet rather than be lost.
  */
 export const STYLES = `
 @page { size: ${PAPER.width}pt ${PAPER.height}pt; margin: 0; }
@@ -43,7 +41,7 @@ body { width: ${PAGE.width}px; background: ${ground}; color: ${ink}; ${sized(BOD
   font-family: Archivo, Helvetica, Roboto, Arial, sans-serif; font-weight: 500; text-rendering: geometricPrecision;
   font-variant-ligatures: no-common-ligatures; overflow-wrap: break-word; -webkit-text-size-adjust: none; }
 .strong { font-weight: 700; }
-h1, h2, .brand, .badge, .figure, .score { font-weight: 900; text-transform: uppercase; word-spacing: 0.12em; }
+h1, h2, .brand, .headline, .badge, .figure, .score { font-weight: 900; text-transform: uppercase; word-spacing: 0.12em; }
 h1 { ${sized(TITLE_TYPE)} }
 h2 { height: ${HEADING_HEIGHT}px; padding-top: 20px; font-size: 15px; line-height: 20px; border-bottom: ${stroke.quiet}px solid ${ink}; }
 .tag { font-size: 10px; font-weight: 700; text-transform: uppercase; color: ${muted}; }
@@ -59,11 +57,15 @@ footer { height: ${PAGE.foot - 14}px; margin-top: 14px; padding-top: 8px; displa
   border-top: ${stroke.lead}px solid ${brand}; font-size: 10.5px; color: ${muted}; page-break-inside: avoid; }
 
 .subtitle { ${sized(SUBTITLE_TYPE)} }
-.lead { height: ${SCORE_HEIGHT}px; padding: 20px 0 0 ${SHADOW_OFFSET}px; }
-.shadow { height: 212px; display: flex; background: ${brand}; border-radius: ${radius.card}px; }
+.lead { padding: 20px 0 0 ${SHADOW_OFFSET}px; }
+.shadow { display: flex; background: ${brand}; border-radius: ${radius.card}px; }
 .card { flex: 1; margin: -${SHADOW_OFFSET}px ${SHADOW_OFFSET}px ${SHADOW_OFFSET}px -${SHADOW_OFFSET}px;
-  padding: 0 20px; display: flex; align-items: center;
   background: ${ground}; border: ${stroke.lead}px solid ${brand}; border-radius: ${radius.card}px; }
+.band, .figures { padding: 10px 20px; display: flex; align-items: center; }
+.band { border-radius: ${radius.control}px ${radius.control}px 0 0; }
+.band svg { flex: none; width: 32px; height: 32px; margin-right: 12px; color: ${ground}; background: ${ON_FILL}; border-radius: ${radius.control}px; }
+.headline { font-size: 22px; line-height: 26px; }
+.figures { height: 204px; }
 .verdict { flex: 1; }
 .score { font-size: 92px; line-height: 92px; }
 .scale { margin: 10px 0 0 -${SHADOW_OFFSET}px; font-size: 10.5px; color: ${muted}; }
@@ -71,8 +73,11 @@ table { width: 424px; border-collapse: collapse; line-height: 24px; }
 th, td { padding: 0; text-align: left; white-space: nowrap; }
 th { width: 144px; }
 .tested { width: 90px; }
-.track { background: ${line}; border-radius: 2px; }
-.track div { height: 10px; border-radius: 2px; }
+.track { display: flex; }
+.segment { flex: 1; display: inline-block; width: 18px; height: 13px; margin-right: 3px; vertical-align: -3px; color: ${ON_FILL}; border-radius: 2px; }
+.segment svg { display: block; width: 100%; height: 100%; }
+.untested { border: 1px solid ${muted}; }
+.scale .segment { margin-left: 12px; } .scale .segment:first-of-type { margin-left: 0; }
 .figure { width: 40px; font-size: 14px; text-align: right; }
 .badge { display: inline-block; vertical-align: top; padding: 0 6px; font-size: 9.5px; line-height: 13px; white-space: nowrap;
   color: ${ON_FILL}; border: ${stroke.quiet}px solid ${ON_FILL}; border-radius: 3px; }
@@ -82,7 +87,7 @@ th { width: 144px; }
 .row { padding: ${ROW_PADDING}px 0; border-bottom: ${ROW_RULE}px solid ${line}; page-break-inside: avoid; }
 .cells, .quote { display: flex; }
 .quote { padding-top: ${QUOTE_GAP}px; }
-.quote .tag { flex: none; width: ${TAG_WIDTH}px; }
-.quote p { min-width: 0; }
+.quote .tag { flex: none; margin-right: 12px; }
+.quote p { overflow: hidden; }
 .row .quote .tag { padding-left: 6px; border-left: ${stroke.button}px solid ${brand}; }
 `;
