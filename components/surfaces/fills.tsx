@@ -3,28 +3,31 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { radius, space, stroke } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
 
 import { Cover } from './cover';
+import { LEAST_HEIGHT } from './stage';
 import type { SurfaceProps } from './surface-props';
 
 const HINT_MS = 1_200;
+const SEEN = { name: 'eye-check', tone: 'brand' } as const;
+const UNSEEN = { name: 'circle-outline', tone: 'muted' } as const;
 
-export function Fills({ fills, cover }: SurfaceProps<'fills'>) {
+export function Fills({ fills, seen, cover }: SurfaceProps<'fills'>) {
   const palette = usePalette();
   const showing = cover && fills[cover.index];
 
   return (
     <View aria-hidden style={styles.swatches}>
-      {fills.map(({ name, colours }) => (
-        <LinearGradient
-          key={name}
-          colors={colours}
-          style={[styles.swatch, { borderColor: palette.ink }]}
-        />
+      {fills.map(({ name, colours }, index) => (
+        <View key={name} style={styles.column}>
+          <LinearGradient colors={colours} style={[styles.swatch, { borderColor: palette.ink }]} />
+          <Icon {...(index < seen ? SEEN : UNSEEN)} size={20} />
+        </View>
       ))}
       {showing && (
         <Cover onBack={cover.onLeave}>
@@ -37,7 +40,6 @@ export function Fills({ fills, cover }: SurfaceProps<'fills'>) {
             testID="fill"
             role="button"
             aria-label={`${showing.name} screen. Next`}
-            disabled={!cover.onNext}
             onPress={cover.onNext}
             style={StyleSheet.absoluteFill}
           />
@@ -69,7 +71,8 @@ function Hint({ title }: { title: string }) {
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', gap: space.sm, paddingVertical: space.sm },
-  swatch: { flex: 1, height: 124, borderWidth: stroke.button, borderRadius: radius.card },
+  swatches: { flexGrow: 1, minHeight: LEAST_HEIGHT, flexDirection: 'row', gap: space.sm },
+  column: { flex: 1, alignItems: 'center', gap: space.sm },
+  swatch: { flex: 1, width: '100%', borderWidth: stroke.button, borderRadius: radius.card },
   hint: { margin: space.page },
 });

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 
+import { Stage } from './stage';
 import type { SurfaceProps } from './surface-props';
 
-const MAIN_LENS = { cx: 42, cy: 42 };
+const MAIN_LENS = { cx: -52, cy: -34 };
 const EXTRA_LENSES = [
-  { cx: 42, cy: 86 },
-  { cx: 82, cy: 64 },
+  { cx: -52, cy: 20 },
+  { cx: -4, cy: -7 },
 ];
 
 /** The top of the phone's back, where each extra lens lights up once it is tried. */
@@ -23,24 +23,19 @@ export function Lenses({ tried }: SurfaceProps<'lenses'>) {
   ];
 
   return (
-    <View aria-hidden style={styles.centre}>
-      <Svg width={200} height={124}>
-        <G stroke={palette.ink} strokeWidth={4}>
-          <Rect x={2} y={2} width={196} height={200} rx={30} fill={palette.panel} />
-          <Rect x={14} y={14} width={98} height={100} rx={22} fill={palette.ground} />
+    <Stage
+      drawing={
+        <G stroke={palette.ink} strokeWidth={4} strokeLinecap="round">
+          <Path d="M-100 84V-46a36 36 0 0 1 36-36H64a36 36 0 0 1 36 36V84" fill={palette.panel} />
+          <Rect x={-86} y={-68} width={116} height={122} rx={26} fill={palette.ground} />
           {lenses.map(({ place, fill }, index) => (
             <G key={index}>
-              <Circle {...place} r={17} fill={fill} strokeWidth={3} />
-              <Circle {...place} r={4} fill={palette.ink} />
+              <Circle {...place} r={21} fill={fill} strokeWidth={3} />
+              <Circle {...place} r={5} fill={palette.ink} />
             </G>
           ))}
         </G>
-      </Svg>
-    </View>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  // The phone runs on down behind the list of parts.
-  centre: { alignItems: 'center', marginBottom: -12 },
-});

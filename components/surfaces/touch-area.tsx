@@ -1,14 +1,14 @@
 import { useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View, type ViewProps } from 'react-native';
 
-export interface Finger {
-  x: number;
-  y: number;
-}
+import type { Finger } from '@/lib/trials/display/edge-grid';
 
 interface TouchAreaProps extends Pick<ViewProps, 'testID' | 'onLayout'> {
   onFingers(fingers: Finger[]): void;
 }
+
+/** Keeps a browser from scrolling or zooming. Phones ignore it. */
+const NO_PANNING = { touchAction: 'none' } as ViewProps['style'];
 
 /** An empty sheet over its parent, which reports touches from its own top left corner. */
 export function TouchArea({ onFingers, ...rest }: TouchAreaProps) {
@@ -17,7 +17,13 @@ export function TouchArea({ onFingers, ...rest }: TouchAreaProps) {
   // Not by `locationX`: during a drag, Android measures that from whichever view the finger is over.
   function report({ nativeEvent }: GestureResponderEvent) {
     const { x, y } = corner.current;
-    onFingers(nativeEvent.touches.map(({ pageX, pageY }) => ({ x: pageX - x, y: pageY - y })));
+    onFingers(
+      nativeEvent.touches.map(({ identifier: id, pageX, pageY }) => ({
+        id,
+        x: pageX - x,
+        y: pageY - y,
+      })),
+    );
   }
 
   function begin(event: GestureResponderEvent) {
@@ -30,7 +36,7 @@ export function TouchArea({ onFingers, ...rest }: TouchAreaProps) {
 
   return (
     <View
-      style={StyleSheet.absoluteFill}
+      style={[StyleSheet.absoluteFill, NO_PANNING]}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
@@ -5,46 +6,45 @@ import { radius, space, stroke } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Caption } from './stage';
 import type { SurfaceProps } from './surface-props';
 
-/** Out to the card's outline. */
-const BLEED = stroke.lead - space.lg;
+/** The width of a camera's whole frame over its height, with the phone upright. */
+const FRAME_SHAPE = 3 / 4;
+const LEAST_FRAME_HEIGHT = 168;
 
-/** Nothing is drawn over the picture, where it could hide a spot. */
-export function Viewfinder({ caption, icon }: SurfaceProps<'viewfinder'>) {
+/** Nothing crops the picture or is drawn over it, where it could hide a spot. */
+export function Viewfinder({ icon }: SurfaceProps<'viewfinder'>) {
   const { phone } = useApp();
   const palette = usePalette();
+  const [height, setHeight] = useState(LEAST_FRAME_HEIGHT);
+  const frame = { height, width: height * FRAME_SHAPE, backgroundColor: palette.line };
 
   return (
-    <>
-      <View
-        role="img"
-        aria-label="The camera’s picture"
-        style={[
-          styles.picture,
-          { backgroundColor: palette.panel, marginBottom: caption ? 0 : BLEED },
-        ]}
-      >
-        <Icon name={icon} size={72} tone="line" />
+    <View
+      style={[styles.room, { backgroundColor: palette.panel }]}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setHeight(Math.min(layout.height, layout.width / FRAME_SHAPE))
+      }
+    >
+      <View role="img" aria-label="The camera’s picture" style={[styles.picture, frame]}>
+        <Icon name={icon} size={72} tone="muted" />
         <View style={StyleSheet.absoluteFill}>
           <phone.Viewfinder />
         </View>
       </View>
-      {caption !== undefined && <Caption>{`Showing: ${caption}`}</Caption>}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: {
+  room: {
     flexGrow: 1,
-    minHeight: 220,
-    marginTop: BLEED,
-    marginHorizontal: BLEED,
+    minHeight: LEAST_FRAME_HEIGHT,
+    // Out to the card's outline.
+    margin: stroke.lead - space.lg,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
     borderRadius: radius.card - stroke.lead,
   },
+  picture: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

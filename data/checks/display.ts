@@ -11,7 +11,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     title: 'Colours and dead pixels',
     icon: 'palette',
     instructions:
-      'The screen fills with five colours, one for each tap. Look for dots, lines or patches that don’t match.',
+      'The screen fills with five bright colours, one for each tap. Look for dots, lines or patches that don’t match.',
     advice: 'Wipe the screen and look again. Dots or lines that stay need a new screen.',
     kind: 'manual',
     weight: 3,
@@ -35,7 +35,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     title: 'Touch at the edges',
     icon: 'gesture-swipe',
     instructions:
-      'Run a finger round the border of the screen within a minute. Every edge cell should turn blue.',
+      'Run a finger round the border within a minute, then sweep the middle. Only the cells that you touch should turn blue.',
     advice: 'Take off the case and screen protector, then try again. Dead areas need a new screen.',
     kind: 'auto',
     weight: 3,
@@ -85,7 +85,8 @@ export const DISPLAY_CHECKS: CheckDef[] = [
       fills: [
         plainFill('Light grey', '#C8C8C8'),
         plainFill('Mid grey', '#808080'),
-        plainFill('Dark grey', '#303030'),
+        // Tints and bands show most on a dim screen.
+        { ...plainFill('Dark grey', '#303030'), brightness: 0.3 },
         { name: 'Fade', colours: ['#FFFFFF', '#000000'] },
       ],
     },

@@ -9,22 +9,27 @@ const EVERYTHING = { x: -500, y: -500, width: 1000, height: 1000 };
 /** A drawn scene stands in for the camera's picture. */
 export function DrawnViewfinder({ world }: { world: WorldStore }) {
   const camera = useStore(world, (state) => state.camera);
+  const dusty = useStore(world, (state) => state.troubles.dust);
   if (!camera) return null;
 
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox="-150 -150 300 300"
-      preserveAspectRatio="xMidYMid slice"
-    >
+    <Svg width="100%" height="100%" viewBox="-135 -180 270 360">
       <G transform={`scale(${ZOOM[camera.lens]})`}>
         {camera.lens === 'front' ? <Face /> : <Coast />}
       </G>
+      {dusty && <Dust />}
       {camera.lit && <Circle r={125} fill="#FFFBE6" opacity={0.55} />}
     </Svg>
   );
 }
+
+/** In the part of the frame that a square picture would crop away. */
+const Dust = () => (
+  <G fill="#27324A" opacity={0.45}>
+    <Circle cx={-112} cy={-158} r={9} />
+    <Circle cx={-92} cy={-166} r={4} />
+  </G>
+);
 
 const Coast = () => (
   <>

@@ -1,1 +1,6 @@
-export const DISPLAY_TROUBLES = {};
+export const DISPLAY_TROUBLES = {
+  deadBand: 'Dead band across the grid',
+  deadPatch: 'Dead patch in mid-screen',
+  ghostTouches: 'Ghost touches',
+  dust: 'Dust in the camera',
+};

@@ -1,51 +1,61 @@
+import { type Flaw, RESTART_ADVICE } from '@/lib/model/flaw';
 import type { Lens } from '@/lib/phone/sessions';
 
 import { asking, doubtful, waiting } from '../findings';
-import type { Rig, Trial } from '../trial';
-import { within } from '../watching';
+import type { Action, Rig, Trial } from '../trial';
 
 const CAMERA_LIMIT_MS = 8_000;
-/** Time to read the warning about eyes, and for the exposure to settle. */
-const FLASH_DELAY_MS = 1_500;
 
-/** Settles once that very lens is open. A slow camera is still waited for. */
-export async function openCamera(rig: Rig, lens: Lens, torch = false) {
-  rig.report(waiting('Opening the camera…'));
+/** Android's switch stops the camera or blacks it out, and no app can read it. */
+const ACCESS_SWITCH = 'Turn on Camera access in quick settings';
+
+const UNOPENED = {
+  android: {
+    title: 'No picture. Is camera access on?',
+    remedy: `${ACCESS_SWITCH}, and close other camera apps.`,
+  },
+  ios: { title: 'The camera hasn’t opened', remedy: 'Close any app that is using the camera.' },
+};
+
+const IF_SO = {
+  android: `If so, choose Pass. Always black? ${ACCESS_SWITCH}.`,
+  ios: 'If so, choose Pass. Nothing is saved.',
+};
+
+interface Opening {
+  lens: Lens;
+  torch?: boolean;
+  /** What else the user can do while it does not open. */
+  actions?: Action[];
+}
+
+/** `ready` settles once that very lens is open. A slow camera is still waited for. */
+export async function openCamera(rig: Rig, { lens, torch = false, actions }: Opening) {
+  const part = lens === 'main' || lens === 'front' ? undefined : lens;
+  const hindrance = 'The camera was still opening.';
+  rig.report(waiting('Opening the camera…', undefined, { hindrance }));
   let onReady = () => {};
   const ready = new Promise<void>((resolve) => (onReady = resolve));
   const camera = await rig.open('camera', { lens, torch }, () => onReady());
 
   const callOff = rig.after(CAMERA_LIMIT_MS, () => {
-    const advice = 'Close any app that is using it and retry. If it never opens, choose Fail.';
-    const flaw = { kind: 'no_reading', seen: 'Never gave a picture.' } as const;
-    rig.report(doubtful('The camera hasn’t opened', advice, { again: 'Retry', flaw }));
+    const { title, remedy } = UNOPENED[rig.platform];
+    const advice = `${remedy} ${RESTART_ADVICE}`;
+    const flaw: Flaw = { kind: 'no_reading', seen: 'Never gave a picture.', advice, part };
+    rig.report(doubtful(title, remedy, { actions, again: 'Retry', flaw }));
   });
-  await ready;
-  callOff();
-  return camera;
+  return { ...camera, ready: ready.then(callOff) };
 }
 
-interface PreviewOptions {
-  lens: Lens;
+interface PreviewOptions extends Pick<Opening, 'lens' | 'torch'> {
   question: string;
-  torch?: boolean;
 }
 
 export const previewCamera = ({ lens, question, torch }: PreviewOptions): Trial => ({
   idle: { surface: 'viewfinder' },
   async run(rig) {
-    await openCamera(rig, lens, torch);
-    rig.report(asking(question, 'If so, choose Pass. Nothing is saved.'));
+    const camera = await openCamera(rig, { lens, torch });
+    await camera.ready;
+    rig.report(asking(question, IF_SO[rig.platform]));
   },
 });
-
-export const fireFlash: Trial = {
-  idle: { surface: 'viewfinder' },
-  async run(rig) {
-    const camera = await openCamera(rig, 'main');
-    rig.report(waiting('The flash is about to fire'));
-    await rig.wait(FLASH_DELAY_MS);
-    await within(rig, CAMERA_LIMIT_MS, camera.fireFlash());
-    rig.report(asking('Did you see it flash?', 'If so, choose Pass.', { again: 'Fire again' }));
-  },
-};

@@ -1,8 +1,9 @@
-import { fireFlash, previewCamera } from './camera';
+import { previewCamera } from './camera';
+import { fireFlash } from './flash';
 import { tryLenses } from './lenses';
 
 export const CAMERA_TRIALS = {
   flash: () => fireFlash,
   preview: previewCamera,
-  lenses: () => tryLenses,
+  lenses: tryLenses,
 };

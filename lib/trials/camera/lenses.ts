@@ -1,71 +1,91 @@
-import { PART_TITLES } from '@/lib/model/check';
-import { wasTried } from '@/lib/model/record';
+import { type CheckRecord, hasMisbehaved, wasTried } from '@/lib/model/record';
+import type { VerdictKind } from '@/lib/model/verdict';
 
-import type { Rig, Trial } from '../trial';
-import { openCamera } from './camera';
 import { asking, waiting } from '../findings';
+import type { Scene } from '../scene';
+import type { Action, Rig, Trial } from '../trial';
+import { openCamera } from './camera';
 
-const LABELS = { ultraWide: 'Try ultra-wide', telephoto: 'Try telephoto' };
-type ExtraLens = keyof typeof LABELS;
+const NAMES = { ultraWide: 'ultra-wide', telephoto: 'telephoto' };
+type ExtraLens = keyof typeof NAMES;
+const LENSES = Object.keys(NAMES) as ExtraLens[];
 
-const QUESTION = 'Was each lens sharp, and dark under your finger?';
+const lensesOfKind = (rig: Rig, ...kinds: VerdictKind[]) =>
+  LENSES.filter((lens) => kinds.some((kind) => kind === rig.verdict.parts[lens]?.kind));
 
-function lensesOfKind(rig: Rig, ...kinds: string[]) {
-  const lenses = Object.keys(LABELS) as ExtraLens[];
-  return lenses.filter((lens) => kinds.includes(rig.verdict.parts[lens]?.kind ?? ''));
+const offer = (lenses: ExtraLens[], tryLens: (lens: ExtraLens) => Promise<void>): Action[] =>
+  lenses.map((lens) => ({ label: `Try ${NAMES[lens]}`, part: lens, onPress: () => tryLens(lens) }));
+
+function recall(record: CheckRecord): Scene {
+  const drawn = LENSES.filter((lens) => record.parts[lens]?.presence !== 'unavailable');
+  return { surface: 'lenses', tried: drawn.map((lens) => wasTried(record, lens)) };
 }
 
-async function previewEach(rig: Rig) {
+/** The lens that a flaw is against or may have come from, since only that one can clear it. */
+const suspectAmong = (lenses: ExtraLens[], record: CheckRecord) =>
+  lenses.find((lens) => record.flaws.some(({ part }) => part === lens)) ??
+  lenses.find((lens) => hasMisbehaved(record) && !wasTried(record, lens));
+
+/** `last` outlasts a run, so that Retry and a return to the app open the same lens. */
+async function previewEach(rig: Rig, last: { lens?: ExtraLens }) {
   // A lens that may not be there must not end the check for one that is.
   const listed = lensesOfKind(rig, 'ready');
   const lenses = listed.length > 0 ? listed : lensesOfKind(rig, 'could_not_tell');
 
-  for (let lens = lenses[0]; lens;) {
-    const shown = lens;
-    rig.show({ surface: 'viewfinder', caption: PART_TITLES[shown] });
-    const camera = await openCamera(rig, shown);
-    rig.markTried(shown, 'phone');
-
-    lens = await new Promise<ExtraLens>((resolve) => {
-      const others = lenses.filter((other) => other !== shown);
-      const actions = others.map((other) => ({
-        label: LABELS[other],
-        part: other,
-        onPress: () => resolve(other),
-      }));
-      rig.report(asking(QUESTION, 'If so, choose Pass.', { actions }));
+  async function preview(lens: ExtraLens) {
+    last.lens = lens;
+    const others = lenses.filter((other) => other !== lens);
+    const actions = offer(others, async (other) => {
+      await camera.release();
+      await preview(other);
     });
-    await camera.release();
+
+    const camera = await openCamera(rig, { lens, actions });
+    await camera.ready;
+    rig.markTried(lens, 'phone');
+    const question = `Is the ${NAMES[lens]} clean, and dark under your finger?`;
+    rig.report(asking(question, undefined, { actions }));
   }
+
+  const first =
+    suspectAmong(lenses, rig.record()) ?? lenses.find((lens) => lens === last.lens) ?? lenses[0];
+  rig.show({ surface: 'viewfinder' });
+  if (first) await preview(first);
 }
 
-/** Android lets only its own camera app pick a lens for certain. */
+/** Android lets only its own camera app pick a lens for certain, and that app sees hidden ones. */
 function visitCameraApp(rig: Rig) {
   const lenses = lensesOfKind(rig, 'ready', 'could_not_tell');
-  const tried = lenses.map((lens) => wasTried(rig.record(), lens));
-  const actions = lenses.map((lens) => ({
-    label: LABELS[lens],
-    part: lens,
-    async onPress() {
-      await Promise.all([rig.nextReturn(), rig.visit('cameraApp')]);
-      rig.markTried(lens, 'user');
-      visitCameraApp(rig);
-    },
-  }));
+  let latest: ExtraLens;
+  const actions = offer(lenses, async (lens) => {
+    latest = lens;
+    await Promise.all([rig.nextReturn(), rig.visit('cameraApp')]);
+    // One trip tries one lens, whatever was pressed while the camera app was opening.
+    rig.markTried(latest, 'user');
+    visitCameraApp(rig);
+  });
 
-  rig.show({ surface: 'lenses', tried });
+  rig.show(recall(rig.record()));
   rig.report(
-    tried.includes(true)
-      ? asking(QUESTION, 'Zooming in on the main lens doesn’t count.', { actions })
+    lenses.some((lens) => wasTried(rig.record(), lens))
+      ? asking(
+          'Was each lens clean, and dark under your finger?',
+          'Zooming in on the main lens doesn’t count.',
+          { actions },
+        )
       : waiting(
           '“Try” opens the camera app',
-          'Pick its lowest zoom for ultra-wide, or aim far away at its highest for telephoto. Then come back.',
-          { actions },
+          'Ultra-wide is its zoom below 1. For telephoto, zoom in on something far away.',
+          { actions, hindrance: 'No lens was tried in the camera app.' },
         ),
   );
 }
 
-export const tryLenses: Trial = {
-  idle: { surface: 'lenses', tried: [false, false] },
-  run: async (rig) => (rig.platform === 'ios' ? previewEach(rig) : visitCameraApp(rig)),
-};
+export function tryLenses(): Trial {
+  const last = {};
+  return {
+    idle: { surface: 'lenses', tried: [false, false] },
+    recall,
+    run: async (rig) => (rig.platform === 'ios' ? previewEach(rig, last) : visitCameraApp(rig)),
+  };
+}

@@ -1,4 +1,4 @@
 export interface CameraScenes {
-  viewfinder: { caption?: string };
+  viewfinder: object;
   lenses: { tried: boolean[] };
 }

@@ -15,9 +15,10 @@ const gaugeAt = (level: number): Scene => ({
 
 export const sweepBrightness: Trial = {
   idle: gaugeAt(0),
+  recall: ({ grounds }) => gaugeAt(grounds ? 1 : 0),
   async run(rig) {
     const screen = await rig.open('brightness', null);
-    rig.report(waiting('Watch the screen'));
+    rig.report(waiting('Watch the screen', undefined, { hindrance: 'The sweep didn’t finish.' }));
 
     // From the first step up, because zero turns some screens off.
     for (let step = 1; step <= STEPS; step++) {

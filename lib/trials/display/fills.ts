@@ -1,26 +1,9 @@
-import { DOUBLE_PRESS_MS } from '@/constants/limits';
+import type { CheckRecord } from '@/lib/model/record';
+import { countOf } from '@/utils/format';
 
 import type { Fill } from './scenes';
 import { asking, waiting } from '../findings';
-import type { Rig, Trial } from '../trial';
-
-function coverWith(rig: Rig, fills: Fill[], index: number) {
-  return new Promise<'next' | 'leave'>((resolve) => {
-    const show = (onNext?: () => void) =>
-      rig.show({ surface: 'fills', fills, cover: { index, onNext, onLeave } });
-    const offerNext = () => show(() => resolve('next'));
-    // A double press on the start button would otherwise skip the first screen.
-    const callOffOffer = index === 0 ? rig.after(DOUBLE_PRESS_MS, offerNext) : undefined;
-
-    function onLeave() {
-      callOffOffer?.();
-      resolve('leave');
-    }
-
-    if (index === 0) show();
-    else offerNext();
-  });
-}
+import type { Trial } from '../trial';
 
 interface FillsOptions {
   startLabel: string;
@@ -28,20 +11,46 @@ interface FillsOptions {
   fills: Fill[];
 }
 
+const hindrance = 'Some of its screens were never shown.';
+
+const seenIn = ({ measured }: CheckRecord) => measured.screensViewed ?? 0;
+
 export const showFills = ({ startLabel, question, fills }: FillsOptions): Trial => ({
-  idle: { surface: 'fills', fills },
+  idle: { surface: 'fills', fills, seen: 0 },
+  recall: (record) => ({ surface: 'fills', fills, seen: seenIn(record) }),
   startLabel,
   async run(rig) {
-    const bars = await rig.openIfAble('fullScreen');
-    rig.report(waiting('Look closely'));
+    const [bars, screen] = await Promise.all([
+      rig.openIfAble('fullScreen'),
+      rig.openIfAble('brightness'),
+    ]);
+    let seen = seenIn(rig.record());
+    rig.report(waiting('Look closely', undefined, { hindrance }));
 
-    for (const index of fills.keys()) {
-      rig.measure({ screensViewed: index + 1 });
-      if ((await coverWith(rig, fills, index)) === 'leave') break;
+    for (const [index, { brightness = 1 }] of fills.entries()) {
+      void screen?.setLevel(brightness);
+      seen = Math.max(seen, index + 1);
+      rig.measure({ screensViewed: seen });
+      const goesOn = await new Promise<boolean>((resolve) => {
+        const cover = { index, onNext: () => resolve(true), onLeave: () => resolve(false) };
+        rig.show({ surface: 'fills', fills, seen, cover });
+      });
+      if (!goesOn) break;
     }
 
-    await bars?.release();
-    rig.show({ surface: 'fills', fills });
-    rig.report(asking(question, 'If so, choose Pass.', { again: 'Look again' }));
+    await Promise.all([screen?.release(), bars?.release()]);
+    rig.show({ surface: 'fills', fills, seen });
+    rig.report(
+      seen < fills.length
+        ? waiting(
+            `${countOf(fills.length - seen, 'screen')} still to see`,
+            'Pass needs them all.',
+            {
+              again: startLabel,
+              hindrance,
+            },
+          )
+        : asking(question, 'If so, choose Pass.', { again: 'Look again' }),
+    );
   },
 });

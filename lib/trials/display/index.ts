@@ -1,6 +1,7 @@
 import { sweepBrightness } from './brightness';
+import { traceEdges } from './edges';
 import { showFills } from './fills';
-import { countFingers, traceEdges } from './touch';
+import { countFingers } from './fingers';
 
 export const DISPLAY_TRIALS = {
   brightness: () => sweepBrightness,

@@ -34,20 +34,28 @@ export async function startPicked(page, checkIds) {
   await press(page, `Run selected (${checkIds.length})`);
 }
 
-export async function traceBorder(page, sides = 4) {
+/** The corners of a lap of the grid, clockwise from the top left and back to it. */
+export async function borderOf(page) {
   const { x, y, width, height } = await page.getByTestId('edge-grid').boundingBox();
   const [left, right, top, bottom] = [x + 14, x + width - 14, y + 14, y + height - 14];
-  await page.getByTestId('edge-grid').hover({ position: { x: 14, y: 14 } });
-  await page.mouse.down();
-  const corners = [
+  return [
+    [left, top],
     [right, top],
     [right, bottom],
     [left, bottom],
     [left, top],
   ];
-  for (const corner of corners.slice(0, sides)) await page.mouse.move(...corner, { steps: 20 });
+}
+
+export async function drag(page, [start, ...rest]) {
+  await page.mouse.move(...start);
+  await page.mouse.down();
+  for (const point of rest) await page.mouse.move(...point, { steps: 4 });
   await page.mouse.up();
 }
+
+export const traceBorder = async (page, sides = 4) =>
+  drag(page, (await borderOf(page)).slice(0, sides + 1));
 
 /** Does what the check's instructions ask of a finger. The simulated phone does the rest. */
 export async function carryOut(page, checkId) {
@@ -58,10 +66,14 @@ export async function carryOut(page, checkId) {
   if (idle.surface === 'fills') {
     for (const { name } of idle.fills) await press(page, `${name} screen. Next`);
   }
-  if (idle.surface === 'edges') await traceBorder(page);
+  if (idle.surface === 'edges') {
+    await traceBorder(page);
+    await page.getByTestId('touch-map').waitFor();
+  }
   if (idle.surface === 'touchPad')
     await page.getByTestId('touch-pad').click({ position: { x: 60, y: 60 } });
   if (checkId === 'battery.charging' && onIphone) await press(page, 'It’s a cable');
+  if (checkId === 'camera.flash') await press(page, 'Fire the flash');
   if (checkId === 'camera.lenses') {
     if (!onIphone) await press(page, 'Try ultra-wide');
     await expect(page.getByTestId('part-ultraWide')).toContainText('Tried');
