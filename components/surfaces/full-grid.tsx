@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { space, stroke, TOUCH_TARGET } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
-import { blankAmong, EDGE_CELLS, ROWS, STRAY, type TouchMap } from '@/lib/trials/display/edge-grid';
+import { edgesLeftIn, ROWS, STRAY, type TouchMap } from '@/lib/trials/display/edge-grid';
 import type { GridCover } from '@/lib/trials/display/scenes';
 import { distance, type Line } from '@/lib/trials/display/strokes';
 
@@ -24,7 +24,7 @@ export function FullGrid(props: GridCover & { map: TouchMap }) {
   const [{ width, height }, setScreen] = useState<Record<'width' | 'height', number>>(window);
   const edgeRow = (inset: number) => Math.max(height / ROWS, inset + FINGER_ROOM);
   const size = { width, height, top: edgeRow(insets.top), bottom: edgeRow(insets.bottom) };
-  const edgesLeft = blankAmong(EDGE_CELLS, map).length;
+  const edgesLeft = edgesLeftIn(map);
 
   return (
     <>

@@ -6,8 +6,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     category: 'camera',
     title: 'Rear camera',
     icon: 'camera',
-    instructions:
-      'Aim at a plain, light wall and look for spots or haze. Then cover the main lens with a finger.',
+    instructions: 'Aim at a plain, light wall. A finger on the lens should darken the picture.',
     advice: 'Clean the lens and restart the phone. Spots that stay are inside the camera.',
     kind: 'hybrid',
     weight: 3,
@@ -16,7 +15,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     trial: {
       name: 'preview',
       lens: 'main',
-      question: 'Is it sharp, clean, and dark under your finger?',
+      question: 'Is it free of spots and haze?',
     },
   },
   {
@@ -25,7 +24,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     title: 'Front camera',
     icon: 'camera-front-variant',
     instructions:
-      'Face the screen to a plain, light wall and look for spots or haze. Then cover the lens with a finger.',
+      'Turn the screen to a plain, light wall, then to your face. A finger on the lens should darken the picture.',
     advice: 'Clean the top of the screen, and check that no protector covers the lens.',
     kind: 'hybrid',
     weight: 2,
@@ -34,7 +33,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     trial: {
       name: 'preview',
       lens: 'front',
-      question: 'Is it sharp, clean, and dark under your finger?',
+      question: 'Is it sharp, with no spots?',
     },
   },
   {
@@ -42,8 +41,7 @@ export const CAMERA_CHECKS: CheckDef[] = [
     category: 'camera',
     title: 'Ultra-wide and telephoto',
     icon: 'camera-iris',
-    instructions:
-      'Try each extra lens on a plain, light wall. Cover it with a finger to prove which is in use.',
+    instructions: 'Aim at a plain, light wall. A finger on each lens should darken its picture.',
     advice: 'Clean the lenses and try again in bright light, aimed at something far away.',
     kind: 'hybrid',
     weight: 2,

@@ -11,7 +11,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     title: 'Colours and dead pixels',
     icon: 'palette',
     instructions:
-      'The screen fills with five bright colours, one for each tap. Look for dots, lines or patches that don’t match.',
+      'The screen fills with five colours, one for each tap. Look for dots, lines or patches that don’t match.',
     advice: 'Wipe the screen and look again. Dots or lines that stay need a new screen.',
     kind: 'manual',
     weight: 3,
@@ -34,8 +34,7 @@ export const DISPLAY_CHECKS: CheckDef[] = [
     category: 'display',
     title: 'Touch at the edges',
     icon: 'gesture-swipe',
-    instructions:
-      'Run a finger round the border within a minute, then sweep the middle. Only the cells that you touch should turn blue.',
+    instructions: 'Trace the border, then sweep the middle. Each cell should turn blue.',
     advice: 'Take off the case and screen protector, then try again. Dead areas need a new screen.',
     kind: 'auto',
     weight: 3,

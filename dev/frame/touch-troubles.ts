@@ -1,5 +1,5 @@
 import type { Point } from '@/lib/trials/display/edge-grid';
-import { distance } from '@/lib/trials/display/strokes';
+import { between, distance } from '@/lib/trials/display/strokes';
 import { isWithin } from '@/utils/numbers';
 
 import { setFinger, takeOverDrags } from './touches';
@@ -31,9 +31,7 @@ export function addTouchTroubles(world: WorldStore) {
       // A quick mouse jumps over a dead place that a finger would have to cross.
       const steps = Math.ceil(distance(from, point) / STEP_PX) || 1;
       for (let step = 1; step <= steps; step++) {
-        const along = (axis: keyof Point) =>
-          from[axis] + ((point[axis] - from[axis]) * step) / steps;
-        const at = { x: along('x'), y: along('y') };
+        const at = between(from, point, step / steps);
         const dead = isDead((at.x - x) / width, (at.y - y) / height);
         setFinger(grid, 0, dead ? undefined : at);
       }

@@ -7,18 +7,16 @@ import type { Action, Rig, Trial } from '../trial';
 const CAMERA_LIMIT_MS = 8_000;
 
 /** Android's switch stops the camera or blacks it out, and no app can read it. */
-const ACCESS_SWITCH = 'Turn on Camera access in quick settings';
-
 const UNOPENED = {
   android: {
     title: 'No picture. Is camera access on?',
-    remedy: `${ACCESS_SWITCH}, and close other camera apps.`,
+    remedy: 'Turn on Camera access in quick settings, and close other camera apps.',
   },
   ios: { title: 'The camera hasn’t opened', remedy: 'Close any app that is using the camera.' },
 };
 
-const IF_SO = {
-  android: `If so, choose Pass. Always black? ${ACCESS_SWITCH}.`,
+const WHILE_OPEN = {
+  android: 'All black? Turn on Camera access.',
   ios: 'If so, choose Pass. Nothing is saved.',
 };
 
@@ -56,6 +54,6 @@ export const previewCamera = ({ lens, question, torch }: PreviewOptions): Trial 
   async run(rig) {
     const camera = await openCamera(rig, { lens, torch });
     await camera.ready;
-    rig.report(asking(question, IF_SO[rig.platform]));
+    rig.report(asking(question, WHILE_OPEN[rig.platform]));
   },
 });

@@ -43,7 +43,7 @@ async function previewEach(rig: Rig, last: { lens?: ExtraLens }) {
     const camera = await openCamera(rig, { lens, actions });
     await camera.ready;
     rig.markTried(lens, 'phone');
-    const question = `Is the ${NAMES[lens]} clean, and dark under your finger?`;
+    const question = `Is the ${NAMES[lens]} free of spots?`;
     rig.report(asking(question, undefined, { actions }));
   }
 
@@ -68,14 +68,12 @@ function visitCameraApp(rig: Rig) {
   rig.show(recall(rig.record()));
   rig.report(
     lenses.some((lens) => wasTried(rig.record(), lens))
-      ? asking(
-          'Was each lens clean, and dark under your finger?',
-          'Zooming in on the main lens doesn’t count.',
-          { actions },
-        )
+      ? asking('Was each lens free of spots?', 'Zooming in on the main lens doesn’t count.', {
+          actions,
+        })
       : waiting(
           '“Try” opens the camera app',
-          'Ultra-wide is its zoom below 1. For telephoto, zoom in on something far away.',
+          'Zoom right out for ultra-wide, or in on something far for telephoto.',
           { actions, hindrance: 'No lens was tried in the camera app.' },
         ),
   );

@@ -51,6 +51,8 @@ export const BLANK_MAP: TouchMap = BLANK.repeat(CELLS.length);
 export const blankAmong = (cells: number[], map: TouchMap) =>
   cells.filter((cell) => map[cell] === BLANK);
 
+export const edgesLeftIn = (map: TouchMap) => blankAmong(EDGE_CELLS, map).length;
+
 export const straysIn = (map: TouchMap) => CELLS.filter((cell) => map[cell] === STRAY);
 
 /** A row's eight marks are a number in base 3, which is stored as three digits of base 36. */

@@ -4,8 +4,8 @@ import { waiting } from '../findings';
 import type { Finding, Rig, Trial } from '../trial';
 import {
   BLANK_MAP,
-  blankAmong,
   EDGE_CELLS,
+  edgesLeftIn,
   type Finger,
   packMap,
   type TouchMap,
@@ -25,7 +25,7 @@ const UNTOUCHED_MS = 2_000;
 const SWEEP_LIMIT_MS = 30_000;
 
 function reportMap(rig: Rig, map: TouchMap, finding: Finding) {
-  const cellsMissed = blankAmong(EDGE_CELLS, map).length;
+  const cellsMissed = edgesLeftIn(map);
   if (map !== BLANK_MAP) {
     rig.measure({ cellsHit: EDGE_CELLS.length - cellsMissed, cellsMissed, touchMap: packMap(map) });
   }
@@ -45,6 +45,9 @@ async function coverWithGrid(rig: Rig) {
   );
   const onLeave = () => (open = false);
 
+  const judge = () =>
+    judgeMap(strokes.map(), { outOfTime: clock >= deadline, broken: strokes.isBroken() });
+
   function draw() {
     const secondsLeft = Math.ceil((deadline - clock) / 1000);
     const cover = { secondsLeft, trail: strokes.trail(), onFingers, onLeave };
@@ -55,7 +58,7 @@ async function coverWithGrid(rig: Rig) {
   function store() {
     const map = strokes.map();
     const soFar = clock - gainedAt < STAYS_DEAD_MS ? unfinished(map) : shortfallIn(map);
-    reportMap(rig, map, edgesLeft ? waiting('Trace the border', undefined, soFar) : judgeMap(map));
+    reportMap(rig, map, edgesLeft ? waiting('Trace the border', undefined, soFar) : judge());
   }
 
   function onFingers(fingers: Finger[]) {
@@ -63,9 +66,9 @@ async function coverWithGrid(rig: Rig) {
     strokes.feel(fingers);
     [touchedAt, silentTicks] = [clock, 0];
 
-    const { length } = blankAmong(EDGE_CELLS, strokes.map());
-    if (length < edgesLeft) {
-      [edgesLeft, gainedAt] = [length, clock];
+    const left = edgesLeftIn(strokes.map());
+    if (left < edgesLeft) {
+      [edgesLeft, gainedAt] = [left, clock];
       if (edgesLeft === 0) deadline = clock + SWEEP_LIMIT_MS;
     }
     if (fingers.length === 0) store();
@@ -85,7 +88,7 @@ async function coverWithGrid(rig: Rig) {
     if (edgesLeft === 0 && clock - touchedAt >= UNTOUCHED_MS) break;
   }
   open = false;
-  return { map: strokes.map(), outOfTime: clock >= deadline };
+  return { map: strokes.map(), finding: judge() };
 }
 
 const sceneOf = (map: TouchMap) =>
@@ -97,9 +100,9 @@ export const traceEdges: Trial = {
   startLabel: 'Show the grid',
   async run(rig) {
     const bars = await rig.openIfAble('fullScreen');
-    const { map, outOfTime } = await coverWithGrid(rig);
+    const { map, finding } = await coverWithGrid(rig);
     await bars?.release();
     rig.show(sceneOf(map));
-    reportMap(rig, map, judgeMap(map, outOfTime));
+    reportMap(rig, map, finding);
   },
 };

@@ -13,7 +13,7 @@ import {
   straysIn,
   unpackMap,
 } from '@/lib/trials/display/edge-grid';
-import { distance, trackStrokes } from '@/lib/trials/display/strokes';
+import { between, distance, trackStrokes } from '@/lib/trials/display/strokes';
 import { createMemoryRepository } from '@/test/fakes/memory-repository';
 import { pass, runChecks } from '@/test/fakes/running-app';
 
@@ -29,8 +29,7 @@ const through = (...corners) =>
   corners.flatMap((from, index) => {
     const to = corners[index + 1] ?? from;
     const length = Math.round(10 * distance(from, to)) || 1;
-    const along = (axis, step) => from[axis] + ((to[axis] - from[axis]) * step) / length;
-    return Array.from({ length }, (_, step) => at(along('x', step), along('y', step)));
+    return Array.from({ length }, (_, step) => between(from, to, step / length));
   });
 
 const CORNERS = [at(0.4, 0.4), at(7.6, 0.4), at(7.6, 16.6), at(0.4, 16.6), at(0.4, 0.4)];
@@ -148,7 +147,14 @@ describe('the grid', () => {
     expect(app.choices().prefilled).toBe('pass');
   });
 
-  test('leaves a blank patch in a swept middle to the user', async () => {
+  test('asks nothing about a middle that was only partly swept', async () => {
+    const app = await openGrid();
+    [LAP, SWEEP.slice(0, 100), SWEEP.slice(104, 700)].forEach((points) => app.drag(points));
+    await pass(2_000);
+    expect(app.choices().prefilled).toBe('pass');
+  });
+
+  test('asks about a patch in the middle that broke the stroke', async () => {
     const app = await openGrid();
     app.drag(LAP);
     app.drag(SWEEP, (point) => inBand(point) && point.x < 3);
@@ -177,6 +183,7 @@ describe('the grid', () => {
     app.feel([{ id: 3, ...at(3, 3) }]);
     await pass(30_000);
     expect(app.scene().cover).toBeUndefined();
+    expect(app.choices()).toMatchObject({ pass: true, prefilled: null });
   });
 
   test('does not fill in where a finger went silent without lifting', async () => {
