@@ -28,13 +28,15 @@ const notch = (share: number, reach: number) =>
   spoke(RADIUS - reach, RADIUS + reach, degreesAt(share));
 const SEAMS = Array.from({ length: 19 }, (_, index) => notch((index + 1) / 20, 11)).join('');
 
-export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
+export function Gauge({ share, limit, flawed, readouts, icon }: SurfaceProps<'gauge'>) {
   const palette = usePalette();
   const stacked = useStacked();
   const { short } = useRoom();
   const [first, ...rest] = readouts;
   const inside = first && isNumeric(first) && !stacked && !short ? first : undefined;
   const overLimit = limit !== undefined && share > limit;
+  const tone = overLimit ? 'fail' : flawed ? 'warning' : undefined;
+  const arc = overLimit ? fills.red : flawed ? fills.amber : palette.brand;
 
   return (
     <>
@@ -43,7 +45,7 @@ export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
           drawing={
             <G transform={`translate(0 ${DROP})`} fill="none" strokeWidth={20}>
               <Path d={arcTo(1)} stroke={palette.line} />
-              <Path d={arcTo(share)} stroke={overLimit ? fills.red : palette.brand} />
+              <Path d={arcTo(share)} stroke={arc} />
               <Path d={SEAMS} stroke={palette.ground} strokeWidth={2} />
               {limit !== undefined && (
                 <Path d={notch(limit, 16)} stroke={palette.ink} strokeWidth={4} />
@@ -53,13 +55,13 @@ export function Gauge({ share, limit, readouts, icon }: SurfaceProps<'gauge'>) {
         >
           {!inside && (
             <View style={styles.inside}>
-              <Icon name={icon} size={72} />
+              <Icon name={icon} size={72} tone={tone} />
             </View>
           )}
         </Stage>
         {inside && (
           <View style={[StyleSheet.absoluteFill, styles.inside]}>
-            <Icon name={icon} size={40} />
+            <Icon name={icon} size={40} tone={tone} />
             <Figure readout={inside} />
           </View>
         )}

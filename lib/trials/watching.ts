@@ -2,13 +2,13 @@ import { SENSOR_LIMIT_MS } from '@/constants/limits';
 import { type Flaw, RESTART_ADVICE } from '@/lib/model/flaw';
 import type { Readings } from '@/lib/phone/readings';
 import type { SessionName, Sessions } from '@/lib/phone/sessions';
+import { isSameData } from '@/utils/same-data';
 
 import { doubtful } from './findings';
+import type { Scene } from './scene';
 import type { Rig } from './trial';
 
 export const POLL_MS = 300;
-/** Time to read the instructions and cover a sensor. */
-export const COVERING_MS = 8_000;
 
 const NO_READING: Flaw = { kind: 'no_reading', seen: 'Gave no reading.', advice: RESTART_ADVICE };
 
@@ -43,6 +43,19 @@ export async function pollUntil<Name extends keyof Readings>(
   isDone: (reading: Readings[Name]) => boolean,
 ) {
   while (!isDone(await rig.read(name))) await rig.wait(POLL_MS);
+}
+
+/** Runs `task` each time that the app comes back to the foreground. */
+export async function onEachReturn(rig: Rig, task: () => void) {
+  for (;;) await rig.nextReturn().then(task);
+}
+
+/** Makes a `show` for a trial that looks often, which redraws only what has changed. */
+export function showChanges(rig: Rig) {
+  let shown: Scene | undefined;
+  return (scene: Scene) => {
+    if (!isSameData(scene, shown)) rig.show((shown = scene));
+  };
 }
 
 /** Work that never finishes is a software error, not a finding about the part. */

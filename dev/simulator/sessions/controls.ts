@@ -1,7 +1,9 @@
 import type { Workbench } from './script';
 
-export const controlSessions = ({ session, setState, keyListeners }: Workbench) => ({
-  biometric: session('biometric', ({ emitAt }) => emitAt(300, 'matched')),
+export const controlSessions = ({ session, getState, setState, keyListeners }: Workbench) => ({
+  biometric: session('biometric', ({ emitAt }) =>
+    emitAt(300, getState().troubles.stranger ? 'not_matched' : 'matched'),
+  ),
 
   buttons: session('buttons', ({ emit, onRelease }) => {
     keyListeners.add(emit);

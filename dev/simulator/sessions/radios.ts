@@ -18,12 +18,11 @@ export function radioSessions({ session, getState, subscribe, profile }: Workben
     location: session('location', ({ emitAt }) => {
       if (onAndroid)
         [3, 7, 11].forEach((n) => emitAt(90 * n, { type: 'satellites', inView: n, used: n }));
-      emitAt(1200, {
-        type: 'fix',
-        accuracyM: 6,
-        ageMs: 0,
-        source: onAndroid ? 'satellites' : 'hidden',
-      });
+      const bySatellite = !getState().troubles.wifiPosition;
+      const origin = onAndroid
+        ? ({ source: bySatellite ? 'satellites' : 'network' } as const)
+        : ({ source: 'hidden', hasSpeed: bySatellite } as const);
+      emitAt(1200, { type: 'fix', accuracyM: 6, ageMs: 0, ...origin });
     }),
 
     nfc: session('nfc', ({ emitAt }) => emitAt(900, 'tag')),
