@@ -12,12 +12,14 @@ export const TOKEN_SIZE = 76;
 interface TokenProps {
   icon: IconName;
   lit: boolean;
+  /** The phone has seen something against its part. */
+  flawed?: boolean;
   /** How far a ripple spreads round it, if there is one. */
   ripple?: number | false;
 }
 
 /** An icon on a disc, which lights up when its part is at work. */
-export function Token({ icon, lit, ripple }: TokenProps) {
+export function Token({ icon, lit, flawed, ripple }: TokenProps) {
   const palette = usePalette();
   const colours = lit
     ? { backgroundColor: palette.brand, borderColor: palette.brandShadow }
@@ -29,6 +31,17 @@ export function Token({ icon, lit, ripple }: TokenProps) {
       <View style={[styles.centre, styles.disc, colours]}>
         <Icon name={icon} size={40} tone={lit ? 'onBrand' : 'muted'} />
       </View>
+      {flawed && (
+        <View
+          style={[
+            styles.centre,
+            styles.mark,
+            { backgroundColor: palette.highlight, borderColor: palette.warning },
+          ]}
+        >
+          <Icon name="alert" size={20} tone="warning" />
+        </View>
+      )}
     </View>
   );
 }
@@ -40,5 +53,14 @@ const styles = StyleSheet.create({
     height: TOKEN_SIZE,
     borderRadius: TOKEN_SIZE / 2,
     borderWidth: stroke.button,
+  },
+  mark: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 34,
+    height: 34,
+    borderRadius: 17,
+    borderWidth: stroke.quiet,
   },
 });

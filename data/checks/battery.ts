@@ -46,7 +46,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     title: 'Wired and wireless charging',
     icon: 'power-plug',
     instructions:
-      'Plug in a charger, then unplug it and try a wireless pad if you have one. The phone should notice each.',
+      'Plug in a charger and wiggle the plug: the power should hold. Then try a wireless pad, if you have one.',
     advice: 'Clear lint from the port and try another charger. Take off the case for a pad.',
     skipHint: 'No charger with you?',
     kind: 'auto',

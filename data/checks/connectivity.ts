@@ -7,19 +7,14 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     title: 'Wi-Fi',
     icon: 'wifi',
     instructions:
-      'Join any Wi-Fi network. The phone should report the connection, and nothing is sent over it.',
+      'Join any Wi-Fi network. The phone should stay connected, and nothing is sent over it.',
     advice:
       'Restart the phone and try another network. A switch that won’t stay on means a faulty radio.',
     skipHint: 'No network nearby?',
     kind: 'auto',
     weight: 3,
     requires: ['wifi'],
-    trial: {
-      name: 'network',
-      network: 'wifi',
-      partner: 'router-wireless',
-      sought: 'a Wi-Fi network',
-    },
+    trial: { name: 'network', network: 'wifi' },
   },
   {
     id: 'connectivity.mobile',
@@ -33,12 +28,7 @@ export const CONNECTIVITY_CHECKS: CheckDef[] = [
     kind: 'auto',
     weight: 3,
     requires: ['mobileNetwork'],
-    trial: {
-      name: 'network',
-      network: 'mobile',
-      partner: 'radio-tower',
-      sought: 'a mobile network',
-    },
+    trial: { name: 'network', network: 'mobile' },
   },
   {
     id: 'connectivity.hotspot',

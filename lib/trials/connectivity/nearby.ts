@@ -1,8 +1,15 @@
 import { describeMeasure } from '@/lib/model/measures';
+import { countOf } from '@/utils/format';
 
 import { doubtful, linkTo, passing, waiting } from '../findings';
+import { recallLink } from '../link';
 import type { Contact, Scene } from '../scene';
 import type { Trial } from '../trial';
+import { showChanges } from '../watching';
+
+/** After the first device, it listens a little longer to count the rest. */
+const COUNTING_LOOKS = 3;
+const LOOK_MS = 500;
 
 const radarWith = (count: number, contact: Contact): Scene => ({
   surface: 'radar',
@@ -13,31 +20,50 @@ const radarWith = (count: number, contact: Contact): Scene => ({
 
 export const discoverBluetooth: Trial = {
   idle: radarWith(0, 'idle'),
+  recall: ({ measured }) => radarWith(measured.devicesFound ?? 0, 'idle'),
   async run(rig) {
+    const show = showChanges(rig);
     const seen = new Set<string>();
     const listening = waiting(
       'Listening for devices',
       'Finding none is no fault: there may be none near.',
+      { hindrance: 'No device was found nearby.' },
     );
     const switchedOff = waiting(
       'Bluetooth is switched off',
       'Switch it on, and the check goes on by itself.',
-      linkTo(rig, 'bluetooth'),
+      { ...linkTo(rig, 'bluetooth'), hindrance: 'Bluetooth was switched off.' },
     );
 
-    function update(radioOn: boolean) {
-      const found = seen.size > 0;
-      rig.show(radarWith(seen.size, found ? 'found' : radioOn ? 'seeking' : 'idle'));
-      if (!found) return rig.report(radioOn ? listening : switchedOff);
-      rig.measure({ devicesFound: seen.size });
-      rig.report(passing('The phone can hear other devices.'));
+    function showRadio(on: boolean) {
+      if (seen.size > 0) return;
+      show(radarWith(0, on ? 'seeking' : 'idle'));
+      rig.report(on ? listening : switchedOff);
     }
 
-    update(true);
-    await rig.open('bluetooth', null, (event) => {
-      if (event.type === 'device') seen.add(event.key);
-      update(event.type === 'device' || event.on);
+    function showCount() {
+      rig.measure({ devicesFound: seen.size });
+      show(radarWith(seen.size, 'found'));
+      rig.report(passing(`The phone heard ${countOf(seen.size, 'other device')}.`));
+    }
+
+    showRadio(true);
+    let onHeard: () => void;
+    const heard = new Promise<void>((resolve) => (onHeard = resolve));
+    const radio = await rig.open('bluetooth', null, (event) => {
+      if (event.type === 'radio') return showRadio(event.on);
+      seen.add(event.key);
+      onHeard();
     });
+
+    await heard;
+    // A busy street sends hundreds of advertisements a second, so the count is drawn on a clock.
+    for (let look = 0; look < COUNTING_LOOKS; look++) {
+      showCount();
+      await rig.wait(LOOK_MS);
+    }
+    showCount();
+    await radio.release();
   },
 };
 
@@ -50,8 +76,12 @@ const cardScene = (contact: Contact): Scene => ({
 
 export const findTag: Trial = {
   idle: cardScene('seeking'),
+  recall: recallLink('credit-card-wireless', 'A card was found'),
   async run(rig) {
-    rig.report(waiting('Waiting for a card', 'Move it slowly: the aerial is small.'));
+    const hindrance = 'No card was found.';
+    rig.report(
+      waiting('Waiting for a card', 'Move it slowly: the aerial is small.', { hindrance }),
+    );
     let onEnded: (event: 'tag' | 'closed') => void;
     const ended = new Promise<'tag' | 'closed'>((resolve) => (onEnded = resolve));
     const reader = await rig.open('nfc', null, (event) => onEnded(event));
@@ -64,7 +94,10 @@ export const findTag: Trial = {
     await reader.release();
     rig.show(cardScene('idle'));
     rig.report(
-      doubtful('No card was found', 'Bank cards often can’t be read.', { again: 'Retry' }),
+      doubtful('No card was found', 'Bank cards often can’t be read.', {
+        again: 'Retry',
+        hindrance,
+      }),
     );
   },
 };

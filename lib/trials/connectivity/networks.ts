@@ -1,29 +1,52 @@
-import type { IconName } from '@/constants/icons';
-
 import { asking, linkTo, passing, waiting } from '../findings';
+import { followLink } from '../link';
 import type { Trial } from '../trial';
-import { pollUntil } from '../watching';
 
-interface NetworkOptions {
-  network: 'wifi' | 'mobile';
-  partner: IconName;
-  /** Such as "a Wi-Fi network". */
-  sought: string;
-}
-
-export const joinNetwork = ({ network, partner, sought }: NetworkOptions): Trial => ({
-  idle: { surface: 'link', contact: 'seeking', partner, caption: 'Not connected' },
-  async run(rig) {
-    await pollUntil(rig, 'network', (joined) => {
-      if (joined[network]) return true;
-      const detail = 'The check goes on by itself once the phone has joined one.';
-      rig.report(waiting(`Waiting for ${sought}`, detail, linkTo(rig, network)));
-      return false;
-    });
-    rig.show({ surface: 'link', contact: 'found', partner, caption: 'Connected' });
-    rig.report(passing(`The phone is on ${sought}.`));
+const NETWORKS = {
+  wifi: {
+    subject: 'Wi-Fi',
+    kind: 'Wi-Fi network',
+    partner: 'router-wireless',
+    ifNotJoined: 'The check goes on by itself once the phone has joined one.',
+    ifDropping: 'Try beside the router, or on another network. If it still drops, it needs repair.',
   },
-});
+  mobile: {
+    subject: 'The signal',
+    kind: 'mobile network',
+    partner: 'radio-tower',
+    ifNotJoined: 'If Wi-Fi is on, switch it off for now: Wi-Fi calling can hide the network.',
+    ifDropping: 'Reseat the SIM and try where signal is good. If it still drops, it needs repair.',
+  },
+} as const;
+
+/** A place with no signal does this to a healthy phone, so it is no flaw. */
+const EMERGENCY_ONLY = waiting(
+  'Emergency calls only',
+  'The phone may be barred or network-locked, the SIM inactive, or the signal poor.',
+  {
+    hindrance:
+      'It had emergency calls only: a barred or locked phone, an inactive SIM or poor signal.',
+  },
+);
+
+export function joinNetwork({ network }: { network: keyof typeof NETWORKS }) {
+  const { kind, ifNotJoined, ...link } = NETWORKS[network];
+  const notJoined = waiting(`Waiting for a ${kind}`, ifNotJoined, {
+    hindrance: `No ${kind} was joined.`,
+  });
+
+  return followLink({
+    ...link,
+    captions: { off: 'Not connected', on: 'Connected' },
+    ifSteady: passing(`The phone is on a ${kind}.`),
+    async whyOff(rig) {
+      const joined = await rig.read('network');
+      const barred = network === 'mobile' && joined.emergencyOnly;
+      if (joined[network] && !barred) return null;
+      return { ...(barred ? EMERGENCY_ONLY : notJoined), ...linkTo(rig, network) };
+    },
+  });
+}
 
 export const offerHotspot: Trial = {
   idle: {

@@ -22,21 +22,23 @@ function findingsFor(rig: Rig, body: string): Record<BiometricResult, Finding> {
     not_matched: doubtful(
       'Not recognised',
       `A stranger’s ${body} should be refused. Choose Fail only if the owner’s is.`,
-      { again },
+      { again, hindrance: `The ${body} that was tried wasn’t recognised.` },
     ),
-    cancelled: doubtful('The prompt was closed', 'Nothing was tested.', { again }),
+    cancelled: doubtful('The prompt was closed', 'Nothing was tested.', {
+      again,
+      hindrance: 'The prompt was closed.',
+    }),
     locked_out: doubtful(
       'Too many tries',
       'Lock the phone, unlock it with its passcode, and come back.',
-      {
-        again,
-      },
+      { again, hindrance: 'It was locked after too many tries.' },
     ),
     not_enrolled: doubtful(
       `No ${body} is set up`,
       'Add one in settings. If that won’t finish, choose Fail.',
       {
         again,
+        hindrance: `No ${body} was set up.`,
         ...linkTo(rig, 'security'),
       },
     ),
@@ -48,7 +50,11 @@ export const unlockWith = ({ method }: { method: 'fingerprint' | 'face' }): Tria
   async run(rig) {
     const findings = findingsFor(rig, method === 'face' ? 'face' : 'finger');
     rig.show(ringsAt('seeking'));
-    rig.report(waiting('Answer the phone’s prompt', 'A passcode doesn’t count.'));
+    rig.report(
+      waiting('Answer the phone’s prompt', 'A passcode doesn’t count.', {
+        hindrance: 'The prompt wasn’t answered.',
+      }),
+    );
     await rig.wait(READING_TIME_MS);
 
     await rig.open('biometric', { method }, (result) => {
