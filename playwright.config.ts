@@ -14,6 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: `http://${address}`,
+    actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/London',
     launchOptions,

@@ -74,7 +74,7 @@ export function usePrompt(record: CheckRecord): Prompt {
       return { testID: 'start-step', actions: [...start, ...keep] };
     }
     case 'setup': {
-      const { title, remedy, destination } = step.setup;
+      const { title, remedy, ifStuck, destination } = step.setup;
       const link: ButtonProps[] = destination ? [{ ...settings.button, kind: 'primary' }] : [];
       return {
         testID: 'setup-step',
@@ -82,7 +82,7 @@ export function usePrompt(record: CheckRecord): Prompt {
           icon: 'toggle-switch-off-outline',
           tone: 'brand',
           title,
-          detail: settings.failure ?? remedy,
+          detail: settings.failure ?? [remedy, ifStuck].filter(Boolean).join(' '),
         },
         spoken: title,
         actions: [...link, ...keep],

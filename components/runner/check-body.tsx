@@ -7,24 +7,33 @@ import { DOES_NOT_HAVE_IT } from '@/constants/wording';
 import { useApp } from '@/contexts/app-context';
 import type { CheckDef } from '@/data/checks/check-def';
 import { useChoices } from '@/hooks/use-choices';
+import { useRoom } from '@/hooks/use-room';
 import type { CheckRecord } from '@/lib/model/record';
 import { flawsAgainstPass } from '@/lib/runner/choices';
+import type { Scene } from '@/lib/trials/scene';
 
+import { Instructions } from './check-heading';
 import { LiveCard } from './live-card';
 import { NextStepDetail } from './next-step';
+
+/** These surfaces are no illustration, so large text must not push them out of sight. */
+const TASKS: unknown[] = ['touchPad', 'viewfinder'] satisfies Scene['surface'][];
 
 export function CheckBody({ check, record }: { check: CheckDef; record: CheckRecord }) {
   const { runner } = useApp();
   const step = useStore(runner.step);
   const choices = useChoices(record);
+  const isTask = useStore(runner.scene, (scene) => TASKS.includes(scene?.surface));
+  const surfaceFirst = useRoom().cramped && isTask && step.name === 'running';
 
   const mayNeedToSkip =
     step.name !== 'review' && step.name !== 'missing' && (check.kind === 'manual' || !choices.pass);
   const flawIsShown = step.name === 'missing' || (step.name === 'running' && step.finding.flaw);
   const earlier = flawIsShown ? [] : flawsAgainstPass(record);
 
-  return (
+  const words = (
     <>
+      <Instructions check={check} />
       <NextStepDetail record={record} />
       {earlier.length > 0 && (
         <Banner
@@ -35,11 +44,18 @@ export function CheckBody({ check, record }: { check: CheckDef; record: CheckRec
           detail={earlier.map(({ seen }) => seen).join('\n')}
         />
       )}
+    </>
+  );
+
+  return (
+    <>
+      {!surfaceFirst && words}
       <LiveCard
         check={check}
         record={record}
         blocked={step.name === 'setup' || step.name === 'missing'}
       />
+      {surfaceFirst && words}
       {choices.unavailable && (
         <Button
           slim

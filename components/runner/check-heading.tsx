@@ -10,11 +10,12 @@ import { useRoom } from '@/hooks/use-room';
 
 const ONE_LINE_TITLE = 15;
 
+const useInstructions = (check: CheckDef) =>
+  (useVerdict(check.id)?.virtual && check.instructionsIfVirtual) || check.instructions;
+
 export function CheckHeading({ check, place }: { check: CheckDef; place: string }) {
-  const virtual = useVerdict(check.id)?.virtual;
   const { short } = useRoom();
-  const instructions = (virtual && check.instructionsIfVirtual) || check.instructions;
-  useAnnouncement(`${place}. ${check.title}. ${instructions}`);
+  useAnnouncement(`${place}. ${check.title}. ${useInstructions(check)}`);
 
   return (
     <View style={styles.heading}>
@@ -29,13 +30,18 @@ export function CheckHeading({ check, place }: { check: CheckDef; place: string 
       >
         {check.title}
       </Text>
-      <Text variant="instruction" testID="instructions">
-        {instructions}
-      </Text>
     </View>
   );
 }
 
+export function Instructions({ check }: { check: CheckDef }) {
+  return (
+    <Text variant="instruction" testID="instructions">
+      {useInstructions(check)}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
-  heading: { gap: space.xs },
+  heading: { gap: space.xs, marginBottom: -space.sm },
 });

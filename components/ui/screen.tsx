@@ -1,9 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, type Ref, use } from 'react';
+import { type ReactNode, type Ref, use, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { space } from '@/constants/tokens';
+import { space, stroke } from '@/constants/tokens';
 import { useReportFootLine } from '@/hooks/use-foot-line';
 import { usePalette } from '@/hooks/use-palette';
 
@@ -22,6 +22,12 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const reportFootLine = useReportFootLine();
+  const [shownHeight, setShownHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A rule over the foot shows that the page goes on behind it.
+  const rule = {
+    borderColor: contentHeight > shownHeight + space.md ? palette.line : 'transparent',
+  };
   const safeArea = { paddingTop: insets.top, paddingBottom: aboveTabs ? 0 : insets.bottom };
 
   return (
@@ -35,7 +41,11 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
-            onLayout={reportFootLine}
+            onLayout={(event) => {
+              reportFootLine(event);
+              setShownHeight(event.nativeEvent.layout.height);
+            }}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >
@@ -46,7 +56,7 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
             {children}
           </View>
         )}
-        {foot ? <View style={styles.foot}>{foot}</View> : null}
+        {foot ? <View style={[styles.foot, rule]}>{foot}</View> : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -67,6 +77,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingTop: space.sm,
     paddingBottom: space.lg,
+    borderTopWidth: stroke.quiet,
   },
 });
 

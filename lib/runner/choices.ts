@@ -55,5 +55,6 @@ export function choicesFor(step: Step, record: CheckRecord, verdict?: CheckVerdi
 export function canDisownPart(record: CheckRecord, id: PartId, verdict?: CheckVerdict) {
   const part = record.parts[id];
   if (part?.presence === 'disowned') return true;
+  if (record.flaws.some((flaw) => flaw.part === id)) return false;
   return verdict?.parts[id]?.disownable === true && part?.presence === 'unsure' && !part.outcome;
 }

@@ -46,7 +46,7 @@ function presenceOf(verdict: Verdict, earlier?: PartRecord): PartRecord['presenc
   // A part that was there a moment ago may be broken, so it is never called absent.
   if (earlier?.presence === 'fitted') return 'fitted';
   if (!isAvailable(verdict)) return earlier?.tried ? earlier.presence : 'unavailable';
-  if (verdict.kind !== 'could_not_tell') return 'fitted';
+  if (verdict.kind !== 'could_not_tell' && !verdict.disownable) return 'fitted';
   return earlier?.presence === 'disowned' ? 'disowned' : 'unsure';
 }
 

@@ -1,4 +1,5 @@
 import { CATEGORIES } from '@/data/categories';
+import { makeTrial } from '@/lib/trials';
 
 import {
   button,
@@ -20,7 +21,7 @@ export async function tourChecks(page, settings, look) {
   await launch(page, settings);
   await press(page, 'Full scan');
   await forEachCheck(page, async ({ id, trial }) => {
-    if (trial.startLabel) await look(`${id} before it starts`);
+    if (makeTrial(trial).startLabel) await look(`${id} before it starts`);
     await carryOut(page, id);
     await button(page, 'Pass').click({ trial: true });
     await look(id);
