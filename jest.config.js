@@ -11,6 +11,7 @@ const project = (displayName, platform, testMatch, setup = []) => ({
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts', ...setup],
   moduleNameMapper: {
     ...ALIAS,
+    '^@badrap/valita$': require.resolve('@badrap/valita'),
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },

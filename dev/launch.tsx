@@ -9,6 +9,7 @@ import { playInBrowser } from './frame/loudspeaker';
 import { Preview } from './frame/preview';
 import { simulateScreenSize } from './frame/screen-size';
 import { addSecondFinger } from './frame/second-finger';
+import { addTouchTroubles } from './frame/touch-troubles';
 import { Panel } from './panel/panel';
 import { type PhoneName, PHONES } from './phones';
 import { createPreviewExporter } from './share-sheet';
@@ -42,6 +43,7 @@ export function launch(phoneName: PhoneName) {
   simulator.set({ fontScale: address.fontScale });
   simulateScreenSize(world);
   addSecondFinger(world);
+  addTouchTroubles(world);
   lendHelpingHands(simulator, app);
   // The browser tests run at phone width, where there is no panel.
   const untilStored = () => app.repository.readPrefs();

@@ -17,7 +17,7 @@ import { LiveCard } from './live-card';
 import { NextStepDetail } from './next-step';
 
 /** These surfaces are no illustration, so large text must not push them out of sight. */
-const TASKS: unknown[] = ['touchPad', 'viewfinder'] satisfies Scene['surface'][];
+const TASKS: unknown[] = ['touchPad', 'viewfinder', 'edges'] satisfies Scene['surface'][];
 
 export function CheckBody({ check, record }: { check: CheckDef; record: CheckRecord }) {
   const { runner } = useApp();

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space, stroke } from '@/constants/tokens';
 import { useReportFootLine } from '@/hooks/use-foot-line';
 import { usePalette } from '@/hooks/use-palette';
+import { useScrollLock } from '@/hooks/use-scroll-lock';
 
 interface ScreenProps {
   head: ReactNode;
@@ -22,6 +23,7 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const reportFootLine = useReportFootLine();
+  const scrollLocked = useScrollLock();
   const [shownHeight, setShownHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   // A rule over the foot shows that the page goes on behind it.
@@ -41,6 +43,7 @@ export function Screen({ head, foot, scrolls = true, scrollRef, children }: Scre
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
+            scrollEnabled={!scrollLocked}
             onLayout={(event) => {
               reportFootLine(event);
               setShownHeight(event.nativeEvent.layout.height);

@@ -103,7 +103,12 @@ export function startAttempt(trial: Trial, { phone, hardware, foreground }: Devi
 
     const lease = hardware.lease(name, options, {
       onEvent: guarded((event): unknown => lease.isReleased() || onEvent?.(event)),
-      onError: (): unknown => lease.isReleased() || (role === 'helper' ? release() : fail('part')),
+      onError(error) {
+        if (lease.isReleased()) return;
+        if (role === 'helper') release();
+        else if (isRefusal(error)) void end(error);
+        else fail('part');
+      },
     });
     leases.add(lease);
     function release() {

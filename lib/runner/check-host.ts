@@ -1,3 +1,4 @@
+import type { PartId } from '@/lib/model/check';
 import type { StoreApi } from 'zustand';
 
 import type { CheckDef } from '@/data/checks/check-def';
@@ -25,6 +26,8 @@ import { groundsIn, obstacleIn, stanceOf, STARTING, type Step } from './step';
 
 /** Quick settings flip a switch without the app leaving the foreground, so switches are polled. */
 const SWITCH_POLL_MS = 1_000;
+/** Heat switches these off. */
+const LAMPS = ['flash', 'torch'];
 /** How long a check at the ear goes on with the app paused. */
 export const PAUSE_LIMIT_MS = 10_000;
 /** These take in nothing private, and their checks themselves send the app to the background. */
@@ -48,13 +51,15 @@ interface Hosting {
 export function hostCheck(hosting: Hosting) {
   const { check, device, attention, detection, step, record, amend, onInterrupted } = hosting;
   const trial = makeTrial(check.trial);
-  const hasSwitch = check.category === 'connectivity';
+  const hasSwitch =
+    check.category === 'connectivity' || check.requires.some((need) => LAMPS.includes(need));
 
   let attempt: Attempt | undefined;
   let observation: Observation | undefined;
   let timers: (() => void)[] = [];
   let permitted = false;
   let erredLastTime = record().hindrance === COULD_NOT_RUN.hindrance;
+  let partInHand: PartId | undefined;
   let left = false;
 
   const currentVerdict = () => detection.getState().availability?.[check.id];
@@ -75,7 +80,13 @@ export function hostCheck(hosting: Hosting) {
   /** Shows a step, and stores at once what it means for the part. */
   function advance(next: Step, { grounds = null, flaw, hindrance }: Partial<Observation>) {
     const telling = Boolean(observation?.telling || grounds || flaw);
-    const seen = { measured: observation?.measured ?? {}, grounds, flaw, hindrance, telling };
+    const seen = {
+      measured: observation?.measured ?? {},
+      grounds,
+      flaw: flaw && { part: partInHand, ...flaw },
+      hindrance,
+      telling,
+    };
     observation = seen;
     amend((before) => withObservation(before, seen));
     step.setState(next, true);
@@ -107,7 +118,10 @@ export function hostCheck(hosting: Hosting) {
     report(STARTING);
     attempt = startAttempt(trial, device, {
       verdict,
-      report,
+      report(finding) {
+        partInHand = finding.part;
+        report(finding);
+      },
       show,
       record,
       measure(values) {
@@ -167,7 +181,8 @@ export function hostCheck(hosting: Hosting) {
   function reconsider({ verdictChanged }: { verdictChanged: boolean }) {
     const [now, verdict] = [step.getState(), currentVerdict()];
     const blocked = now.name === 'setup' || now.name === 'missing';
-    const obstructed = stanceOf(now) === 'waiting' && verdict && obstacleIn(verdict);
+    const stalled = stanceOf(now) === 'waiting' || stanceOf(now) === 'error';
+    const obstructed = stalled && verdict && obstacleIn(verdict);
     if ((blocked && verdictChanged) || obstructed) proceedWhenWatched();
   }
 

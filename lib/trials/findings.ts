@@ -4,7 +4,7 @@ import type { Destination } from '@/lib/model/hardware';
 
 import type { Action, Finding, Rig } from './trial';
 
-type Extras = Pick<Finding, 'actions' | 'again' | 'flaw' | 'hindrance'>;
+type Extras = Pick<Finding, 'actions' | 'again' | 'part' | 'flaw' | 'hindrance'>;
 
 const finding =
   (stance: Finding['stance']) =>

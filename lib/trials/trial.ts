@@ -29,6 +29,8 @@ export interface Finding {
   actions?: Action[];
   /** The label of a button that starts the trial afresh. */
   again?: string;
+  /** The one part that is being tried, against which any error is then held. */
+  part?: PartId;
   /** Stored at once, and kept until a good reading. */
   flaw?: Flaw;
   /** What reports give as the reason, if the check is left untested at this point. */

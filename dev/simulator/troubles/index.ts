@@ -7,7 +7,7 @@ import { SYSTEM_TROUBLES } from './system';
 /** Particular things that go wrong with used phones, each with its label on the panel. */
 export const TROUBLES = {
   'What the phone reports': DETECTION_TROUBLES,
-  Touch: DISPLAY_TROUBLES,
+  'Touch and camera': DISPLAY_TROUBLES,
   Sound: AUDIO_TROUBLES,
   'Power and radios': SYSTEM_TROUBLES,
   Sensors: SENSOR_TROUBLES,
