@@ -1,17 +1,21 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fills } from '@/constants/palettes';
 import { usePalette } from '@/hooks/use-palette';
 
-import { Caption, Stage } from './stage';
+import { Caption, LEAST_HEIGHT } from './stage';
 import type { SurfaceProps } from './surface-props';
 import { Token, TOKEN_SIZE } from './token';
 
 const DASHES = [0, 1, 2, 3];
+/** With room for the ripple. A stage is much taller, and would shrink it needlessly. */
+const SIZE = { width: 256, height: 104 };
 
 /** The wire lights a dash at a time as a connection holds, and then closes up. */
 export function Link({ contact, partner, caption, held, flawed }: SurfaceProps<'link'>) {
   const palette = usePalette();
+  const [scale, setScale] = useState(1);
   const found = contact === 'found';
   const share = held ?? (found ? 1 : 0);
   const whole = found && share === 1 && !flawed;
@@ -19,8 +23,14 @@ export function Link({ contact, partner, caption, held, flawed }: SurfaceProps<'
 
   return (
     <>
-      <Stage>
-        <View style={styles.row}>
+      <View
+        aria-hidden
+        style={styles.room}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setScale(Math.min(layout.width / SIZE.width, layout.height / SIZE.height))
+        }
+      >
+        <View style={[styles.row, { transform: [{ scale }] }]}>
           <Token icon="cellphone" lit ripple={contact === 'seeking' && TOKEN_SIZE * 1.5} />
           <View style={[styles.wire, !whole && styles.broken]}>
             {DASHES.map((dash) => (
@@ -35,13 +45,14 @@ export function Link({ contact, partner, caption, held, flawed }: SurfaceProps<'
           </View>
           <Token icon={partner} lit={found} flawed={flawed} />
         </View>
-      </Stage>
+      </View>
       <Caption>{caption}</Caption>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  room: { flexGrow: 1, minHeight: LEAST_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'center' },
   wire: { width: 72, flexDirection: 'row' },
   broken: { gap: 6, paddingHorizontal: 6 },

@@ -18,7 +18,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     category: 'battery_system',
     title: 'Battery temperature',
     icon: 'thermometer',
-    instructions: 'The phone reads how warm its battery is. It should be 45\u00A0°C or less.',
+    instructions: 'The phone reads how warm its battery is. It should be from 0 to 45\u00A0°C.',
     advice:
       'Unplug the phone and rest it for ten minutes. If it stays hot, have the battery looked at.',
     kind: 'auto',
@@ -45,8 +45,7 @@ export const BATTERY_CHECKS: CheckDef[] = [
     category: 'battery_system',
     title: 'Wired and wireless charging',
     icon: 'power-plug',
-    instructions:
-      'Plug in a charger and wiggle the plug: the power should hold. Then try a wireless pad, if you have one.',
+    instructions: 'Plug in a charger, then try a pad if you have one. The power should hold.',
     advice: 'Clear lint from the port and try another charger. Take off the case for a pad.',
     skipHint: 'No charger with you?',
     kind: 'auto',

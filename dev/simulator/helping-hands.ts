@@ -7,7 +7,7 @@ import { STARTING } from '@/lib/runner/step';
 import type { Simulator } from './simulator';
 import type { World } from './world';
 
-const BEAT_MS = 500;
+const BEAT_MS = 250;
 const GLANCE_MS = 100;
 const ERRAND_MS = 900;
 

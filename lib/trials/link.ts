@@ -19,7 +19,7 @@ const TIMING: ConnectionTiming = {
 export const DID_NOT_HOLD = 'The connection didn’t hold.';
 
 export const keepsDropping = (subject: string, dropOuts: number, advice: string, part?: PartId) =>
-  doubtful(`${subject} keeps dropping out`, advice, {
+  doubtful(`${subject} keeps dropping`, advice, {
     again: 'Try again',
     flaw: { kind: 'drops_out', seen: `Dropped out ${dropOuts} times.`, advice, part },
   });
@@ -32,7 +32,7 @@ export function recallLink(partner: IconName, ifGood: string) {
   return (record: CheckRecord): Scene => {
     const flawed = hasFlaw(record, 'drops_out', 'bad_reading');
     const good = record.grounds !== null && !flawed;
-    const caption = flawed ? 'A sign of a fault was seen' : good ? ifGood : 'Nothing measured';
+    const caption = flawed ? 'A sign of a fault was seen' : good ? ifGood : 'Not being tested now';
     return { surface: 'link', contact: 'idle', partner, caption, flawed, held: good ? 1 : 0 };
   };
 }

@@ -10,7 +10,7 @@ export const SYSTEM_MEASURES = {
     held: 'Plugged in, not charging',
     full: 'Fully charged',
   }),
-  chargeCycles: amount('Charge cycles'),
+  chargeCycles: amount('Cycles'),
   tempC: amount('Temperature', '°C', 1),
   voltageMv: amount('Voltage', 'V', 3, (millivolts) => millivolts / 1000),
   coarseVolts: amount('Voltage, roughly', 'V'),

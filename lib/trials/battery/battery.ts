@@ -18,7 +18,7 @@ const AILMENTS = { dead: 'dead', over_voltage: 'over voltage', failed: 'failed' 
 function judgeCharge({ level, state, ailment }: BatteryReading) {
   if (ailment) {
     const advice = 'Unplug and restart the phone. If it stays, have the battery looked at.';
-    return doubtful(`The battery is reported as ${AILMENTS[ailment]}`, advice, {
+    return doubtful(`Battery reported as ${AILMENTS[ailment]}`, advice, {
       flaw: {
         kind: 'bad_reading',
         seen: `The phone reported its battery as ${AILMENTS[ailment]}.`,
@@ -59,7 +59,7 @@ function judgeTemperature(tempC: number | undefined) {
   }
   if (tempC >= 0) return passing('The battery is neither too hot nor too cold.');
   const advice = 'Let the phone warm up indoors. If it stays, it may have been wet.';
-  return doubtful('The battery reads below freezing', advice, {
+  return doubtful('The battery reads below 0\u00A0°C', advice, {
     flaw: { kind: 'bad_reading', seen: `Read ${text}, below freezing.`, advice },
   });
 }

@@ -85,9 +85,11 @@ export function chargingSoFar(record: CheckRecord, seen: { holding: boolean; pow
   }
 
   const left = CHARGERS.find((part) => !tried.includes(part) && canTry(record.parts[part]));
-  const untried = left ? ` A ${left} has not been tried.` : '';
   const named = tried.join(' and the ');
   return tried.some((part) => record.parts[part]?.tried === 'user')
-    ? asking(`Was it the ${named} that held?`, `If so, choose Pass.${untried}`)
-    : passing(`The ${named} held.${untried}`);
+    ? asking(
+        `Was it the ${named} that held?`,
+        `If so, choose Pass${left ? `, or try a ${left} too` : ''}.`,
+      )
+    : passing(`The ${named} held.${left ? ` A ${left} has not been tried.` : ''}`);
 }

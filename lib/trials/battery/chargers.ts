@@ -139,7 +139,7 @@ export const detectChargers: Trial = {
         contact: plug !== 'none' ? 'found' : isDone ? 'idle' : 'seeking',
         partner: (supply ?? plug) === 'pad' ? 'battery-charging-wireless' : 'power-plug',
         caption: withDropOuts(isDone ? 'Disconnected after it held' : CAPTIONS[plug], dropOuts),
-        held: isDone ? 1 : held,
+        held: isDone ? 1 : supply === 'hidden' ? 0 : held,
         flawed: Boolean(finding.flaw),
       });
     }

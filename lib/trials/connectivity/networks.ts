@@ -22,7 +22,7 @@ const NETWORKS = {
 /** A place with no signal does this to a healthy phone, so it is no flaw. */
 const EMERGENCY_ONLY = waiting(
   'Emergency calls only',
-  'The phone may be barred or network-locked, the SIM inactive, or the signal poor.',
+  'The phone may be barred or locked, the SIM inactive, or the signal poor.',
   {
     hindrance:
       'It had emergency calls only: a barred or locked phone, an inactive SIM or poor signal.',

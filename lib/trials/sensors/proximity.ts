@@ -1,5 +1,5 @@
 import { asking, doubtful, passing, waiting } from '../findings';
-import type { Scene } from '../scene';
+import type { Contact, Scene } from '../scene';
 import type { Trial } from '../trial';
 import { listen, showChanges } from '../watching';
 import { NEVER_COVERED, RESTLESS, watchCovering } from './covering';
@@ -29,13 +29,24 @@ const handset = (caption: string, covered = false): Scene => ({
   caption,
 });
 
+/** The handset is drawn with a hand, which a virtual sensor ignores. */
+const ear = (contact: Contact, caption = 'It may tell apps nothing'): Scene => ({
+  surface: 'link',
+  partner: 'ear-hearing',
+  contact,
+  caption,
+});
+
+function sceneOf(covered: boolean, virtual = false) {
+  if (virtual) return covered ? ear('found', 'Near') : ear('seeking');
+  return handset(covered ? 'Near' : 'Far', covered);
+}
+
 /** Judged by the change, because the range that a sensor declares is often wrong. */
 export const senseNearness: Trial = {
   idle: handset('No reading yet'),
   recall: ({ grounds }) =>
-    grounds
-      ? handset(grounds === 'phone' ? 'It noticed near and far' : 'Left to your word')
-      : undefined,
+    grounds === 'phone' ? handset('It noticed near and far') : grounds ? ear('idle') : undefined,
   async run(rig) {
     const { virtual } = rig.verdict;
     const show = showChanges(rig);
@@ -62,7 +73,7 @@ export const senseNearness: Trial = {
           ? (callOffGivingUp ?? rig.after(LONGEST_NEAR_MS, giveUp))
           : undefined;
 
-        show(handset(covered ? 'Near' : 'Far', covered));
+        show(sceneOf(covered, virtual));
         if (proven) rig.report(passing('It noticed both near and far.'));
         else rig.report(covering.restless && !virtual ? RESTLESS : prompt);
       },
@@ -71,6 +82,7 @@ export const senseNearness: Trial = {
       if (sample.distance >= 0) levels.add((distance = sample.distance));
     }
 
+    if (virtual) show(ear('seeking'));
     rig.report(prompt);
     // A virtual sensor may tell apps nothing, so its silence is no timeout.
     const sensor = await (virtual

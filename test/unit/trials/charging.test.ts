@@ -142,7 +142,7 @@ describe('drop-outs', () => {
     const app = await charge({ world: { troubles: { loosePort: true } } });
     await app.plug('cable 10, pad 3');
     expect(app.tried()).toEqual({ cable: null, pad: 'phone' });
-    expect(app.step().finding.title).toBe('The cable keeps dropping out');
+    expect(app.step().finding.title).toBe('The cable keeps dropping');
 
     await app.start();
     await app.plug('none 1, pad 3');
