@@ -1,23 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useMemo } from 'react';
 
-import { useApp } from '@/contexts/app-context';
-import { compareScans, type Comparison } from '@/lib/compare/compare-scans';
-import type { Repository } from '@/lib/storage/repository';
+import { compareScans } from '@/lib/compare/compare-scans';
 
-async function readComparison(repository: Repository, ids: string[]) {
-  const [one, other] = await Promise.all(ids.map((id) => repository.get(id)));
-  return one && other ? compareScans(one, other) : 'unreadable';
-}
+import { useSavedScan } from './use-saved-scan';
 
 export function useComparison(scanIds: [string, string]) {
-  const { repository } = useApp();
-  const [comparison, setComparison] = useState<Comparison | 'loading' | 'unreadable'>('loading');
-  const loading = comparison === 'loading';
+  const { scan: one, retry: retryOne } = useSavedScan(scanIds[0]);
+  const { scan: other, retry: retryOther } = useSavedScan(scanIds[1]);
 
-  useEffect(() => {
-    if (!loading) return;
-    readComparison(repository, scanIds).then(setComparison, () => setComparison('unreadable'));
-  }, [repository, scanIds, loading]);
+  const comparison = useMemo(() => {
+    if (!one || !other) return 'deleted' as const;
+    if (typeof one === 'string') return one;
+    return typeof other === 'string' ? other : compareScans(one, other);
+  }, [one, other]);
 
-  return { comparison, retry: () => setComparison('loading') };
+  function retry() {
+    retryOne();
+    retryOther();
+  }
+  return { comparison, retry };
 }

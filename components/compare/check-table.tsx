@@ -1,16 +1,16 @@
 import { View } from 'react-native';
 
-import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useStacked } from '@/hooks/use-stacked';
-import { type ComparedCheck, type ComparedReading, mapPair } from '@/lib/compare/compare-scans';
+import { hasMoved, isWorthShowing } from '@/lib/compare/compare-parts';
+import type { ComparedCheck, ComparedMeasure } from '@/lib/compare/compare-scans';
+import { mapPair } from '@/lib/compare/pair';
+import { titleOf } from '@/lib/compare/wording';
 
-import { Arrow } from './change-mark';
+import { OutcomeLine, speakOutcomes } from './outcome-line';
 import { Columns, NOTHING, Row, SIDES, speakPair, Table } from './table';
 
-const OUTCOME_WORDS = { pass: 'Pass', fail: 'Fail' };
-
-function ReadingLine({ reading: { label, texts } }: { reading: ComparedReading }) {
+function MeasureLine({ measure: { label, texts } }: { measure: ComparedMeasure }) {
   const stacked = useStacked();
 
   // At large text one long word is wider than half the screen.
@@ -29,11 +29,8 @@ function ReadingLine({ reading: { label, texts } }: { reading: ComparedReading }
 
   return (
     <Columns
-      title={
-        <Text variant="small" tone="muted">
-          {label}
-        </Text>
-      }
+      title={label}
+      minor
       values={mapPair(texts, (text) => (
         <Text variant="small" tone="muted" centred>
           {text ?? NOTHING}
@@ -43,54 +40,54 @@ function ReadingLine({ reading: { label, texts } }: { reading: ComparedReading }
   );
 }
 
-function speakCheck({ check, outcomes, readings }: ComparedCheck) {
-  const verdicts = mapPair(outcomes, (outcome) =>
-    outcome ? OUTCOME_WORDS[outcome] : 'not tested',
+const speakMeasure = ({ label, texts }: ComparedMeasure) =>
+  speakPair(
+    label,
+    mapPair(texts, (text) => text ?? 'not measured'),
   );
-  const measured = readings.map(({ label, texts }) =>
-    speakPair(
-      label,
-      mapPair(texts, (text) => text ?? 'not measured'),
-    ),
-  );
-  return [speakPair(check.title, verdicts), ...measured].join('. ');
-}
 
-function CheckRow({ compared }: { compared: ComparedCheck }) {
-  const { check, outcomes, trend, readings } = compared;
-  const changed = trend === 'worse' || trend === 'better';
+function CheckRow({ check, sides, parts, measures }: ComparedCheck) {
+  const [before, now] = mapPair(sides, ({ outcome }) => outcome);
+  const differs = before !== null && now !== null && before !== now;
+  const whole = parts.find(({ part }) => !part);
+  const named = whole ? [] : parts.filter(isWorthShowing);
+  const spoken = [
+    speakOutcomes(check.title, sides),
+    ...named.map((part) => speakOutcomes(titleOf(part), part.sides)),
+    ...measures.map(speakMeasure),
+  ];
 
   return (
-    <Row spoken={speakCheck(compared)} highlighted={changed}>
-      <Columns
-        title={<Text variant="smallStrong">{check.title}</Text>}
-        values={mapPair(outcomes, (outcome) => (
-          <Text variant="strong" tone={outcome ?? 'muted'} centred>
-            {outcome ? OUTCOME_WORDS[outcome] : NOTHING}
-          </Text>
-        ))}
-        mark={changed && <Arrow down={trend === 'worse'} />}
-      />
-      {readings.map((reading) => (
-        <ReadingLine key={reading.key} reading={reading} />
+    <Row
+      spoken={spoken.join('. ')}
+      highlighted={differs || parts.some(({ trend }) => hasMoved(trend))}
+    >
+      <OutcomeLine title={check.title} sides={sides} trend={whole?.trend} />
+      {named.map((one) => (
+        <OutcomeLine
+          key={one.part}
+          minor
+          title={titleOf(one)}
+          sides={one.sides}
+          trend={one.trend}
+        />
+      ))}
+      {measures.map((measure) => (
+        <MeasureLine key={measure.key} measure={measure} />
       ))}
     </Row>
   );
 }
 
-export function CheckTable({ checks }: { checks: ComparedCheck[] }) {
-  return (
-    <Section title="Checks">
-      <Table label="Checks">
-        {checks.map((compared) => (
-          <CheckRow key={compared.check.id} compared={compared} />
-        ))}
-      </Table>
-      {checks.some(({ trend }) => trend === 'one_only') && (
-        <Text variant="small" tone="muted">
-          A dash means that the scan didn’t test or measure it.
-        </Text>
-      )}
-    </Section>
-  );
-}
+export const CheckTable = ({ checks }: { checks: ComparedCheck[] }) => (
+  <>
+    <Table title="Every check">
+      {checks.map((compared) => (
+        <CheckRow key={compared.check.id} {...compared} />
+      ))}
+    </Table>
+    <Text variant="small" tone="muted">
+      A dash means that the scan didn’t test or measure it. A triangle marks signs of a fault.
+    </Text>
+  </>
+);

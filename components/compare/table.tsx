@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { fills } from '@/constants/palettes';
 import { space, stroke } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
-import { mapPair, type Pair } from '@/lib/compare/compare-scans';
+import { mapPair, type Pair } from '@/lib/compare/pair';
 
 export const SIDES: Pair<string> = ['Older', 'Newer'];
 export const NOTHING = '—';
@@ -21,13 +22,15 @@ const MARK_WIDTH = 44;
 const MARGINS = 2 * space.page + space.md;
 
 interface ColumnsProps {
-  title?: ReactNode;
+  title?: string;
+  /** For a line under a row’s first. */
+  minor?: boolean;
   values: Pair<ReactNode>;
   mark?: ReactNode;
 }
 
 /** Where four columns will not fit, the two values go under the title, still side by side. */
-export function Columns({ title, values, mark }: ColumnsProps) {
+export function Columns({ title, minor, values, mark }: ColumnsProps) {
   const { width, fontScale } = useWindowDimensions();
   const fits = (TITLE_WIDTH + 2 * VALUE_WIDTH + MARK_WIDTH) * fontScale <= width - MARGINS;
   const cell = fits ? { width: VALUE_WIDTH * fontScale } : styles.fill;
@@ -41,7 +44,13 @@ export function Columns({ title, values, mark }: ColumnsProps) {
   return (
     <View>
       <View style={styles.line}>
-        <View style={styles.fill}>{title}</View>
+        <Text
+          variant={minor ? 'small' : 'smallStrong'}
+          tone={minor ? 'muted' : 'ink'}
+          style={styles.fill}
+        >
+          {title}
+        </Text>
         {fits && cells}
         <View style={[styles.mark, fits && { width: MARK_WIDTH * fontScale }]}>{mark}</View>
       </View>
@@ -76,7 +85,7 @@ export function Row({ spoken, highlighted, children }: RowProps) {
   );
 }
 
-export function Table({ label, children }: { label: string; children: ReactNode }) {
+export function Table({ title, children }: { title: string; children: ReactNode }) {
   const heads = mapPair(SIDES, (side) => (
     <Text variant="label" tone="muted" centred>
       {side}
@@ -84,14 +93,14 @@ export function Table({ label, children }: { label: string; children: ReactNode 
   ));
 
   return (
-    <View>
+    <Section title={title}>
       <View aria-hidden style={styles.heads}>
         <Columns values={heads} />
       </View>
-      <View role="list" aria-label={label}>
+      <View role="list" aria-label={title}>
         {children}
       </View>
-    </View>
+    </Section>
   );
 }
 
@@ -101,7 +110,7 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   mark: { alignItems: 'flex-end' },
-  heads: { ...inset, paddingBottom: space.xs },
+  heads: { ...inset, marginBottom: -space.xs },
   row: { ...inset, gap: space.xs, paddingVertical: space.sm, borderTopWidth: stroke.quiet },
   flag: {
     position: 'absolute',

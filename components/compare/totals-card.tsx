@@ -1,32 +1,42 @@
 import { StyleSheet, type TextStyle, useWindowDimensions, View } from 'react-native';
 
+import { UserText } from '@/components/report/user-text';
 import { Coverage } from '@/components/score/coverage';
 import { GradeBadge } from '@/components/score/grade-badge';
+import { HeadlineBand } from '@/components/score/headline';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
-import { space, stroke } from '@/constants/tokens';
-import { usePalette } from '@/hooks/use-palette';
+import { fills } from '@/constants/palettes';
+import { space } from '@/constants/tokens';
 import { useStacked } from '@/hooks/use-stacked';
 import { useTypeStyle } from '@/hooks/use-type-style';
 import type { Comparison } from '@/lib/compare/compare-scans';
-import { describeOverlap } from '@/lib/compare/wording';
+import { describeArrows, leadOf } from '@/lib/compare/wording';
 import { nameOf, speakSummary } from '@/lib/history/wording';
 import type { ScanSummary } from '@/lib/scan/summary';
 import { formatDateTime } from '@/utils/format';
 
-import { ChangeMark } from './change-mark';
+import { ArrowMark } from './arrow-mark';
 import { NOTHING, SIDES } from './table';
 
 /** The largest score, as a share of the screen's width, that leaves room for an arrow between two. */
 const SCORE_SHARE = 0.15;
 
-interface SideProps {
+const BANDS = {
+  worse: { icon: 'arrow-down-bold-box', fill: fills.red },
+  better: { icon: 'arrow-up-bold-box', fill: fills.green },
+  unsettled: { icon: 'alert', fill: fills.amber },
+  same: { icon: 'equal-box', fill: fills.grey },
+  apart: { icon: 'help-box', fill: fills.grey },
+} as const;
+
+interface TotalProps {
   title: string;
   summary: ScanSummary;
   scoreStyle: TextStyle;
 }
 
-function Side({ title, summary, scoreStyle }: SideProps) {
+function Total({ title, summary, scoreStyle }: TotalProps) {
   const stacked = useStacked();
   return (
     <View
@@ -44,9 +54,9 @@ function Side({ title, summary, scoreStyle }: SideProps) {
       <GradeBadge grade={summary.grade} />
       <View style={styles.words}>
         <Coverage summary={summary} centred narrow />
-        <Text variant="smallStrong" centred style={styles.name}>
+        <UserText variant="smallStrong" centred style={styles.name}>
           {nameOf(summary)}
-        </Text>
+        </UserText>
         <Text variant="small" tone="muted" centred>
           {formatDateTime(summary.startedAt)}
         </Text>
@@ -56,30 +66,27 @@ function Side({ title, summary, scoreStyle }: SideProps) {
 }
 
 export function TotalsCard({ comparison }: { comparison: Comparison }) {
-  const { summaries, change, checks } = comparison;
-  const palette = usePalette();
+  const { summaries, arrow } = comparison;
   const stacked = useStacked();
   const scoreStyle = useTypeStyle('score', useWindowDimensions().width * SCORE_SHARE);
   const levelWithScores = { top: useTypeStyle('label').lineHeight, height: scoreStyle.lineHeight };
-  const overlap = describeOverlap(checks);
+  const { kind, ...lead } = leadOf(comparison);
 
   return (
     <Card lead testID="compare-totals" style={styles.card}>
-      <View style={stacked ? styles.stack : styles.row}>
-        <Side title={SIDES[0]} summary={summaries[0]} scoreStyle={scoreStyle} />
-        {change && (
-          <View style={[styles.change, !stacked && [styles.between, levelWithScores]]}>
-            <ChangeMark change={change} large />
-          </View>
-        )}
-        <Side title={SIDES[1]} summary={summaries[1]} scoreStyle={scoreStyle} />
-      </View>
-      <View style={[styles.overlap, { borderColor: palette.line }]}>
-        <Text variant="strong" centred>
-          {overlap.title}
-        </Text>
+      <HeadlineBand testID="compare-lead" {...BANDS[kind]} {...lead} />
+      <View style={styles.body}>
+        <View style={stacked ? styles.stack : styles.row}>
+          <Total title={SIDES[0]} summary={summaries[0]} scoreStyle={scoreStyle} />
+          {arrow && (
+            <View style={[styles.arrow, !stacked && [styles.between, levelWithScores]]}>
+              <ArrowMark arrow={arrow} large />
+            </View>
+          )}
+          <Total title={SIDES[1]} summary={summaries[1]} scoreStyle={scoreStyle} />
+        </View>
         <Text variant="small" tone="muted" centred>
-          {overlap.detail}
+          {describeArrows(comparison)}
         </Text>
       </View>
     </Card>
@@ -87,14 +94,14 @@ export function TotalsCard({ comparison }: { comparison: Comparison }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm },
+  card: { padding: 0 },
+  body: { gap: space.sm, padding: space.md },
   row: { flexDirection: 'row', gap: space.xl },
   stack: { gap: space.md },
   side: { alignItems: 'center' },
   half: { flex: 1 },
-  words: { alignSelf: 'stretch', marginTop: space.xs },
-  name: { marginTop: space.xs },
-  change: { alignItems: 'center', justifyContent: 'center' },
+  words: { flexGrow: 1, alignSelf: 'stretch', marginTop: space.xs },
+  name: { marginTop: 'auto', paddingTop: space.xs },
+  arrow: { alignItems: 'center', justifyContent: 'center' },
   between: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  overlap: { borderTopWidth: stroke.quiet, paddingTop: space.sm },
 });

@@ -30,38 +30,31 @@ test('acceptance 8: a speaker that passed and then failed is highlighted, and Au
   await openTab(page, 'History');
   await compare(page, 'Second', 'First');
 
-  const checks = rowsOf(page, 'Checks');
-  await expect(checks).toHaveText([
-    /^SpeakerPassFail/,
-    /^BrightnessFailFail/,
-    /^Battery chargePassPass/,
-  ]);
-  await expect(checks.nth(0)).toHaveCSS('background-color', HIGHLIGHT);
-  await expect(checks.nth(1)).not.toHaveCSS('background-color', HIGHLIGHT);
+  await expect(totals(page)).toContainText('1 part got worseSpeaker: passed before, fails now');
+  await expect(rowsOf(page, 'What changed')).toHaveText([/^SpeakerPassFail/]);
+  await expect(rowsOf(page, 'What changed')).toBeInViewport();
+  await expect(rowsOf(page, 'What changed')).toHaveCSS('background-color', HIGHLIGHT);
+  await expect(rowsOf(page, 'Still a problem')).toHaveText([/^BrightnessFailFail/]);
+  await expect(rowsOf(page, 'Still a problem')).not.toHaveCSS('background-color', HIGHLIGHT);
+  await expect(rowsOf(page, 'Every check')).toHaveCount(3);
 
   await expect(arrowIn(totals(page))).toHaveAccessibleName('down 42');
-  await expect(arrowIn(rowOf(page, 'Categories', 'Audio'))).toHaveAccessibleName('down 100');
-  await expect(arrowIn(rowOf(page, 'Categories', 'Battery'))).toHaveAccessibleName('no change');
+  await expect(arrowIn(rowOf(page, 'By category', 'Audio'))).toHaveAccessibleName('down 100');
+  await expect(arrowIn(rowOf(page, 'By category', 'Battery'))).toHaveAccessibleName('no change');
 
   const leftOf = async (label) => (await totals(page).getByText(label).boundingBox()).x;
   expect(await leftOf('First')).toBeLessThan(await leftOf('Second'));
 });
 
-test('shows a dash for a check tested once, and measured values side by side', async ({ page }) => {
+test('shows dashes, measured values side by side, and no figure for unlike scans', async ({
+  page,
+}) => {
   await openHistory(page, 2);
   await compare(page, 'Before the drop', 'After the drop');
 
-  await expect(totals(page)).toContainText('35 checks in common');
-  await expect(rowOf(page, 'Checks', 'NFC')).toHaveText('NFCPass—');
-  await expect(rowOf(page, 'Checks', 'Battery temperature')).toContainText('30.6 °C31.2 °C');
-});
-
-test('a short retest does not read as a collapse', async ({ page }) => {
-  await openHistory(page, 4);
-  await compare(page, 'Earpiece again', 'Partial');
-
-  await expect(totals(page)).toContainText(/1 check in common.*It didn’t change.*like for like/);
-  await expect(arrowIn(totals(page))).toHaveAccessibleName(/because different checks were tested/);
-  await expect(rowOf(page, 'Categories', 'Camera')).toHaveText('Camera100Not tested');
-  await expect(rowsOf(page, 'Checks').first()).toContainText('EarpieceFailFail');
+  await expect(totals(page)).toContainText('Arrows follow the 35 checks in both scans.');
+  await expect(arrowIn(totals(page))).toHaveAccessibleName('worse in what both scans cover');
+  await expect(arrowIn(totals(page))).not.toHaveText(/\d/);
+  await expect(rowOf(page, 'Every check', 'NFC')).toHaveText('NFCPass—');
+  await expect(rowOf(page, 'Every check', 'Battery temperature')).toContainText('30.6 °C31.2 °C');
 });
