@@ -58,6 +58,7 @@ export const complete: AndroidProfile = {
     ...radios(true),
     telephony: { phoneType: 1, simStates: [5, 1], airplaneMode: false },
     volumes: [INTERNAL_STORAGE, SD_CARD],
+    refused: [],
     localModule: { linked: true },
     bluetoothModule: { linked: true },
   },

@@ -39,7 +39,7 @@ export const pro: IosProfile = {
       motion: 'undetermined',
       location: 'undetermined',
     },
-    biometry: { type: 'faceId', error: null },
+    biometry: { type: 'faceId', error: null, prompted: false },
     nfc: { present: true },
     location: { on: true },
     localModule: { linked: true },
@@ -56,6 +56,6 @@ export const se: IosProfile = {
     ...pro.values,
     device: { identifier: 'iPhone14,6', physical: true },
     cameras: [IOS_CAMERAS.main, IOS_CAMERAS.front],
-    biometry: { type: 'touchId', error: null },
+    biometry: { type: 'touchId', error: null, prompted: false },
   },
 };

@@ -44,13 +44,23 @@ export function createSimulator(profile: PhoneProfile, options: Options = {}) {
     return world.getState().permissions[permission] === 'deny' ? 'denied' : 'granted';
   }
 
+  const sessions = simulateSessions(
+    createWorkbench(profile, world, { keyListeners, loudspeaker: options.loudspeaker }),
+  );
+  const refusesFaceId = (method: string) =>
+    profile.platform === 'ios' && method === 'face' && world.getState().troubles.faceIdRefused;
+
   const phone: Phone = {
     identity: { platform: profile.platform, model: profile.model, osVersion: profile.osVersion },
     probes: simulateProbes(profile, world, options),
     read: simulateReadings(profile, world),
-    open: simulateSessions(
-      createWorkbench(profile, world, { keyListeners, loudspeaker: options.loudspeaker }),
-    ),
+    open: {
+      ...sessions,
+      bluetooth: async (...args) =>
+        world.getState().troubles.bluetoothDead ? 'unsupported' : sessions.bluetooth(...args),
+      biometric: async (wanted, listener) =>
+        refusesFaceId(wanted.method) ? 'denied' : sessions.biometric(wanted, listener),
+    },
     request,
     visit: async (destination: Destination) => world.setState({ away: destination }),
     Viewfinder: () => options.Viewfinder && <options.Viewfinder world={world} />,

@@ -1,89 +1,68 @@
+import * as v from '@badrap/valita';
+
 import type { AndroidValues, FactsOf, IosValues } from '@/lib/phone/facts';
 
 /** The facts that the rules may rely on. One that failed, or makes no sense, is left out. */
 export type AndroidEvidence = Partial<AndroidValues>;
 export type IosEvidence = Partial<IosValues>;
 
-type Shape = (value: unknown) => boolean;
-type Shapes<Values> = Record<keyof Values, Shape>;
+type Schemas<Values> = Record<keyof Values, v.Type>;
 
-const truth: Shape = (value) => typeof value === 'boolean';
-const text: Shape = (value) => typeof value === 'string';
-const code: Shape = Number.isInteger;
-const oneOf =
-  (...allowed: unknown[]): Shape =>
-  (value) =>
-    allowed.includes(value);
-const optional =
-  (shape: Shape): Shape =>
-  (value) =>
-    value === null || value === undefined || shape(value);
-const listOf =
-  (shape: Shape, least = 0): Shape =>
-  (value) =>
-    Array.isArray(value) && value.length >= least && value.every(shape);
-const fields =
-  (shapes: Record<string, Shape>): Shape =>
-  (value) =>
-    typeof value === 'object' &&
-    value !== null &&
-    Object.entries(shapes).every(([name, shape]) => shape(Reflect.get(value, name)));
-const nullable =
-  (shape: Shape): Shape =>
-  (value) =>
-    value === null || shape(value);
-
-const linked = fields({ linked: truth });
-const radio = fields({ present: truth, on: truth });
-const access = oneOf('undetermined', 'restricted', 'denied', 'granted');
+const truth = v.boolean();
+const text = v.string();
+const code = v.number().assert(Number.isInteger);
+const figure = v.number().assert(Number.isFinite).nullable();
+const label = text.nullable().optional();
 /** Any number will do: a phantom camera's junk must not spoil the list of real ones. */
-const optic = optional((value) => typeof value === 'number');
+const optic = v.number().nullable().optional();
+const optics = v.array(v.number().nullable());
 
-const ANDROID_SHAPES: Shapes<AndroidValues> = {
-  build: fields({ apiLevel: (level) => code(level) && Number(level) > 0 }),
+const linked = v.object({ linked: truth });
+const radio = v.object({ present: truth, on: truth });
+const access = v.union(...['undetermined', 'restricted', 'denied', 'granted'].map(v.literal));
+
+const ANDROID_SCHEMAS: Schemas<AndroidValues> = {
+  build: v.object({ apiLevel: code.assert((level) => level > 0) }),
   // Every phone declares something, so an empty list is no witness to what it lacks.
-  features: listOf(text, 1),
-  sensors: listOf(fields({ type: code, name: optional(text), vendor: optional(text) })),
-  cameras: fields({
+  features: v.array(text).assert((features) => features.length > 0),
+  sensors: v.array(v.object({ type: code, name: label, vendor: label })),
+  cameras: v.object({
     disabledByPolicy: truth,
-    list: listOf(
-      fields({
+    list: v.array(
+      v.object({
         facing: optic,
-        focalLengthsMm: listOf(optic),
+        focalLengthsMm: optics,
         sensorWidthMm: optic,
         sensorHeightMm: optic,
         pixelWidth: optic,
         pixelHeight: optic,
-        autofocusModes: listOf(optic),
-        hasFlash: optional(truth),
+        autofocusModes: optics,
+        hasFlash: truth.nullable().optional(),
         minZoom: optic,
-        capabilities: listOf(optic),
+        capabilities: optics,
         colourFilter: optic,
       }),
     ),
   }),
-  audioDevices: fields({ outputs: listOf(code), inputs: listOf(code) }),
-  battery: fields({
-    present: nullable(truth),
-    temperatureTenthsC: nullable(Number.isFinite),
-    voltage: nullable(Number.isFinite),
-  }),
-  vibrator: fields({ present: truth }),
-  biometrics: fields({ weak: code, strong: code, screenLock: truth }),
+  audioDevices: v.object({ outputs: v.array(code), inputs: v.array(code) }),
+  battery: v.object({ present: truth.nullable(), temperatureTenthsC: figure, voltage: figure }),
+  vibrator: v.object({ present: truth }),
+  biometrics: v.object({ weak: code, strong: code, screenLock: truth }),
   wifi: radio,
   bluetooth: radio,
   nfc: radio,
   gps: radio,
-  telephony: fields({ phoneType: code, simStates: listOf(code), airplaneMode: truth }),
-  volumes: listOf(fields({ removable: truth, state: text })),
+  telephony: v.object({ phoneType: code, simStates: v.array(code), airplaneMode: truth }),
+  volumes: v.array(v.object({ removable: truth, state: text })),
+  refused: v.array(text),
   localModule: linked,
   bluetoothModule: linked,
 };
 
-const IOS_SHAPES: Shapes<IosValues> = {
-  device: fields({ identifier: text, physical: truth }),
-  cameras: listOf(
-    fields({
+const IOS_SCHEMAS: Schemas<IosValues> = {
+  device: v.object({ identifier: text, physical: truth }),
+  cameras: v.array(
+    v.object({
       type: text,
       position: text,
       hasFlash: truth,
@@ -92,27 +71,31 @@ const IOS_SHAPES: Shapes<IosValues> = {
       autofocus: truth,
     }),
   ),
-  sensors: fields({ accelerometer: truth, gyroscope: truth, compass: truth, barometer: truth }),
-  access: fields({
+  sensors: v.object({ accelerometer: truth, gyroscope: truth, compass: truth, barometer: truth }),
+  access: v.object({
     camera: access,
     microphone: access,
     bluetooth: access,
     motion: access,
     location: access,
   }),
-  biometry: fields({ type: oneOf('none', 'touchId', 'faceId'), error: optional(code) }),
-  nfc: fields({ present: truth }),
-  location: fields({ on: truth }),
+  biometry: v.object({
+    type: v.union(...['none', 'touchId', 'faceId'].map(v.literal)),
+    error: code.nullable().optional(),
+    prompted: truth.optional(),
+  }),
+  nfc: v.object({ present: truth }),
+  location: v.object({ on: truth }),
   localModule: linked,
   bluetoothModule: linked,
 };
 
-function sift<Values>(facts: FactsOf<Values>, shapes: Shapes<Values>) {
-  const names = Object.keys(shapes) as (keyof Values)[];
-  const sound = names.filter((name) => shapes[name](facts[name]));
+function sift<Values>(facts: FactsOf<Values>, schemas: Schemas<Values>) {
+  const names = Object.keys(schemas) as (keyof Values)[];
+  const sound = names.filter((name) => schemas[name].try(facts[name], { mode: 'passthrough' }).ok);
   return Object.fromEntries(sound.map((name) => [name, facts[name]])) as Partial<Values>;
 }
 
 export const siftAndroid = (facts: FactsOf<AndroidValues>) =>
-  sift<AndroidValues>(facts, ANDROID_SHAPES);
-export const siftIos = (facts: FactsOf<IosValues>) => sift<IosValues>(facts, IOS_SHAPES);
+  sift<AndroidValues>(facts, ANDROID_SCHEMAS);
+export const siftIos = (facts: FactsOf<IosValues>) => sift<IosValues>(facts, IOS_SCHEMAS);

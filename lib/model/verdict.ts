@@ -33,6 +33,8 @@ export interface Verdict {
   setup?: SetupStep;
   /** A permission that the user refused. The check stays runnable, so that it ends as a denial. */
   refusal?: SetupStep;
+  /** What to try, where a check can run though its reason tells of a problem. */
+  remedy?: string;
   /** A software proximity sensor, whose readings may never reach an app. */
   virtual?: boolean;
   /** The phone cannot settle whether it has the part, so the user may say that it has none. */

@@ -1,4 +1,6 @@
-/** Raw facts, as the system gives them. Only `lib/availability` draws conclusions from them. */
+import type { Permission } from '@/lib/model/hardware';
+
+/** Raw facts, as the system gives them. Only `lib/availability` turns them into verdicts. */
 
 export interface AndroidSensor {
   /** 1 accelerometer, 2 magnetic field, 4 gyroscope, 5 light, 6 pressure, 8 proximity. */
@@ -64,6 +66,8 @@ export interface AndroidValues {
   /** SIM states by slot: 0 unknown, 1 absent, 2 to 4 locked, 5 ready. Phone type 0 is no modem. */
   telephony: { phoneType: number; simStates: number[]; airplaneMode: boolean };
   volumes: StorageVolume[];
+  /** Turned down when last asked for, and not allowed since. */
+  refused: Permission[];
   localModule: Linked;
   bluetoothModule: Linked;
 }
@@ -87,8 +91,13 @@ export interface IosValues {
   cameras: IosCamera[];
   sensors: Record<'accelerometer' | 'gyroscope' | 'compass' | 'barometer', boolean>;
   access: Record<'camera' | 'microphone' | 'bluetooth' | 'motion' | 'location', IosAccess>;
-  /** Errors: -5 no passcode, -6 refused or faulty, -7 not enrolled, -8 locked out. */
-  biometry: { type: 'none' | 'touchId' | 'faceId'; error: number | null };
+  biometry: {
+    type: 'none' | 'touchId' | 'faceId';
+    /** -5 no passcode, -6 refused or faulty, -7 not enrolled, -8 locked out. */
+    error: number | null;
+    /** Whether this app has ever asked for Face ID. */
+    prompted: boolean;
+  };
   nfc: { present: boolean };
   location: { on: boolean };
   localModule: Linked;

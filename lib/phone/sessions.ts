@@ -66,7 +66,7 @@ export type SessionName = keyof Sessions;
 
 export interface SessionListener<Name extends SessionName> {
   onEvent(event: Sessions[Name]['event']): void;
-  /** A software error after opening. */
+  /** A software error after opening, or a refusal that came too late to be the answer. */
   onError(error: unknown): void;
 }
 

@@ -45,6 +45,15 @@ test('nothing runs in the background, and no file is shared by itself', () => {
   expect(info).not.toHaveProperty('UIFileSharingEnabled');
 });
 
+test('the app starts through a scene, without which iOS 27 stops it at launch', () => {
+  expect(info.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+  const delegate = text('Onceover/AppDelegate.swift');
+  expect(delegate).toContain('ExpoReactNativeFactoryProvider');
+  expect(delegate).not.toContain('startReactNative');
+});
+
 test('no hardware is required to install the app', () => {
   expect(info.UIRequiredDeviceCapabilities).toEqual(['arm64']);
 });

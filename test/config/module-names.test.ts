@@ -28,7 +28,8 @@ const distinct = (list) => [...new Set(list)].sort();
 const captures = (source, pattern) => [...source.matchAll(pattern)].map(([, first]) => first);
 
 /** The field names of each kind of record inside a type. */
-function shapesIn(type) {
+function shapesIn(nullable) {
+  const type = nullable.isUnion() ? nullable.getNonNullableType() : nullable;
   if (checker.isArrayType(type)) return shapesIn(checker.getTypeArguments(type)[0]);
   if (!(type.flags & (TypeFlags.Object | TypeFlags.Intersection))) return [];
   const fields = type.getProperties();
@@ -67,7 +68,9 @@ describe.each([
   });
 
   test('the functions and their parameters', () => {
-    const definitions = source.matchAll(/AsyncFunction\("(\w+)"\) \{(.*?)(?:->| in$|$)/gm);
+    const definitions = source.matchAll(
+      /AsyncFunction\("(\w+)"\)(?: Coroutine)? \{(.*?)(?:->| in$|$)/gm,
+    );
     const written = [...definitions].map(([, name, head]) => {
       const parameters = captures(head, /(\w+): (?!Promise)/g);
       return `${name}(${parameters})`;

@@ -1,5 +1,6 @@
 import { isAvailable, type Verdict } from '@/lib/model/verdict';
 import type { AndroidCamera } from '@/lib/phone/facts';
+import { camerasFacing, FACING, focuses, opensSideLens } from '@/lib/phone/optics';
 
 import {
   CAMERA_PARTS,
@@ -22,13 +23,7 @@ import {
 } from '../reasons';
 import { anyOf, weigh } from '../witnesses';
 import { declares } from './flags';
-import { canFocus, findLenses } from './lenses';
-
-const FACING = { front: 0, back: 1, external: 2 };
-const MAIN_ID = '0';
-const BACKWARD_COMPATIBLE = 0;
-const MONOCHROME = 5;
-const INFRARED = 6;
+import { findLenses } from './lenses';
 
 const BLOCKED = needsSetup({
   name: 'the camera',
@@ -38,21 +33,7 @@ const BLOCKED = needsSetup({
   destination: 'security',
 });
 
-const takesPictures = ({ capabilities, colourFilter }: AndroidCamera) =>
-  (capabilities.length === 0 || capabilities.includes(BACKWARD_COMPATIBLE)) &&
-  colourFilter !== MONOCHROME &&
-  colourFilter !== INFRARED;
-
 const saysItsFacing = ({ facing }: AndroidCamera) => Object.values(FACING).includes(facing ?? NaN);
-
-const focuses = (camera: AndroidCamera) =>
-  camera.autofocusModes.length === 0 ? undefined : canFocus(camera);
-
-/** With the main camera gone, a macro or ultra-wide lens would take its place in the preview. */
-const listsOnlySideLenses = (evidence: AndroidEvidence, rear: AndroidCamera[]) =>
-  rear.length > 0 &&
-  declares(evidence, 'camera.autofocus') &&
-  rear.every((camera) => camera.id !== MAIN_ID && focuses(camera) === false);
 
 /** No flag declares a lens and many makers hide theirs, so an unlisted one is never "not fitted". */
 const NO_OTHER_LENS = notExposed(`If this phone has ${EITHER_LENS}, it doesn’t show it to apps.`);
@@ -107,18 +88,16 @@ function judgeRearParts(evidence: AndroidEvidence, rear: AndroidCamera[]): RearP
 export function judgeCameras(evidence: AndroidEvidence): CameraVerdicts {
   const { cameras } = evidence;
   const all = cameras?.list ?? [];
-  const facing = (side: number) =>
-    all.filter((camera) => camera.facing === side && takesPictures(camera));
   // A camera that won't say which way it faces could be the undeclared one.
   const undeclared = all.every(saysItsFacing) ? false : undefined;
   const judgeSide = (part: PartName, side: number, feature: string) =>
     weigh(part, {
       expected: anyOf(declares(evidence, feature), undeclared),
-      listed: cameras && facing(side).length > 0,
+      listed: cameras && camerasFacing(side, all).length > 0,
     });
 
-  const rear = facing(FACING.back);
-  const rearCamera = listsOnlySideLenses(evidence, rear)
+  const rear = camerasFacing(FACING.back, all);
+  const rearCamera = opensSideLens(rear, { shouldFocus: declares(evidence, 'camera.autofocus') })
     ? notReported('a main rear camera')
     : judgeSide(CAMERA_PARTS.rearCamera, FACING.back, 'camera');
   const verdicts = {

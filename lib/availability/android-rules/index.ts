@@ -12,6 +12,7 @@ import {
   worthTrying,
 } from '../reasons';
 import { anyOf, weigh } from '../witnesses';
+import { judgeRefusals } from './access';
 import { judgeBiometrics } from './biometrics';
 import { judgeCameras } from './cameras';
 import { declares, makesCalls } from './flags';
@@ -83,7 +84,9 @@ function judgeSdCard({ volumes }: AndroidEvidence): Verdict {
       ifStuck: 'If it won’t mount, choose Fail.',
     });
   }
-  return states.includes('unmountable') ? readyWith('A card is in, but it won’t open.') : READY;
+  return states.includes('unmountable')
+    ? { ...readyWith('A card is in, but it won’t open.'), remedy: 'Try another card.' }
+    : READY;
 }
 
 function judgeThermalState({ build }: AndroidEvidence): Verdict {
@@ -93,7 +96,7 @@ function judgeThermalState({ build }: AndroidEvidence): Verdict {
 }
 
 export function judgeAndroid(evidence: AndroidEvidence): CapabilityVerdicts {
-  return {
+  const verdicts = {
     ...judgeAudio(evidence),
     ...judgeCameras(evidence),
     ...judgeBattery(evidence),
@@ -116,4 +119,5 @@ export function judgeAndroid(evidence: AndroidEvidence): CapabilityVerdicts {
     sdCard: judgeSdCard(evidence),
     thermalState: judgeThermalState(evidence),
   };
+  return { ...verdicts, ...judgeRefusals(evidence, verdicts) };
 }

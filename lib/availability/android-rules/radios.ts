@@ -62,8 +62,11 @@ function judgeMobile(evidence: AndroidEvidence): Verdict {
 
 const isOff = (radio?: Radio) => radio !== undefined && radio.present && !radio.on;
 
-function judgeDiscovery({ build, gps }: AndroidEvidence): Verdict {
-  if (!build || build.apiLevel >= SCANS_WITHOUT_LOCATION || !isOff(gps)) return READY;
+export const scansByLocation = ({ build }: AndroidEvidence) =>
+  build !== undefined && build.apiLevel < SCANS_WITHOUT_LOCATION;
+
+function judgeDiscovery(evidence: AndroidEvidence): Verdict {
+  if (!scansByLocation(evidence) || !isOff(evidence.gps)) return READY;
   return locationOff({
     ifStuck: 'This version of Android finds Bluetooth devices only with location on.',
   });

@@ -2,7 +2,8 @@ import type { Permission } from '@/lib/model/hardware';
 import { isAvailable, type Verdict } from '@/lib/model/verdict';
 
 import type { IosEvidence } from '../evidence';
-import { needsSetup, readyWith } from '../reasons';
+import { needsSetup } from '../reasons';
+import { withRefusal } from '../refusal';
 
 /** As the phone's Settings name them. */
 const NAMES: Record<Permission, string> = {
@@ -22,18 +23,12 @@ const FITNESS_TRACKING =
 export const isWithheld = ({ access }: IosEvidence, permission: Permission) =>
   access?.[permission] === 'denied' || access?.[permission] === 'restricted';
 
-/**
- * The app's own settings page cannot lift a restriction, so that step links nowhere. A refusal
- * stays runnable, so that its run ends as "permission denied".
- */
+/** The app's own settings page cannot lift a restriction, so that step links nowhere. */
 export function behindAccess({ access }: IosEvidence, permission: Permission, verdict: Verdict) {
   const name = NAMES[permission];
   if (access?.[permission] === 'restricted' && isAvailable(verdict)) {
     const remedy = permission === 'motion' ? FITNESS_TRACKING : SCREEN_TIME;
     return needsSetup({ name: `${name} access`, title: `${name} access is restricted`, remedy });
   }
-  if (access?.[permission] === 'denied' && verdict.kind === 'ready') {
-    return readyWith(`Allow ${name} access in Settings first.`);
-  }
-  return verdict;
+  return access?.[permission] === 'denied' ? withRefusal(name, verdict) : verdict;
 }

@@ -11,8 +11,8 @@ import {
   notFitted,
   notReported,
   READY,
-  readyWith,
 } from '../reasons';
+import { withRefusal } from '../refusal';
 import type { Expectation } from './expectation';
 
 type Method = IphoneModel['biometric'];
@@ -27,7 +27,7 @@ function methodOf({ type, error }: Biometry, { model }: Expectation): Method | u
   return doubtful ? model?.biometric : type;
 }
 
-function judgeOwn(method: Method, { type, error }: Biometry, sure: boolean): Verdict {
+function judgeOwn(method: Method, { type, error, prompted }: Biometry, sure: boolean): Verdict {
   const name = NAMES[method];
   switch (error) {
     case ERROR.noPasscode:
@@ -46,10 +46,8 @@ function judgeOwn(method: Method, { type, error }: Biometry, sure: boolean): Ver
         remedy: 'Lock the phone and open it with the passcode.',
       });
     case ERROR.refusedOrFaulty:
-      // Touch ID asks for no permission, so it cannot have been refused.
-      return method === 'faceId'
-        ? readyWith('Face ID isn’t allowed for this app, or isn’t working.')
-        : notReported(name, sure);
+      // Only what was asked for can have been refused, and Touch ID never asks.
+      return method === 'faceId' && prompted ? withRefusal(name, READY) : notReported(name, sure);
     default:
       if (type === 'none') return notReported(name, sure);
       return error ? couldNotTell(name) : READY;

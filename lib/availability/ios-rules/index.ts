@@ -2,7 +2,15 @@ import type { CapabilityVerdicts } from '@/lib/model/verdict';
 import type { IosValues } from '@/lib/phone/facts';
 
 import type { IosEvidence } from '../evidence';
-import { couldNotTell, locationOff, notExposed, notFitted, type PartName, READY } from '../reasons';
+import {
+  couldNotTell,
+  locationOff,
+  notExposed,
+  notFitted,
+  type PartName,
+  READY,
+  readyWith,
+} from '../reasons';
 import { SENSOR_PARTS } from '../sensor-parts';
 import { weigh } from '../witnesses';
 import { behindAccess, isWithheld } from './access';
@@ -14,13 +22,18 @@ const LOCATION_OFF = locationOff({
   remedy: 'Switch on Location Services in Settings, under Privacy & Security.',
 });
 
+/** iOS hides these switches, or prompts before it shows them, so the row says what to see to. */
+const needing = (what: string) => readyWith(`Needs ${what}.`);
+const NEEDS_BLUETOOTH = needing('Bluetooth switched on');
+
 const hidden = (reading: string) => notExposed(`iOS doesn’t let apps read the ${reading}.`);
 
 export function judgeIos(evidence: IosEvidence): CapabilityVerdicts {
   const { sensors, nfc, location } = evidence;
   const expectation = expectationOf(evidence);
   /** For a part that iOS lists nowhere until it is used. */
-  const onEveryIphone = (part: PartName) => (expectation.expected ? READY : couldNotTell(part));
+  const onEveryIphone = (part: PartName, ready = READY) =>
+    expectation.expected ? ready : couldNotTell(part);
   const judgeSensor = (sensor: keyof IosValues['sensors']) =>
     weigh(SENSOR_PARTS[sensor], { ...expectation, listed: sensors?.[sensor] });
   const barometer =
@@ -35,7 +48,7 @@ export function judgeIos(evidence: IosEvidence): CapabilityVerdicts {
     earpiece: onEveryIphone('an earpiece'),
     microphone: behindAccess(evidence, 'microphone', READY),
     wiredAudio: READY,
-    bluetoothAudio: READY,
+    bluetoothAudio: NEEDS_BLUETOOTH,
 
     ...judgeCameras(evidence, expectation),
 
@@ -46,11 +59,10 @@ export function judgeIos(evidence: IosEvidence): CapabilityVerdicts {
     wirelessCharging: onEveryIphone('wireless charging'),
     memory: READY,
 
-    wifi: READY,
-    mobileNetwork: onEveryIphone('a mobile radio'),
-    hotspot: onEveryIphone('a hotspot'),
-    // Reading the Bluetooth switch would prompt, so the check itself finds out.
-    bluetooth: behindAccess(evidence, 'bluetooth', onEveryIphone('Bluetooth')),
+    wifi: needing('Wi-Fi switched on and joined'),
+    mobileNetwork: onEveryIphone('a mobile radio', needing('a SIM, with flight mode off')),
+    hotspot: onEveryIphone('a hotspot', needing('a SIM whose plan allows a hotspot')),
+    bluetooth: behindAccess(evidence, 'bluetooth', onEveryIphone('Bluetooth', NEEDS_BLUETOOTH)),
     gps:
       location?.on === false
         ? LOCATION_OFF

@@ -1,6 +1,8 @@
+import pTimeout from 'p-timeout';
 import { NativeModules } from 'react-native';
 import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
 
+import type { Refusal } from '../phone';
 import { probeLinked } from './linked';
 import { session } from './session';
 
@@ -9,7 +11,23 @@ export const bluetoothLinked = Boolean(NativeModules.BlePlx);
 /** Creates no manager, which on iOS would prompt. */
 export const probeBluetoothModule = probeLinked(bluetoothLinked);
 
-export const isSettled = (state: State) => state !== State.Unknown && state !== State.Resetting;
+/** On iOS a new manager's state is unknown for a moment, even with a dead radio. */
+const SETTLING = { milliseconds: 3_000, fallback: () => State.Unknown };
+
+const REFUSALS: Partial<Record<State, Refusal>> = {
+  [State.Unsupported]: 'unsupported',
+  [State.Unauthorized]: 'denied',
+};
+
+const isSettled = (state: State) => state !== State.Unknown && state !== State.Resetting;
+
+/** Listens until the manager is destroyed. */
+export const settledState = (manager: BleManager) =>
+  new Promise<State>((resolve, reject) => {
+    const settle = (state: State) => isSettled(state) && resolve(state);
+    manager.onStateChange(settle);
+    manager.state().then(settle, reject);
+  });
 
 export const openBluetooth = session<'bluetooth'>(async (scope) => {
   if (!bluetoothLinked) return 'unsupported';
@@ -19,13 +37,12 @@ export const openBluetooth = session<'bluetooth'>(async (scope) => {
   // Destroying the manager also ends its scan.
   onRelease(() => manager.destroy());
 
-  const first = await manager.state();
-  if (first === State.Unsupported) return 'unsupported';
-  if (first === State.Unauthorized) return 'denied';
+  const refusal = REFUSALS[await pTimeout(settledState(manager), SETTLING)];
+  if (refusal) return refusal;
 
   let wasOn: boolean | undefined;
   async function follow(state: State) {
-    if (state === State.Unauthorized) throw new Error('Bluetooth access was refused.');
+    if (REFUSALS[state]) return fail(REFUSALS[state]);
     const on = state === State.PoweredOn;
     if (!isSettled(state) || on === wasOn) return;
     const wasScanning = wasOn;

@@ -71,6 +71,8 @@ export const cameraSession = (find: FindCamera) =>
       facing: options.lens === 'front' ? 'front' : 'back',
       selectedLens: camera.name,
       flash: camera.hasFlash && !options.torch ? 'on' : 'off',
+      // The sensor's whole frame. Android would crop to fill the view; iOS gives 4:3 unasked.
+      ratio: '4:3',
       // The screen's own blink could be taken for the flash.
       animateShutter: false,
       onCameraReady: () => confirm().catch(giveUp),
@@ -78,6 +80,9 @@ export const cameraSession = (find: FindCamera) =>
     };
 
     onRelease(() => useShown.setState((now) => (now.shown?.id === id ? { shown: null } : now)));
+    // Android puts off an unmount while the app is paused, which would leave camera and torch on.
+    // This fails only if the native view is not there, and then it holds nothing.
+    onRelease(() => view.current?.pausePreview().catch(() => {}));
     useShown.setState({ shown: { id, props } });
 
     return {

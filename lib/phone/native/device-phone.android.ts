@@ -5,10 +5,12 @@ import { openSound, readAudio } from './android/audio';
 import { findCamera } from './android/cameras';
 import { openBiometric, openButtons, openVibration } from './android/controls';
 import { identity } from './android/identity';
+import { readNetwork } from './android/network';
 import { request } from './android/permissions';
 import { probes } from './android/probes';
+import { openProximity } from './android/proximity';
 import { openLocation, openNfc } from './android/radios';
-import { readBattery, readNetwork, readThermal, readVolumes } from './android/readings';
+import { readBattery, readThermal, readVolumes } from './android/readings';
 import { openBrightness, openFullScreen } from './android/screen';
 import { visit } from './android/visit';
 import { cameraSession, Viewfinder } from './camera';
@@ -32,6 +34,7 @@ export const devicePhone: Phone = {
     compass: sensorSession(Magnetometer, toVector),
     // It reports only on a change, and the library drops what comes within the interval.
     light: sensorSession(LightSensor, ({ illuminance }) => ({ lux: illuminance }), 0),
+    proximity: openProximity,
     sound: openSound,
     camera: cameraSession(findCamera),
     location: openLocation,

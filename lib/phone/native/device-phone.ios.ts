@@ -15,7 +15,7 @@ import { probes } from './ios/probes';
 import { openLocation, openNfc, readNetwork } from './ios/radios';
 import { readCharge, thermalReader } from './readings';
 import { hideStatusBar } from './screen';
-import { SAMPLE_MS, sensorSession, toVector } from './sensors';
+import { SAMPLE_MS, sensorSession, toVector, watchProximity } from './sensors';
 import { session } from './session';
 import { shared } from './shared';
 
@@ -43,6 +43,7 @@ export const devicePhone: Phone = {
     // This one sensor takes its interval in seconds.
     compass: sensorSession(MagnetometerUncalibrated, toVector, SAMPLE_MS / 1000),
     light: async () => 'unsupported',
+    proximity: session<'proximity'>(watchProximity),
     sound: openSound,
     camera: cameraSession(findCamera),
     location: openLocation,

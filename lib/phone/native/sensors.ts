@@ -4,7 +4,7 @@ import type { Vector } from '@/lib/model/hardware';
 import { sharedHardware } from '@/modules/hardware';
 
 import type { SessionName, Sessions } from '../sessions';
-import { session } from './session';
+import { type Scope, session } from './session';
 
 export const SAMPLE_MS = 50;
 
@@ -28,11 +28,11 @@ export const openBarometer = sensorSession<'barometer', { pressure: number }>(
   ({ pressure }) => ({ hPa: pressure }),
 );
 
-export const openProximity = session<'proximity'>(async ({ emit, keep, onRelease }) => {
+export async function watchProximity({ emit, keep, onRelease }: Scope<'proximity'>) {
   const hardware = sharedHardware;
   if (!hardware) return 'unsupported';
 
   keep(hardware.addListener('onProximity', ({ distance }) => emit({ distance })));
   onRelease(() => hardware.stopProximity());
   if (!(await hardware.startProximity())) return 'unsupported';
-});
+}

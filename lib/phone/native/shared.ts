@@ -2,7 +2,7 @@ import { openBluetooth } from './bluetooth';
 import { openMicrophone } from './microphone';
 import { readMemory, readStorage, writeTestFile } from './readings';
 import { openAwake } from './screen';
-import { openBarometer, openGyroscope, openProximity } from './sensors';
+import { openBarometer, openGyroscope } from './sensors';
 
 /** The part of a phone that is the same on both platforms. */
 export const shared = {
@@ -10,7 +10,6 @@ export const shared = {
   open: {
     gyroscope: openGyroscope,
     barometer: openBarometer,
-    proximity: openProximity,
     microphone: openMicrophone,
     bluetooth: openBluetooth,
     awake: openAwake,

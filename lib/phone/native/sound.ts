@@ -20,29 +20,24 @@ export const bytesOf = ({ samples }: Clip) =>
 
 /** Reports the route that the system reads back, and never the one that was asked for. */
 export function followSound(
-  { options, emit, fail, isHeld, onRelease }: Scope<'sound'>,
+  { options, emit, fail, isHeld }: Scope<'sound'>,
+  sleep: (ms: number) => Promise<void>,
   progress: (elapsedMs: number) => Promise<Progress>,
 ) {
-  const startedAt = Date.now();
+  const startedAt = performance.now();
   let reported: AudioRoute | null = null;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  async function look() {
-    const elapsedMs = Date.now() - startedAt;
-    const now = await progress(elapsedMs);
-    const route = now.route ?? reported;
-    if (now.finished) return emit({ route: route ?? 'other', finished: true });
+  async function follow() {
+    for (await sleep(POLL_MS); isHeld(); await sleep(POLL_MS)) {
+      const elapsedMs = performance.now() - startedAt;
+      const now = await progress(elapsedMs);
+      const route = now.route ?? reported;
+      if (now.finished) return emit({ route: route ?? 'other', finished: true });
 
-    if (route && route !== reported) emit({ route, finished: false });
-    reported = route;
-    if (elapsedMs > durationMs(options.clip) + OVERRUN_MS) throw new Error('The sound stalled.');
-    if (isHeld()) lookSoon();
+      if (route && route !== reported) emit({ route, finished: false });
+      reported = route;
+      if (elapsedMs > durationMs(options.clip) + OVERRUN_MS) throw new Error('The sound stalled.');
+    }
   }
-
-  function lookSoon() {
-    timer = setTimeout(() => look().catch(fail), POLL_MS);
-  }
-
-  onRelease(() => clearTimeout(timer));
-  lookSoon();
+  follow().catch(fail);
 }

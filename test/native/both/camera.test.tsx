@@ -43,8 +43,22 @@ test('the late release of one session leaves the next one showing', async () => 
   const first = await show('main');
   const second = await show('front');
   await first.release();
-  expect(second.events).toEqual(['ready']);
+  expect([second.events, device.camera.paused]).toEqual([['ready'], false]);
   expect(stillHeld()).toEqual(['camera']);
+});
+
+test('the preview asks for the whole 4:3 frame', async () => {
+  await show('main');
+  // On iOS, naming a picture size would swap the 4:3 photo preset for a cropped one.
+  const { ratio, pictureSize } = device.camera.props;
+  expect([ratio, pictureSize]).toEqual(['4:3', undefined]);
+});
+
+test('the preview is paused before the unmount, which a paused Android app puts off', async () => {
+  const { release } = await show('main', true);
+  expect(device.camera.paused).toBe(false);
+  await release();
+  expect(device.camera.paused).toBe(true);
 });
 
 test('the torch is lit once the camera runs', async () => {

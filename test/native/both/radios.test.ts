@@ -18,7 +18,10 @@ describe('Bluetooth', () => {
 
   test('waits out an unknown state, and scans only while the radio is on', async () => {
     device.bluetoothState = 'Unknown';
-    const { events, errors } = await open('bluetooth');
+    const [{ events, errors }] = await Promise.all([
+      open('bluetooth'),
+      jest.advanceTimersByTimeAsync(5000),
+    ]);
     expect(events).toEqual([]);
 
     for (const state of ['PoweredOn', 'PoweredOff', 'PoweredOn']) {
@@ -60,8 +63,8 @@ describe('location', () => {
     await devicePhone.request('location');
     const { events } = await open('location');
     sendFix({ accuracyM: 4, ageMs: 90_000 });
-    const source = onAndroid ? 'satellites' : 'hidden';
-    expect(events).toEqual([{ type: 'fix', accuracyM: 4, ageMs: 90_000, source }]);
+    const origin = onAndroid ? { source: 'satellites' } : { source: 'hidden', hasSpeed: true };
+    expect(events).toEqual([{ type: 'fix', accuracyM: 4, ageMs: 90_000, ...origin }]);
   });
 
   test('that is only approximate is reported, and starts nothing', async () => {

@@ -21,10 +21,19 @@ test('the same tilt reads the same on both platforms', async () => {
   expect(events).toEqual([{ x: 0.1, y: 0.2, z: 0.9 }]);
 });
 
-test('the compass is asked for 20 samples a second, in the unit that each side takes', async () => {
-  const setInterval = spyOn(sensors.compass.module, 'setUpdateInterval');
-  await open('compass');
-  expect(setInterval).toHaveBeenCalledWith(onAndroid ? 50 : 0.05);
+test('the three motion sensors run at once at 20 Hz, and each stops alone', async () => {
+  const names = ['accelerometer', 'gyroscope', 'compass'];
+  const intervals = names.map((name) => spyOn(sensors[name].module, 'setUpdateInterval'));
+  const sessions = [];
+  for (const name of names) sessions.push(await open(name));
+  const sample = () => names.forEach((name) => sensors[name].send({ x: 1, y: 2, z: 3 }));
+  sample();
+  await sessions[1].release();
+  sample();
+
+  expect(sessions.map(({ events }) => events.length)).toEqual([2, 1, 2]);
+  // The iPhone's compass takes seconds.
+  expect(intervals.map(({ mock }) => mock.lastCall[0])).toEqual([50, 50, onAndroid ? 50 : 0.05]);
 });
 
 test('a sensor that the phone does not list is unsupported', async () => {

@@ -1,15 +1,17 @@
 import { render } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { Vibration } from 'react-native';
 
 import { IOS_CAMERAS } from '@/dev/phones/iphones';
 import { devicePhone } from '@/lib/phone/native/device-phone';
+import { marker } from '@/lib/phone/native/marker';
 
 import { moveApp } from '../support/app-state';
 import { device, stillHeld } from '../support/device';
 import { sendFix } from '../support/expo-modules';
 import { localModule, moveVolume, pressVolume } from '../support/local-module';
 import { closeNfcSheet, switchBluetooth, tapTag } from '../support/radio-modules';
-import { ONE_SECOND, open, pass } from '../support/sessions';
+import { ONE_SECOND, open, pass, runOnAdapters, spyOn } from '../support/sessions';
 
 test('a charging iPhone names no plug, temperature or voltage', async () => {
   device.charge.state = 2;
@@ -93,6 +95,30 @@ describe('radios', () => {
     sendFix({ accuracyM: -1 });
     expect(events).toEqual([]);
   });
+
+  test.each([
+    [-1, false],
+    [null, false],
+    [0, true],
+  ])('a fix with speed %s has a speed: %s', async (speed, hasSpeed) => {
+    device.granted.add('location');
+    const { events } = await open('location');
+    sendFix({ speed });
+    expect(events).toMatchObject([{ source: 'hidden', hasSpeed }]);
+  });
+
+  test.each([500, 20_000])(
+    'Bluetooth that turns unsupported after %d ms is a flaw, not a switch',
+    async (ms) => {
+      device.granted.add('bluetooth');
+      device.bluetoothState = 'Unknown';
+      const app = await runOnAdapters('connectivity.bluetooth');
+      await pass(ms);
+      switchBluetooth('Unsupported');
+      await pass();
+      expect([app.step().name, app.flaws().length]).toEqual(['missing', 1]);
+    },
+  );
 
   test('the Bluetooth request waits for the user’s answer', async () => {
     device.bluetoothState = 'Unknown';
@@ -187,11 +213,46 @@ describe('biometrics', () => {
     expect((await open('biometric', { method: 'fingerprint' })).hold).toBe('unsupported');
   });
 
-  test('refused Face ID is a denial, even when iOS then calls it Touch ID', async () => {
-    device.facts.biometry = { type: 'touchId', error: -6 };
+  async function runFaceId() {
+    const app = await runOnAdapters('controls.face');
+    if (app.step().name === 'idle') await app.start();
+    await pass(5000);
+    return app;
+  }
+
+  test('Face ID that is unavailable before any prompt is a flaw, each time', async () => {
+    device.facts.biometry.error = -6;
+    // Even an attempt to prompt is no prompt.
+    await open('biometric', { method: 'face' });
+    const app = await runFaceId();
+    expect([app.step().name, ...app.flaws()]).toEqual(['missing', 'not_reported']);
+    expect(app.choices()).toMatchObject({ pass: false, fail: true, prefilled: null });
+  });
+
+  test('refused Face ID is a denial, also after a relaunch and posing as Touch ID', async () => {
+    const denial = { skipReason: 'permission_denied', flaws: [] };
+    device.refuses.add('faceId');
+    expect((await runFaceId()).record('controls.face')).toMatchObject(denial);
+    // What a new process would find.
+    expect(marker('face-id-prompted').isSet()).toBe(true);
+
+    device.facts.biometry.type = 'touchId';
+    expect((await runFaceId()).record('controls.face')).toMatchObject(denial);
+  });
+
+  test('a prompt that fails while Face ID is still allowed is no denial', async () => {
     device.unlock = 'not_available';
-    const { events } = await open('biometric', { method: 'face' });
+    const { events, errors } = await open('biometric', { method: 'face' });
     await pass();
-    expect(events).toEqual(['denied']);
+    expect([events.length, errors.length]).toEqual([0, 1]);
+  });
+
+  test('a marker that a full disk refuses still holds', () => {
+    spyOn(File.prototype, 'create').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+    const asked = marker('asked');
+    asked.set(true);
+    expect(asked.isSet()).toBe(true);
   });
 });

@@ -30,6 +30,8 @@ export class NativeCamera extends Component<any> {
     device.held.delete('camera');
   }
 
+  pausePreview = async () => void (device.camera.paused = true);
+
   getAvailableLenses = async () => this.lenses().map(({ name }) => name);
 
   takePicture = async ({ pictureRef, skipProcessing }) => {

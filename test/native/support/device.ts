@@ -16,6 +16,9 @@ export function resetDevice(name = onAndroid ? 'android-complete' : 'iphone-pro'
     refuses: new Set(),
     prompts: [],
     charge: { level: 0.8, state: 1, plugged: 0 },
+    wear: { health: 2, cycles: null },
+    /** Taken now, so that it runs on when a test stops the app's own timers. */
+    setNativeTimer: setTimeout.bind(globalThis),
     freeBytes: 64e9,
     thermalStatus: 0,
     brightness: 0.4,
@@ -28,7 +31,7 @@ export function resetDevice(name = onAndroid ? 'android-complete' : 'iphone-pro'
     bluetoothState: 'PoweredOn',
     /** What the user offers the prompt: "biometric", "passcode", or an error of the library's. */
     unlock: 'biometric',
-    camera: { props: null, showing: null, mountError: null, captures: [] },
+    camera: { props: null, showing: null, mountError: null, paused: false, captures: [] },
   });
 }
 

@@ -67,12 +67,18 @@ const location = expoModule(
   ['Expo.locationChanged', 'Expo.locationError'],
 );
 
-export function sendFix({ accuracyM = 5, ageMs = 0, provider = 'gps', mock = false } = {}) {
+export function sendFix({
+  accuracyM = 5,
+  ageMs = 0,
+  provider = 'gps',
+  mock = false,
+  speed = 0,
+} = {}) {
   if (onAndroid) return localModule.emit('onFix', { provider, accuracyM, ageMs, mock });
   location.emit('Expo.locationChanged', {
     watchId: device.watchId,
     location: {
-      coords: { latitude: 51.5, longitude: -0.1, accuracy: accuracyM },
+      coords: { latitude: 51.5, longitude: -0.1, accuracy: accuracyM, speed },
       timestamp: Date.now() - ageMs,
     },
   });
@@ -150,6 +156,8 @@ export const expoModules = {
     supportedAuthenticationTypesAsync: async () =>
       ({ none: [], touchId: [1], faceId: [2] })[device.facts.biometry.type],
     async authenticateAsync({ disableDeviceFallback }) {
+      if (device.refuses.has('faceId')) device.facts.biometry.error = -6;
+      if (device.facts.biometry?.error === -6) return { success: false, error: 'not_available' };
       const passcode = disableDeviceFallback ? 'user_cancel' : null;
       const errors = { biometric: null, passcode };
       const error = device.unlock in errors ? errors[device.unlock] : device.unlock;

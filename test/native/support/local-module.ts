@@ -29,17 +29,22 @@ const android = {
     const connected = [...outputs, ...(device.output ? [device.output] : [])];
     return { outputs: connected, inputs, volume: device.volume * 16, maxVolume: 16 };
   },
-  battery: async () => ({ ...device.facts.battery, plugged: device.charge.plugged }),
+  battery: async () => ({
+    ...device.facts.battery,
+    ...device.wear,
+    plugged: device.charge.plugged,
+  }),
   biometrics: async () => device.facts.biometrics,
   volumes: async () => device.facts.volumes,
   wifi: async () => device.facts.wifi,
   bluetooth: async () => device.facts.bluetooth,
   gps: async () => device.facts.gps,
-  telephony: async () => ({
-    ...device.facts.telephony,
-    operatorCode: device.registered ? '23410' : '00000',
+  telephony: async () => device.facts.telephony,
+  serviceState: async () => ({
+    state: device.registered ? 0 : 1,
+    registrations: [{ cellular: true, registered: device.registered, emergency: false }],
   }),
-  networks: async () => [device.networks],
+  networks: async () => [{ internet: true, ...device.networks }],
   hasVibrator: async () => device.facts.vibrator.present,
   startVibration: hold('vibration'),
   stopVibration: letGo('vibration'),
@@ -51,6 +56,7 @@ const android = {
   }),
   startGps: async () => device.facts.gps.present && Boolean(device.held.add('location')),
   stopGps: letGo('location'),
+  sleep: (ms) => new Promise((resolve) => device.setNativeTimer(resolve, ms)),
   holdEdgeGestures: (held) => (held ? hold : letGo)('edge gestures')(),
 };
 

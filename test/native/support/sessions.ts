@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { devicePhone } from '@/lib/phone/native/device-phone';
+import { runChecks } from '@/test/fakes/running-app';
 
 import { stillHeld } from './device';
 
@@ -27,6 +28,13 @@ export async function open(name, options = null) {
   });
   holds.push(hold);
   return { hold, events, errors, release: () => act(async () => hold.release()) };
+}
+
+/** One check through the real detection, runner and adapters, with no screens. */
+export async function runOnAdapters(checkId) {
+  const app = await runChecks([checkId], { adapt: (phone) => Object.assign(phone, devicePhone) });
+  holds.push({ release: () => app.checkId() && app.answer('skipped') });
+  return app;
 }
 
 export const ONE_SECOND = { samples: new Int16Array(16_000), sampleRate: 8000, channels: 2 };

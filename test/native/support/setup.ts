@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import { NativeModules, Platform } from 'react-native';
 
 import { moveApp } from './app-state';
@@ -21,7 +22,12 @@ core.requireNativeModule = (name) => {
 core.requireNativeViewManager = (name) =>
   name === 'ExpoCamera' ? NativeCamera : requireNativeViewManager(name);
 
-const shortName = (permission) => permission.replace('android.permission.', '');
+const SHARED_NAMES = { CAMERA: 'camera', RECORD_AUDIO: 'microphone' };
+
+function shortName(permission) {
+  const name = permission.replace('android.permission.', '');
+  return SHARED_NAMES[name] ?? name;
+}
 
 Object.assign(NativeModules, {
   BlePlx,
@@ -41,5 +47,6 @@ if (onAndroid)
 beforeEach(() => {
   jest.useFakeTimers();
   resetDevice();
+  for (const file of Paths.document.list()) file.delete();
   moveApp('active');
 });

@@ -1,5 +1,4 @@
 import { CAMERAS } from '@/dev/phones/android-parts';
-import { explain } from '@/lib/availability/describe';
 
 import { android, flagsWithout, idsOfKind } from './support';
 
@@ -47,6 +46,7 @@ describe('a declared rear camera that is not listed', () => {
     const blocked = {
       kind: 'not_reported',
       reason: 'This needs the rear camera, but the phone doesn’t report it. That can mean a fault.',
+      cause: 'camera.rear',
     };
     expect(listing([front])['camera.lenses'].parts).toEqual({
       ultraWide: blocked,
@@ -58,11 +58,34 @@ describe('a declared rear camera that is not listed', () => {
     ['a depth sensor', depth],
     ['a macro lens', macro],
     ['a fixed-focus ultra-wide', ultraWide],
+    ['an ultra-wide that focuses', { ...ultraWide, autofocusModes: main.autofocusModes }],
+    ['the same, renumbered', { ...ultraWide, id: '0', autofocusModes: main.autofocusModes }],
+    ['a renumbered fixed-focus ultra-wide', { ...ultraWide, id: '0' }],
+    ['a renumbered macro lens', { ...macro, id: '0' }],
+    ['a renumbered telephoto', { ...telephoto, id: '0' }],
+    ['a 2x lens', { ...telephoto, focalLengthsMm: [6] }],
     ['a camera that takes no pictures', { ...main, capabilities: [8] }],
     ['a camera that says nothing of itself', PHANTOM],
   ])('is not made up for by %s', (_, other) => {
     expect(listing([front, other])['camera.rear'].kind).toBe('not_reported');
   });
+});
+
+test.each([
+  ['of 22 mm', [{ ...main, focalLengthsMm: [5.1] }]],
+  ['of 37 mm, under any id', [{ ...main, id: '2', focalLengthsMm: [8.55] }]],
+  ['with no figures', [{ ...PHANTOM, facing: 1 }]],
+  ['that halves its sensor’s size', [{ ...main, sensorWidthMm: 4, sensorHeightMm: 3 }]],
+  ['that lists each lens’s focal length', [{ ...main, focalLengthsMm: [2.2, 5.6, 18] }]],
+  [
+    'inside a logical camera with the ultra-wide’s figures',
+    [
+      { ...ultraWide, id: '0' },
+      { ...main, id: '2', parentId: '0' },
+    ],
+  ],
+])('a main lens %s stays ready', (_, rear) => {
+  expect(listing([front, ...rear])['camera.rear'].kind).toBe('ready');
 });
 
 test('a device built with no rear camera has nothing that hangs on one', () => {
@@ -92,13 +115,30 @@ test('cameras hidden by a work profile need set-up, and are not suspected', () =
 });
 
 describe('extra lenses', () => {
-  test('lenses that the maker hides are not exposed, and never said to be absent', () => {
-    const verdict = listing([main, front])['camera.lenses'];
-    expect(verdict.kind).toBe('not_exposed');
-    expect(explain(verdict)).toBe(
-      'If this phone has an ultra-wide or telephoto lens, it doesn’t show it to apps.',
-    );
+  const UNSURE = { kind: 'could_not_tell', disownable: true };
+
+  test('behind a lone rear camera may be hidden, so the user may try them or disown them', () => {
+    expect(listing([main, front])['camera.lenses']).toMatchObject({
+      ...UNSURE,
+      parts: { ultraWide: UNSURE, telephoto: UNSURE },
+    });
   });
+
+  test('that are unlisted can be tried beside a listed one, which cannot be disowned', () => {
+    const { kind, disownable, parts } = listing([main, front, ultraWide])['camera.lenses'];
+    expect([kind, disownable, parts.ultraWide.disownable]).toEqual(['ready', undefined, undefined]);
+    expect(parts.telephoto).toMatchObject(UNSURE);
+  });
+
+  test.each([depth, macro])(
+    'are not exposed, and not called absent, beside side camera $id',
+    (side) => {
+      expect(listing([main, front, side])['camera.lenses']).toMatchObject({
+        kind: 'not_exposed',
+        reason: 'If this phone has an ultra-wide or telephoto lens, it doesn’t show it to apps.',
+      });
+    },
+  );
 
   test('one logical camera that zooms out to 0.6 has an ultra-wide', () => {
     expect(lensesFound({ ...main, minZoom: 0.6 })).toEqual(['ultraWide']);

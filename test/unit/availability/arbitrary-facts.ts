@@ -11,7 +11,7 @@ const truths = (...names) =>
   fc.record(Object.fromEntries(names.map((name) => [name, fc.boolean()])));
 const radio = truths('present', 'on');
 const linked = fc.constant({ linked: true });
-const biometricStatus = fc.constantFrom(0, 1, 11, 12, 15, -1);
+const biometricStatus = fc.constantFrom(0, 1, 11, 12, 15, 21, -1);
 const access = fc.constantFrom('undetermined', 'restricted', 'denied', 'granted');
 
 /** Any probe may also fail, or be missing from the build. */
@@ -60,6 +60,7 @@ export const androidFacts = facts('android', {
     }),
     { maxLength: 3 },
   ),
+  refused: fc.subarray(['camera', 'microphone', 'location', 'bluetooth']),
   localModule: linked,
   bluetoothModule: linked,
 });
@@ -84,6 +85,7 @@ export const iosFacts = facts('ios', {
   biometry: fc.record({
     type: fc.constantFrom('none', 'touchId', 'faceId'),
     error: fc.constantFrom(null, -5, -6, -7, -8, -1004),
+    prompted: fc.boolean(),
   }),
   nfc: truths('present'),
   location: truths('on'),

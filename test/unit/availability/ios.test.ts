@@ -1,9 +1,8 @@
 import { IPHONE_MODELS } from '@/data/iphone-models';
 import { PHONES } from '@/dev/phones';
 import { IOS_CAMERAS } from '@/dev/phones/iphones';
-import { explain } from '@/lib/availability/describe';
 
-import { idsOfKind, iphone } from './support';
+import { idsOfKind, idsWhere, iphone } from './support';
 
 const { main, front, ultraWide, telephoto } = IOS_CAMERAS;
 const { access, sensors } = PHONES['iphone-pro'].values;
@@ -86,8 +85,8 @@ describe('cameras', () => {
       kind: 'ready',
       parts: { ultraWide: { kind: 'ready' }, telephoto: { kind: 'not_reported' } },
     });
-    expect(explain(verdict)).toBe(
-      'Available. This model has a telephoto lens, but the phone doesn’t report it. That can mean a fault.',
+    expect(verdict.parts.telephoto.reason).toBe(
+      'This model has a telephoto lens, but the phone doesn’t report it. That can mean a fault.',
     );
   });
 
@@ -122,6 +121,20 @@ describe('cameras', () => {
     ]);
   });
 
+  test('all that goes with the rear camera has it for a cause, and a lone lens has none', () => {
+    const verdicts = iphone(PRO, { cameras: [front] });
+    expect(idsWhere(verdicts, ({ cause }) => cause === 'camera.rear')).toHaveLength(4);
+    expect(verdicts['camera.lenses'].parts.telephoto.cause).toBe('camera.rear');
+    expect(iphone(PRO, { cameras: [main, front] })['camera.lenses'].cause).toBeUndefined();
+  });
+
+  test('a missing lamp is one cause, and not two', () => {
+    const verdicts = iphone(SE, {
+      cameras: [{ ...main, hasFlash: false, hasTorch: false }, front],
+    });
+    expect(verdicts['camera.torch'].cause).toBe('camera.flash');
+  });
+
   test.each([
     ['denied', 'could_not_tell'],
     ['restricted', 'needs_setup'],
@@ -131,9 +144,10 @@ describe('cameras', () => {
     expect(idsOfKind(verdicts, kind)).toEqual(Array(6).fill(expect.stringMatching(/^camera\./)));
   });
 
-  test('a torch that is resting from heat needs set-up', () => {
+  test('a lamp that is resting names the heat, for the flash and the torch', () => {
     const verdicts = iphone(SE, { cameras: [{ ...main, torchAvailable: false }, front] });
-    expect(idsOfKind(verdicts, 'needs_setup')).toEqual(['camera.torch']);
+    expect(idsOfKind(verdicts, 'needs_setup')).toEqual(['camera.flash', 'camera.torch']);
+    expect(verdicts['camera.flash'].reason).toBe('The phone may be too hot for its flash.');
   });
 });
 
@@ -168,8 +182,10 @@ describe.each([
   test('once refused stays runnable, and says so', () => {
     expect(verdictWhen('denied')).toMatchObject({
       kind: 'ready',
-      reason: expect.stringContaining('in Settings'),
+      reason: expect.stringContaining('was refused'),
+      refusal: { destination: 'appSettings' },
     });
+    expect(verdictWhen('undetermined').refusal).toBeUndefined();
   });
 
   test('once restricted needs set-up, with no link to a page that cannot help', () => {
@@ -194,4 +210,14 @@ test.each([PRO, SE, UNKNOWN])('ambient light on %s is not exposed, never "not fi
     kind: 'not_exposed',
     reason: 'iOS doesn’t let apps read the light sensor.',
   });
+});
+
+test.each([
+  ['connectivity.wifi', 'Wi-Fi switched on'],
+  ['connectivity.mobile', 'a SIM'],
+  ['connectivity.hotspot', 'a SIM'],
+  ['connectivity.bluetooth', 'Bluetooth switched on'],
+  ['audio.bluetooth', 'Bluetooth switched on'],
+])('%s, whose switch iOS hides, says that it needs %s', (id, need) => {
+  expect(iphone(PRO)[id].reason).toContain(`Available. Needs ${need}`);
 });

@@ -1,4 +1,6 @@
 import { detect } from '@/lib/availability/detect';
+import { isDisowned } from '@/lib/model/record';
+import { pass, runChecks } from '@/test/fakes/running-app';
 
 import { factsOf, idsOfKind, unavailableIds } from './support';
 
@@ -74,4 +76,53 @@ test('a damaged phone has each missing part named as not reported', () => {
     'camera.torch',
     'sensors.compass',
   ]);
+});
+
+describe('in a scan', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.clearAllTimers());
+
+  const run = (id, on, trouble) =>
+    runChecks([id], { on, world: { troubles: { [trouble]: true } } });
+
+  test.each([
+    ['mainCameraGone', 'android-complete', 'camera.rear'],
+    ['mainCameraGone', 'android-budget', 'camera.rear'],
+    ['mainCameraGone', 'iphone-pro', 'camera.rear'],
+    ['batteryGone', 'android-complete', 'battery.charge'],
+    ['bluetoothDead', 'android-complete', 'connectivity.bluetooth'],
+    ['faceIdDead', 'iphone-pro', 'controls.face'],
+  ])('%s on %s is a flaw that waits at %s and offers Fail', async (trouble, on, id) => {
+    const app = await run(id, on, trouble);
+    await pass(30_000);
+    expect([app.step().name, ...app.flaws()]).toEqual(['missing', 'not_reported']);
+    expect(app.choices()).toMatchObject({
+      pass: false,
+      fail: true,
+      unavailable: false,
+      prefilled: null,
+    });
+  });
+
+  test.each([
+    ['biometricsOff', 'android-complete', 'controls.fingerprint', /off for apps/],
+    ['flashTooHot', 'iphone-pro', 'camera.flash', /too hot/],
+  ])('%s on %s is named at %s, and is no flaw', async (trouble, on, id, title) => {
+    const app = await run(id, on, trouble);
+    expect(app.step().setup.title).toMatch(title);
+    expect(app.flaws()).toEqual([]);
+    await app.set({ troubles: {} }, 2000);
+    expect(app.step().name).not.toBe('setup');
+  });
+
+  test.each([
+    ['camera.lenses', 'android-complete', 'lensesHidden'],
+    ['controls.face', 'android-reset', null],
+    ['sensors.compass', 'android-damaged', null],
+  ])('%s on %s takes the user’s word, and keeps the phone’s', async (id, on, trouble) => {
+    const app = await run(id, on, trouble);
+    await app.answer('unavailable');
+    expect(isDisowned(app.record(id))).toBe(true);
+    expect(app.record(id).reason).toBe(app.detection.getState().availability[id].reason);
+  });
 });

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import { CHECKS } from '@/data/checks';
+import { isKeyPart } from '@/data/checks/check-def';
 import { PHONES } from '@/dev/phones';
 import { detect } from '@/lib/availability/detect';
 import { isAvailable } from '@/lib/model/verdict';
@@ -37,10 +38,11 @@ test('any facts give a verdict for each of the 42 checks and each of their parts
 });
 
 test('every verdict has a plain reason, and a remedy exactly when it needs set-up', () => {
-  const isExplained = ({ kind, reason, setup }) =>
+  const isExplained = ({ kind, reason, setup, refusal }) =>
     SENTENCES.test(reason) &&
     !/undefined|null|NaN/.test(reason) &&
-    reason.startsWith('Available') === (kind === 'ready') &&
+    reason.startsWith('Available') === (kind === 'ready' && !refusal) &&
+    !/Fail|Skip|come back/.test(setup?.remedy) &&
     (kind === 'needs_setup' ? SENTENCES.test(setup.remedy) : setup === undefined);
 
   fc.assert(
@@ -59,6 +61,32 @@ test('a check with parts is available exactly when one of them is', () => {
         expect(isAvailable(verdicts[id])).toBe(Object.values(verdicts[id].parts).some(isAvailable));
       }
     }),
+  );
+});
+
+test('no key part, dependant, listed part or iPhone part can be disowned', () => {
+  fc.assert(
+    fc.property(soundFacts, (facts) => {
+      const verdicts = detect(facts);
+      const settled = [
+        ...CHECKS.filter(isKeyPart).map(({ id }) => verdicts[id]),
+        ...withParts(verdicts).filter(
+          ({ kind, cause }) => facts.platform === 'ios' || kind === 'ready' || cause,
+        ),
+      ];
+      expect(settled.filter(({ disownable }) => disownable)).toEqual([]);
+    }),
+  );
+});
+
+test('a cause is itself not reported, and has no cause', () => {
+  fc.assert(
+    fc.property(soundFacts, (facts) => {
+      const verdicts = detect(facts);
+      const roots = withParts(verdicts).flatMap(({ cause }) => verdicts[cause] ?? []);
+      expect(roots.filter(({ kind, cause }) => kind !== 'not_reported' || cause)).toEqual([]);
+    }),
+    MANY,
   );
 });
 

@@ -39,7 +39,9 @@ export const openSound = session<'sound'>(async (scope) => {
 
   scope.onRelease(() => hardware.stopSound());
   await hardware.startSound(bytesOf(clip), clip.sampleRate, clip.channels, earpiece);
-  followSound(scope, async () => {
+  // The end must be seen even while the app is paused, or the phone would stay in call mode.
+  const sleep = (ms: number) => hardware.sleep(ms);
+  followSound(scope, sleep, async () => {
     const { output, frame } = await hardware.soundProgress();
     const route = output === null ? null : (ROUTES[output] ?? 'other');
     return { route, finished: frame >= lastFrame };

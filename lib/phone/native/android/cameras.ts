@@ -1,6 +1,6 @@
-import { judgeCameras } from '@/lib/availability/android-rules/cameras';
 import { androidHardware } from '@/modules/hardware';
 
+import { camerasFacing, FACING, opensSideLens } from '../../optics';
 import type { FindCamera } from '../camera';
 
 export const findCamera: FindCamera = async ({ lens }) => {
@@ -9,8 +9,9 @@ export const findCamera: FindCamera = async ({ lens }) => {
 
   const cameras = await androidHardware.cameras();
   if (cameras.disabledByPolicy) return 'denied';
-  const { frontCamera, rearCamera, flash } = judgeCameras({ cameras });
-  if ((lens === 'front' ? frontCamera : rearCamera).kind !== 'ready') return 'unsupported';
-  const hasFlash = lens === 'main' && flash.kind === 'ready';
+  const isMain = lens === 'main';
+  const found = camerasFacing(isMain ? FACING.back : FACING.front, cameras.list);
+  if (found.length === 0 || (isMain && opensSideLens(found))) return 'unsupported';
+  const hasFlash = isMain && found.some((camera) => camera.hasFlash);
   return { hasFlash, hasTorch: hasFlash };
 };

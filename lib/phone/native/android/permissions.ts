@@ -4,7 +4,7 @@ import type { Permission } from '@/lib/model/hardware';
 
 import type { Reply } from '../../phone';
 import { bluetoothLinked } from '../bluetooth';
-import { requestCamera, requester, requestMicrophone } from '../permissions';
+import { marker } from '../marker';
 
 export const PRECISE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const ROUGH_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
@@ -16,27 +16,45 @@ const NEARBY: Name[] = [
 const ANDROID_12 = 31;
 
 /** Asks for `asked` in one dialog, and is content with `needed`. */
-function asking(asked: Name[], needed = asked) {
-  const look = async () => {
-    const held = await Promise.all(needed.map((name) => PermissionsAndroid.check(name)));
-    return { granted: held.every(Boolean) };
+function access(permission: Permission, asked: () => Name[], needed = asked) {
+  // Android answers alike for refused, never asked, and a one-time grant that has run out.
+  const refusal = marker(`${permission}-refused`);
+  const isHeld = async () =>
+    (await Promise.all(needed().map((name) => PermissionsAndroid.check(name)))).every(Boolean);
+
+  return {
+    permission,
+    isRefused: async () => refusal.isSet() && !(await isHeld()),
+    async request(): Reply<'granted'> {
+      // Even a request for a granted permission would pause the app.
+      if (!(await isHeld())) await PermissionsAndroid.requestMultiple(asked());
+      const granted = await isHeld();
+      refusal.set(!granted);
+      return granted ? 'granted' : 'denied';
+    },
   };
-  return requester(look, () => PermissionsAndroid.requestMultiple(asked).then(look));
 }
 
-async function requestBluetooth(): Reply<'granted'> {
-  if (!bluetoothLinked) return 'unsupported';
-  // Before Android 12 a Bluetooth scan counts as locating the phone.
-  return asking(Number(Platform.Version) >= ANDROID_12 ? NEARBY : LOCATION)();
-}
-
-const REQUESTS: Record<Permission, () => Reply<'granted'>> = {
-  camera: requestCamera,
-  microphone: requestMicrophone,
+/** Motion needs no permission. */
+const ACCESSES = [
+  access('camera', () => ['android.permission.CAMERA']),
+  access('microphone', () => ['android.permission.RECORD_AUDIO']),
   // The location session reports a grant that is only approximate.
-  location: asking(LOCATION, [ROUGH_LOCATION]),
-  bluetooth: requestBluetooth,
-  motion: async () => 'granted',
-};
+  access(
+    'location',
+    () => LOCATION,
+    () => [ROUGH_LOCATION],
+  ),
+  // Before Android 12 a Bluetooth scan counts as locating the phone.
+  access('bluetooth', () => (Number(Platform.Version) >= ANDROID_12 ? NEARBY : LOCATION)),
+];
 
-export const request = (permission: Permission) => REQUESTS[permission]();
+export async function request(wanted: Permission): Reply<'granted'> {
+  if (wanted === 'bluetooth' && !bluetoothLinked) return 'unsupported';
+  return ACCESSES.find(({ permission }) => permission === wanted)?.request() ?? 'granted';
+}
+
+export async function probeRefused() {
+  const refused = await Promise.all(ACCESSES.map((one) => one.isRefused()));
+  return ACCESSES.filter((_, at) => refused[at]).map(({ permission }) => permission);
+}

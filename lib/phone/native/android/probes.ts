@@ -6,6 +6,7 @@ import type { Probes } from '../../facts';
 import { probeBluetoothModule } from '../bluetooth';
 import { probeLinked, through } from '../linked';
 import { nfc } from '../nfc';
+import { probeRefused } from './permissions';
 import { readVolumes } from './readings';
 
 const NO_NFC_ADAPTER = 'no nfc support';
@@ -51,11 +52,9 @@ export const probes: Probes = {
     bluetooth: ask((hardware) => hardware.bluetooth()),
     nfc: probeNfc,
     gps: ask((hardware) => hardware.gps()),
-    telephony: ask(async (hardware) => {
-      const { phoneType, simStates, airplaneMode } = await hardware.telephony();
-      return { phoneType, simStates, airplaneMode };
-    }),
+    telephony: ask((hardware) => hardware.telephony()),
     volumes: readVolumes,
+    refused: probeRefused,
     localModule: probeLinked(androidHardware),
     bluetoothModule: probeBluetoothModule,
   },

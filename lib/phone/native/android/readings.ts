@@ -4,10 +4,6 @@ import type { BatteryReading } from '../../readings';
 import { through } from '../linked';
 import { readCharge, thermalReader } from '../readings';
 
-const SIM_READY = 5;
-/** A country and network code. A phone with no service gives none, or zeros. */
-const OPERATOR_CODE = /^[1-9]\d{4,5}$/;
-
 const PLUGS: Record<number, BatteryReading['plug']> = {
   0: 'none',
   1: 'cable',
@@ -15,11 +11,18 @@ const PLUGS: Record<number, BatteryReading['plug']> = {
   4: 'pad',
 };
 
+/** Too hot and too cold are left out: they pass, and the temperature check sees them. */
+const AILMENTS: Record<number, BatteryReading['ailment']> = {
+  4: 'dead',
+  5: 'over_voltage',
+  6: 'failed',
+};
+
 export async function readBattery(): Promise<BatteryReading> {
   const [charge, extras] = await Promise.all([readCharge(), androidHardware?.battery()]);
   if (!extras) return charge;
 
-  const { plugged, temperatureTenthsC, voltage } = extras;
+  const { plugged, temperatureTenthsC, voltage, health, cycles } = extras;
   const plug = plugged === null ? charge.plug : (PLUGS[plugged] ?? 'hidden');
   return {
     level: charge.level,
@@ -28,6 +31,9 @@ export async function readBattery(): Promise<BatteryReading> {
     plug,
     temperatureC: temperatureTenthsC === null ? null : temperatureTenthsC / 10,
     rawVoltage: voltage,
+    ailment: health === null ? undefined : AILMENTS[health],
+    // A phone that keeps no count gives 0 or -1.
+    cycles: cycles !== null && cycles > 0 ? cycles : undefined,
   };
 }
 
@@ -42,18 +48,3 @@ export const readThermal = thermalReader([
 ]);
 
 export const readVolumes = through(androidHardware)((hardware) => hardware.volumes());
-
-export const readNetwork = through(androidHardware)(async (hardware) => {
-  const [networks, telephony] = await Promise.all([hardware.networks(), hardware.telephony()]);
-  // A VPN also claims the transport that it runs over.
-  const direct = networks.filter(({ vpn }) => !vpn);
-  // Mobile data may be off, or resting while Wi-Fi carries the traffic.
-  const registered =
-    !telephony.airplaneMode &&
-    telephony.simStates.includes(SIM_READY) &&
-    OPERATOR_CODE.test(telephony.operatorCode);
-  return {
-    wifi: direct.some(({ wifi }) => wifi),
-    mobile: registered || direct.some(({ cellular }) => cellular),
-  };
-});

@@ -20,6 +20,7 @@ const ROUTES: Record<string, AudioRoute> = {
   bluetoothLE: 'bluetooth',
 };
 
+const sleep = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms));
 const toRoutes = (ports: string[]) => ports.map((port) => ROUTES[port] ?? 'other');
 
 export const readAudio = through(iosHardware)(async (hardware) => {
@@ -34,7 +35,7 @@ export const openSound = session<'sound'>(async (scope) => {
 
   scope.onRelease(() => hardware.stopSound());
   await hardware.startSound(toWav(clip), earpiece);
-  followSound(scope, async (elapsedMs) => {
+  followSound(scope, sleep, async (elapsedMs) => {
     const { outputs, playing } = await hardware.soundProgress();
     // A call, or headphones coming out, also stops the player.
     if (!playing && elapsedMs < durationMs(clip) - END_SLACK_MS) {

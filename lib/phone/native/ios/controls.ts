@@ -10,6 +10,7 @@ import { iosHardware } from '@/modules/hardware';
 import { promptBiometric, type Method } from '../biometric';
 import { watchLeaving } from '../leaving';
 import { session } from '../session';
+import { faceIdPrompted } from './probes';
 
 /** Word of a lock can trail it by 10 s. The shortest auto-lock is 30 s. */
 const LOCK_GRACE_MS = 15_000;
@@ -76,6 +77,11 @@ export const openBiometric = session<'biometric'>(async ({ options: { method }, 
   ]);
   // A face must not pass the fingerprint check. After a refusal, though, the type can be wrong.
   if (usable && types.includes(OTHER_TYPE[method])) return 'unsupported';
-  // Only Face ID has a permission to refuse.
-  promptBiometric(method, async () => (method === 'face' ? 'denied' : undefined)).then(emit, fail);
+
+  // Only Face ID has a permission to refuse, and iOS asks for it only while Face ID works.
+  const isFace = method === 'face';
+  if (isFace && usable) faceIdPrompted.set(true);
+  const whyUnavailable = async () =>
+    isFace && faceIdPrompted.isSet() && !(await hasHardwareAsync()) ? 'denied' : undefined;
+  promptBiometric(method, whyUnavailable).then(emit, fail);
 });

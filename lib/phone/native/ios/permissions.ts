@@ -1,3 +1,5 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 import { Pedometer } from 'expo-sensors';
 import { BleManager, State } from 'react-native-ble-plx';
@@ -5,20 +7,19 @@ import { BleManager, State } from 'react-native-ble-plx';
 import type { Permission } from '@/lib/model/hardware';
 
 import type { Reply } from '../../phone';
-import { bluetoothLinked, isSettled } from '../bluetooth';
-import { requestCamera, requester, requestMicrophone } from '../permissions';
+import { bluetoothLinked, settledState } from '../bluetooth';
 import { probeAccess } from './probes';
+
+type Ask = () => Promise<{ granted: boolean }>;
+
+const requester = (look: Ask, ask: Ask) => async (): Reply<'granted'> =>
+  (await look()).granted || (await ask()).granted ? 'granted' : 'denied';
 
 /** Creating a manager is what prompts, and its state stays unknown until the user answers. */
 async function promptForBluetooth(): Reply<'granted'> {
   const manager = new BleManager();
   try {
-    const state = await new Promise<State>((resolve, reject) => {
-      const settle = (now: State) => isSettled(now) && resolve(now);
-      manager.onStateChange(settle);
-      manager.state().then(settle, reject);
-    });
-    return state === State.Unauthorized ? 'denied' : 'granted';
+    return (await settledState(manager)) === State.Unauthorized ? 'denied' : 'granted';
   } finally {
     await manager.destroy();
   }
@@ -32,8 +33,8 @@ async function requestBluetooth(): Reply<'granted'> {
 }
 
 const REQUESTS: Record<Permission, () => Reply<'granted'>> = {
-  camera: requestCamera,
-  microphone: requestMicrophone,
+  camera: requester(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync),
+  microphone: requester(getRecordingPermissionsAsync, requestRecordingPermissionsAsync),
   location: requester(getForegroundPermissionsAsync, requestForegroundPermissionsAsync),
   bluetooth: requestBluetooth,
   // The barometer's own permission calls always say "granted".

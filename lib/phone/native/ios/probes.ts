@@ -7,10 +7,14 @@ import { iosHardware } from '@/modules/hardware';
 import type { IosAccess, IosValues, Probes } from '../../facts';
 import { probeBluetoothModule } from '../bluetooth';
 import { probeLinked, through } from '../linked';
+import { marker } from '../marker';
 import { nfc } from '../nfc';
 
 const NOT_GRANTED: IosAccess[] = ['undetermined', 'restricted', 'denied'];
 const BIOMETRY_TYPES: IosValues['biometry']['type'][] = ['none', 'touchId', 'faceId'];
+
+/** iOS gives one error for refused and for faulty Face ID, and does not say if it has asked. */
+export const faceIdPrompted = marker('face-id-prompted');
 
 const ask = through(iosHardware);
 const toAccess = (code: number) => NOT_GRANTED[code] ?? 'granted';
@@ -43,7 +47,11 @@ export const probes: Probes = {
     access: probeAccess,
     biometry: ask(async (hardware) => {
       const { type, error } = await hardware.biometry();
-      return { type: BIOMETRY_TYPES[type] ?? 'none', error: error === 0 ? null : error };
+      return {
+        type: BIOMETRY_TYPES[type] ?? 'none',
+        error: error === 0 ? null : error,
+        prompted: faceIdPrompted.isSet(),
+      };
     }),
     nfc: through(nfc)(async ({ default: manager }) => ({ present: await manager.isSupported() })),
     location: async () => ({ on: await hasServicesEnabledAsync() }),

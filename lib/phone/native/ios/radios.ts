@@ -23,11 +23,12 @@ export const openLocation = session<'location'>(async ({ emit, fail, keep }) => 
 
   const watch = await watchPositionAsync(
     { accuracy: Accuracy.BestForNavigation },
-    ({ coords: { accuracy }, timestamp }) => {
+    ({ coords: { accuracy, speed }, timestamp }) => {
       // A negative accuracy marks a fix as invalid.
       if (accuracy === null || accuracy < 0) return;
       const ageMs = Math.max(0, Date.now() - timestamp);
-      emit({ type: 'fix', accuracyM: accuracy, ageMs, source: 'hidden' });
+      const hasSpeed = speed !== null && speed >= 0;
+      emit({ type: 'fix', accuracyM: accuracy, ageMs, source: 'hidden', hasSpeed });
     },
     (reason) => fail(new Error(reason)),
   );
