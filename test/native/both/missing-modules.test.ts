@@ -13,7 +13,7 @@ async function answering(calls) {
 
 test('the probes that need no missing module still answer', async () => {
   expect(await answering(devicePhone.probes.each)).toEqual(
-    onAndroid ? ['build', 'features'] : ['device', 'location', 'sensors'],
+    onAndroid ? ['build', 'features', 'refused'] : ['device', 'location', 'sensors'],
   );
 });
 

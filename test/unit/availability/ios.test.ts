@@ -105,7 +105,7 @@ describe('cameras', () => {
     const cameras = [main, { ...front, type: 'ultraWide' }];
     const verdicts = iphone('iPhone18,4', { cameras });
     expect(verdicts['camera.lenses'].kind).toBe('not_fitted');
-    expect(explain(verdicts['camera.lenses'])).toBe(
+    expect(verdicts['camera.lenses'].reason).toBe(
       'This phone has no ultra-wide or telephoto lens.',
     );
     expect(verdicts['camera.front'].kind).toBe('ready');
@@ -162,7 +162,7 @@ describe('biometrics', () => {
     ${'a lock-out'}                          | ${SE}           | ${'touchId'} | ${-8}    | ${'needs_setup'}  | ${'not_fitted'}
     ${'a replaced home button'}              | ${SE}           | ${'none'}    | ${-6}    | ${'not_reported'} | ${'not_fitted'}
   `('$situation: fingerprint $fingerprint, face $face', ({ model, type, error, ...expected }) => {
-    const verdicts = iphone(model, { biometry: { type, error } });
+    const verdicts = iphone(model, { biometry: { type, error, prompted: true } });
     expect(verdicts).toMatchObject({
       'controls.fingerprint': { kind: expected.fingerprint },
       'controls.face': { kind: expected.face },
