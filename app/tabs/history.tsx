@@ -12,7 +12,7 @@ import { ScreenHead } from '@/components/ui/screen-head';
 import { useHistory } from '@/hooks/use-history';
 import { useLatestScan } from '@/hooks/use-latest-scan';
 import { useStartScan } from '@/hooks/use-start-scan';
-import { visibleScans } from '@/lib/history/history-store';
+import { visibleScans } from '@/lib/history/listing';
 
 const PROMPTS = ['Select two scans to compare', 'Select one more', '2 selected'];
 
@@ -20,6 +20,12 @@ function SavedScans() {
   const navigation = useNavigation();
   const scans = useHistory(useShallow(visibleScans));
   const selected = useHistory((state) => state.selected);
+  const clearSelection = useHistory((state) => state.clearSelection);
+
+  function compare() {
+    navigation.navigate('Compare', { scanIds: selected as [string, string] });
+    clearSelection();
+  }
 
   return (
     <Screen
@@ -36,7 +42,7 @@ function SavedScans() {
           label="Compare"
           icon="compare-horizontal"
           disabled={selected.length !== 2}
-          onPress={() => navigation.navigate('Compare', { scanIds: selected as [string, string] })}
+          onPress={compare}
         />
       }
     >
@@ -47,9 +53,10 @@ function SavedScans() {
 
 export function HistoryScreen() {
   const latest = useLatestScan();
+  const hasRows = useHistory((state) => visibleScans(state).length > 0);
   const startScan = useStartScan();
 
-  if (typeof latest === 'object') return <SavedScans />;
+  if (hasRows) return <SavedScans />;
   return (
     <Screen
       head={<ScreenHead title="History" />}

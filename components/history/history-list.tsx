@@ -4,15 +4,16 @@ import { screenContentStyle } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { space, TOUCH_TARGET } from '@/constants/tokens';
 import { useHistory } from '@/hooks/use-history';
-import type { ScanSummary } from '@/lib/scan/summary';
+import { isDamaged, type ListedScan } from '@/lib/storage/repository';
 
+import { DamagedRow } from './damaged-row';
 import { HistoryRow } from './history-row';
 import { LoadingScans } from './loading-scans';
 import { StorageNotice } from './storage-notice';
 
-const renderRow: ListRenderItem<ScanSummary> = ({ item }) => (
+const renderRow: ListRenderItem<ListedScan> = ({ item }) => (
   <View style={styles.cell}>
-    <HistoryRow summary={item} />
+    {isDamaged(item) ? <DamagedRow scan={item} /> : <HistoryRow summary={item} />}
   </View>
 );
 
@@ -29,7 +30,7 @@ function ListEnd() {
   );
 }
 
-export function HistoryList({ scans }: { scans: ScanSummary[] }) {
+export function HistoryList({ scans }: { scans: ListedScan[] }) {
   const loadMore = useHistory((state) => state.loadMore);
 
   return (

@@ -8,12 +8,22 @@ import { Text } from '@/components/ui/text';
 import { UNDO_WINDOW_MS } from '@/constants/limits';
 import { motionMs, radius, space, TOUCH_TARGET } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFootLine } from '@/hooks/use-foot-line';
 import { useHistory } from '@/hooks/use-history';
 import { usePalette } from '@/hooks/use-palette';
 import { countOf } from '@/utils/format';
 
-const NOT_DELETED = 'Couldn’t delete. The scan is back in History.';
+const NOT_DONE = {
+  delete: 'Couldn’t delete the scan',
+  undo: 'Couldn’t bring the scan back',
+  discard: 'Couldn’t discard the scan',
+};
+const BECAUSE = {
+  full: 'the phone’s storage is full',
+  unreadable: 'History can’t be changed just now',
+  newer: 'History needs a newer Onceover',
+};
 
 interface ToastBarProps {
   message: string;
@@ -42,31 +52,35 @@ function ToastBar({ message, action, onPress }: ToastBarProps) {
   );
 }
 
-// The library keeps a hidden toast mounted, where a screen reader would still find its button.
-const TOASTS: ToastConfig = { bar: ({ isVisible, props }) => isVisible && <ToastBar {...props} /> };
+const TOASTS: ToastConfig = {
+  // The library keeps a hidden toast mounted, where a screen reader would still find its button.
+  bars: ({ isVisible, props }) =>
+    isVisible && props.bars.map((bar: ToastBarProps) => <ToastBar key={bar.action} {...bar} />),
+};
 
 /** Mounted once over all the screens, so that Undo follows the user from tab to tab. */
 export function UndoToast() {
   const { history, system } = useApp();
   const count = useHistory((state) => state.undoable.length);
-  const deleteFailed = useHistory((state) => state.deleteFailed);
+  const apology = useHistory(
+    ({ mishap }) => mishap && `${NOT_DONE[mishap.action]}: ${BECAUSE[mishap.problem]}.`,
+  );
   const footLine = useFootLine();
   const duration = useReducedMotion() ? 0 : motionMs.quick;
 
-  useEffect(() => {
-    const { undo, dismissDeleteFailure } = history.getState();
-    const show = (props: ToastBarProps) => Toast.show({ type: 'bar', props });
+  useAnnouncement(apology ?? undefined);
 
-    if (count > 0) {
-      const message = count === 1 ? 'Scan deleted' : `${count} scans deleted`;
-      show({ message, action: 'Undo', onPress: undo });
-    } else if (deleteFailed) {
-      show({ message: NOT_DELETED, action: 'OK', onPress: dismissDeleteFailure });
-      system.announce(NOT_DELETED);
-    } else {
-      Toast.hide();
-    }
-  }, [count, deleteFailed, history, system]);
+  // A failure shows at once, above any Undo that is still on offer.
+  useEffect(() => {
+    const { undo, dismissMishap } = history.getState();
+    const deleted = count === 1 ? 'Scan deleted' : `${count} scans deleted`;
+    const bars: ToastBarProps[] = [
+      ...(apology ? [{ message: apology, action: 'OK', onPress: dismissMishap }] : []),
+      ...(count > 0 ? [{ message: deleted, action: 'Undo', onPress: undo }] : []),
+    ];
+    if (bars.length > 0) Toast.show({ type: 'bars', props: { bars } });
+    else Toast.hide();
+  }, [count, apology, history]);
 
   useEffect(
     () =>
@@ -105,6 +119,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
+    marginTop: space.sm,
     marginHorizontal: space.page,
     borderRadius: radius.control,
   },

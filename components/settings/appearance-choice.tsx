@@ -20,7 +20,7 @@ const OPTIONS: { value: Appearance; title: string; icon: IconName }[] = [
 
 export function AppearanceChoice() {
   const palette = usePalette();
-  const { appearance, unsaved, choose } = useStore(useApp().prefs);
+  const { appearance, unsaved, choose, save } = useStore(useApp().prefs);
   const divided = { borderTopWidth: stroke.quiet, borderColor: palette.line };
 
   return (
@@ -42,14 +42,14 @@ export function AppearanceChoice() {
           </ChoiceRow>
         ))}
       </Card>
-      {unsaved && appearance && (
+      {unsaved && (
         <Banner
           role="alert"
           icon="alert"
           tone="warning"
           title="Couldn’t save your choice"
           detail="It lasts until you close the app. If the phone is full, free some space."
-          actions={[{ label: 'Try again', onPress: () => choose(appearance) }]}
+          actions={[{ label: 'Try again', onPress: save }]}
         />
       )}
     </View>

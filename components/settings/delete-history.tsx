@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Dialog } from '@/components/ui/dialog';
 import { useApp } from '@/contexts/app-context';
-import type { Clearance } from '@/lib/history/history-store';
+import type { Clearance } from '@/lib/history/deleting';
 
 const OUTCOMES: Record<Clearance, ComponentProps<typeof Banner>> = {
   all_gone: { role: 'status', icon: 'check-circle', tone: 'pass', title: 'History deleted' },
@@ -14,7 +14,7 @@ const OUTCOMES: Record<Clearance, ComponentProps<typeof Banner>> = {
     icon: 'alert',
     tone: 'fail',
     title: 'Couldn’t delete your scans',
-    detail: 'They are all still on this phone. If it is full, free some space and try again.',
+    detail: 'They are all still on this phone. Close the app, open it and try again.',
   },
   files_left: {
     role: 'alert',
@@ -26,7 +26,7 @@ const OUTCOMES: Record<Clearance, ComponentProps<typeof Banner>> = {
 };
 
 export function DeleteHistory() {
-  const { history } = useApp();
+  const { history, currentScan } = useApp();
   const navigation = useNavigation();
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
   const [outcome, setOutcome] = useState<Clearance | null>(null);
@@ -37,6 +37,7 @@ export function DeleteHistory() {
   async function deleteAll() {
     setStep('deleting');
     const clearance = await history.getState().removeAll();
+    if (clearance !== 'scans_left') currentScan.unfinished.setState(null);
     setStep('idle');
     setOutcome(clearance);
   }

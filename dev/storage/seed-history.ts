@@ -1,6 +1,6 @@
 import type { Database } from '@/lib/storage/database';
-import { writeScan } from '@/lib/storage/scan-rows';
-import { prepareDatabase } from '@/lib/storage/schema';
+import { prepareDatabase } from '@/lib/storage/prepare';
+import { writeScans } from '@/lib/storage/scan-rows';
 
 import { SAMPLE_GAP_MS, sampleScans } from './sample-scans';
 
@@ -30,7 +30,7 @@ async function repeatSamples(database: Database, ids: string[], size: number) {
       `WITH RECURSIVE
         rounds (round) AS (SELECT 1 UNION ALL SELECT round + 1 FROM rounds WHERE round < ?),
         samples (place, sample_id) AS (SELECT key, value FROM json_each(?))
-      INSERT INTO ${table}
+      REPLACE INTO ${table}
       SELECT ${columns.map(({ name }) => changes[name] ?? name).join(', ')}
       FROM rounds CROSS JOIN samples CROSS JOIN ${table}
       WHERE ${table === 'scans' ? 'id' : 'scan_id'} = sample_id AND round * ? + place < ?`,
@@ -39,19 +39,14 @@ async function repeatSamples(database: Database, ids: string[], size: number) {
   }
 }
 
-/** Seeds a database once only, so that a reload brings back nothing that was deleted. */
 export async function seedHistory(database: Database, size: number, now: number) {
-  const marks = await database.getAllAsync(`SELECT 1 FROM sqlite_schema WHERE name = 'seeded'`, []);
-  if (marks.length > 0) return;
-
   const samples = sampleScans(now).slice(0, size);
   const ids = samples.map(({ id }) => id);
   // A browser is slow for each page that it writes, whatever the page's size.
   await database.execAsync('PRAGMA page_size = 32768; PRAGMA temp_store = MEMORY');
   await prepareDatabase(database);
   await database.withTransactionAsync(async () => {
-    for (const sample of samples) await writeScan(database, sample);
+    await writeScans(database, samples);
     if (size > ids.length) await repeatSamples(database, ids, size);
-    await database.execAsync('CREATE TABLE seeded (unused)');
   });
 }

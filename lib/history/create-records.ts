@@ -3,7 +3,8 @@ import type { Services } from '@/lib/services';
 import { createHistoryStore } from './history-store';
 import { createPrefsStore } from './prefs-store';
 
-/** The preferences are read first, because the first frame waits for them. */
 export function createRecords(services: Services) {
-  return { prefs: createPrefsStore(services), history: createHistoryStore(services) };
+  // The preferences are read first, ahead of any migration, because the first frame waits for them.
+  const prefs = createPrefsStore(services);
+  return { prefs, history: createHistoryStore({ ...services, keepPrefs: prefs.getState().save }) };
 }

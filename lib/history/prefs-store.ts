@@ -14,22 +14,26 @@ export interface PrefsState {
   unsaved: boolean;
   /** Never rejects. */
   choose(appearance: Appearance): Promise<void>;
+  /** Stores the appearance in force. Never rejects. */
+  save(): Promise<void>;
 }
 
 export function createPrefsStore({ repository, system }: Pick<Services, 'repository' | 'system'>) {
   let chosen = false;
 
-  const store = createStore<PrefsState>((set) => ({
+  const store = createStore<PrefsState>((set, get) => ({
     appearance: null,
     unsaved: false,
     choose(appearance) {
       chosen = true;
       show(appearance);
-      return repository.writePrefs({ appearance }).then(
+      return get().save();
+    },
+    save: () =>
+      repository.writePrefs({ appearance: get().appearance ?? DEFAULT_PREFS.appearance }).then(
         () => set({ unsaved: false }),
         () => set({ unsaved: true }),
-      );
-    },
+      ),
   }));
 
   function show(appearance: Appearance) {

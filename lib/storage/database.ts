@@ -6,4 +6,12 @@ export interface Database {
   runAsync(sql: string, values: SqlValue[]): Promise<unknown>;
   getAllAsync<Row>(sql: string, values: SqlValue[]): Promise<Row[]>;
   withTransactionAsync(task: () => Promise<void>): Promise<void>;
+  closeAsync(): Promise<void>;
+}
+
+export interface DatabaseFile {
+  /** Creates the file if there is none. */
+  open(): Promise<Database>;
+  /** The file must be closed. */
+  erase(): Promise<void>;
 }

@@ -1,99 +1,92 @@
 import type { Scan } from '@/lib/model/scan';
-import { type ScanSummary, summarise } from '@/lib/scan/summary';
+import { summarise } from '@/lib/scan/summary';
 
-import type { Database, SqlValue } from './database';
+import type { Database } from './database';
+import { DamagedScanError } from './errors';
+import { readRows, selectScans, type Table, table, writeRows } from './json-rows';
+import { asDamaged, type DamagedScan, type ListedScan } from './repository';
+import { readAs, SCAN, SUMMARY } from './shapes';
 
-// A scan crosses to and from SQLite as JSON, so the number of calls does not grow with its results.
+type ScanRow = Omit<DamagedScan, 'damaged'>;
 
-/** Replacing the row deletes the older copy's results and scores, through their foreign keys. */
-const REPLACE_SCAN = `
-  REPLACE INTO scans (
-    id, started_at, finished_at, label, mode, status, score, grade, device_model, os_version,
-    failed_count, tested_count, available_count, catalogue_size, plan_json, unreported_json,
-    details_json, headline_json
-  )
-  SELECT
-    scan ->> 'id', scan ->> 'startedAt', scan ->> 'finishedAt', scan ->> 'label', scan ->> 'mode',
-    scan ->> 'status', scan ->> 'score', scan ->> 'grade', scan ->> 'deviceModel',
-    scan ->> 'osVersion', scan ->> 'failedCount', scan ->> 'testedCount',
-    scan ->> 'availableCount', 0, scan ->> 'plan', '[]', scan, scan ->> 'headline'
-  FROM (SELECT ? AS scan)`;
+const SUMMARY_COLUMNS = `id started_at label device_model mode status score grade
+  headline_json failed_count tested_count available_count`;
 
-const INSERT_RESULTS = `
-  INSERT INTO check_results (
-    scan_id, position, check_id, outcome, skip_reason, reason, source, measured_json, note, at, record_json
-  )
-  SELECT
-    ?, key, value ->> 'checkId', coalesce(value ->> 'outcome', ''), value ->> 'skipReason', value ->> 'reason',
-    value ->> 'source', value ->> 'measured', value ->> 'note', coalesce(value ->> 'at', 0), value
-  FROM json_each(?)`;
+const SCANS = table(
+  'scans',
+  `${SUMMARY_COLUMNS} finished_at platform os_version retest_of catalogue_json plan_json reruns_json`,
+);
+const RECORDS = table(
+  'check_results',
+  `check_id outcome skip_reason reason source at note
+  unsure measured_json parts_json flaws_json hindrance grounds`,
+);
+const CATEGORY_SCORES = table('category_scores', 'category score evaluated_count');
 
-const INSERT_CATEGORY_SCORES = `
-  INSERT INTO category_scores (scan_id, position, category, score, evaluated_count)
-  SELECT ?, key, value ->> 'category', value ->> 'score', value ->> 'evaluatedCount'
-  FROM json_each(?)`;
+const SELECT_WHOLE = selectScans(SCANS, { records: RECORDS, categoryScores: CATEGORY_SCORES });
+const NEWEST_FIRST = 'ORDER BY started_at DESC, id DESC';
 
-const SELECT_SCAN = `
-  SELECT json_object(
-    'id', id, 'startedAt', started_at, 'finishedAt', finished_at, 'label', label, 'mode', mode,
-    'status', status, 'score', score, 'grade', grade, 'deviceModel', device_model,
-    'osVersion', os_version, 'plan', json(plan_json), 'catalogue', details_json -> 'catalogue',
-    'reruns', details_json -> 'reruns', 'platform', details_json ->> 'platform',
-    'retestOf', details_json ->> 'retestOf',
-    'records', json((
-      SELECT json_group_array(json(record_json) ORDER BY position)
-      FROM check_results WHERE scan_id = scans.id
-    )),
-    'categoryScores', json((
-      SELECT json_group_array(json_object(
-        'category', category, 'score', category_scores.score, 'evaluatedCount', evaluated_count
-      ) ORDER BY position)
-      FROM category_scores WHERE scan_id = scans.id
-    ))
-  ) AS json
-  FROM scans`;
+const SELECT_PAGE = `${selectScans(table('scans', SUMMARY_COLUMNS))}
+  WHERE (started_at, id) < (?, ?) AND NOT deleted AND id NOT IN (SELECT value FROM json_each(?))
+  ${NEWEST_FIRST} LIMIT ?`;
 
-const SELECT_SUMMARIES = `
-  SELECT
-    id, started_at AS startedAt, label, device_model AS deviceModel, mode, status, score, grade,
-    failed_count AS failedCount, tested_count AS testedCount, available_count AS availableCount,
-    headline_json AS headline
-  FROM scans
-  WHERE status <> 'in_progress' AND (started_at, id) < (?, ?)
-  ORDER BY started_at DESC, id DESC
-  LIMIT ?`;
-
-/** JSON would turn NaN into null, which a report would then show as a reading of 0. */
+/** JSON would turn NaN into null, which no report can show. */
 export const withoutNonNumbers = (_key: string, value: unknown) =>
   typeof value === 'number' && !Number.isFinite(value) ? undefined : value;
 
 /** Call it inside a transaction. */
-export async function writeScan(database: Database, scan: Scan) {
-  const { records, categoryScores, ...fields } = scan;
-  await database.runAsync(REPLACE_SCAN, [JSON.stringify({ ...fields, ...summarise(scan) })]);
-  await database.runAsync(INSERT_RESULTS, [scan.id, JSON.stringify(records, withoutNonNumbers)]);
-  if (categoryScores.length > 0) {
-    await database.runAsync(INSERT_CATEGORY_SCORES, [scan.id, JSON.stringify(categoryScores)]);
-  }
-}
+export async function writeScans(database: Database, scans: Scan[]) {
+  const writeLists = ({ name, columns }: Table, listOf: (scan: Scan) => object[]) =>
+    writeRows(
+      database,
+      { name, columns: ['scan_id', 'position', ...columns] },
+      scans.flatMap((scan) =>
+        listOf(scan).map((item, position) => ({ scanId: scan.id, position, ...item })),
+      ),
+    );
 
-async function readScanWhere(database: Database, clause: string, values: SqlValue[]) {
-  const [row] = await database.getAllAsync<{ json: string }>(
-    `${SELECT_SCAN} WHERE ${clause}`,
-    values,
+  // Replacing a scan's row deletes the older copy's records and scores, through their foreign keys.
+  const rows = scans.map((scan) => ({ ...scan, ...summarise(scan) }));
+  await writeRows(database, SCANS, rows);
+  await writeLists(RECORDS, ({ records }) =>
+    records.map((record) => ({
+      ...record,
+      measured: JSON.stringify(record.measured, withoutNonNumbers),
+    })),
   );
-  return row ? (JSON.parse(row.json) as Scan) : null;
+  await writeLists(CATEGORY_SCORES, ({ categoryScores }) => categoryScores);
 }
 
-export const readScan = (database: Database, id: string) => readScanWhere(database, 'id = ?', [id]);
+const scanIn = (row: ScanRow) => readAs(SUMMARY, row) && readAs(SCAN, row);
 
-export const readUnfinishedScan = (database: Database) =>
-  readScanWhere(database, `status = 'in_progress' ORDER BY started_at DESC, id DESC LIMIT 1`, []);
+export async function readScan(database: Database, id: string) {
+  const [row] = await readRows<ScanRow>(
+    database,
+    `${SELECT_WHOLE} WHERE id = ? AND NOT deleted`,
+    id,
+  );
+  if (!row) return null;
+  const scan = scanIn(row);
+  if (!scan) throw new DamagedScanError(id);
+  return scan;
+}
 
-export const readSummaries = async (database: Database, after: ScanSummary | null, limit: number) =>
-  (
-    await database.getAllAsync<Omit<ScanSummary, 'headline'> & { headline: string }>(
-      SELECT_SUMMARIES,
-      [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? '', limit],
-    )
-  ).map((row): ScanSummary => ({ ...row, headline: JSON.parse(row.headline) }));
+/** Those that can be read, newest first. */
+export async function readUnfinishedScans(database: Database) {
+  const sql = `${SELECT_WHOLE} WHERE status = 'in_progress' AND NOT deleted ${NEWEST_FIRST}`;
+  return (await readRows<ScanRow>(database, sql)).flatMap((row) => scanIn(row) ?? []);
+}
+
+export async function readPage(database: Database, after: ListedScan | null, limit: number) {
+  // An unfinished scan that cannot be resumed is listed, so that it can be deleted.
+  const resumable = (await readUnfinishedScans(database)).map(({ id }) => id);
+  const from = [after?.startedAt ?? Number.MAX_SAFE_INTEGER, after?.id ?? ''];
+  const rows = await readRows<ScanRow>(
+    database,
+    SELECT_PAGE,
+    ...from,
+    JSON.stringify(resumable),
+    limit,
+  );
+  return rows.map((row) => readAs(SUMMARY, row) ?? asDamaged(row));
+}

@@ -1,38 +1,42 @@
 import { DEFAULT_PREFS } from '@/lib/model/prefs';
 
 import { createConnection } from './connection';
-import type { Database, SqlValue } from './database';
+import type { Database, DatabaseFile, SqlValue } from './database';
+import { readRows } from './json-rows';
+import { prepareDatabase, versionOf } from './prepare';
 import type { Repository } from './repository';
-import { readScan, readSummaries, readUnfinishedScan, writeScan } from './scan-rows';
+import { readPage, readScan, readUnfinishedScans, writeScans } from './scan-rows';
+import { PREFS, readAs } from './shapes';
 
+/** Every format has the same table of them. */
 async function readPrefs(database: Database) {
-  const rows = await database.getAllAsync<{ name: string; value: string }>(
-    'SELECT name, value FROM prefs',
-    [],
+  if ((await versionOf(database)) === 0) return DEFAULT_PREFS;
+  const [row] = await readRows(
+    database,
+    'SELECT json_group_object(name, value) AS json FROM prefs',
   );
-  return { ...DEFAULT_PREFS, ...Object.fromEntries(rows.map(({ name, value }) => [name, value])) };
+  return readAs(PREFS, row) ?? DEFAULT_PREFS;
 }
 
 /** Returns at once. The first call opens the database, and the rest queue behind it. */
-export function createSqlRepository(
-  open: () => Promise<Database>,
-  openLimitMs?: number,
-): Repository {
-  const inTurn = createConnection(open, openLimitMs);
+export function createSqlRepository(file: DatabaseFile, prepare = prepareDatabase): Repository {
+  const { asFound, inTurn, erase } = createConnection(file, prepare);
   const run = async (sql: string, ...values: SqlValue[]) => {
     await inTurn((database) => database.runAsync(sql, values));
   };
 
   return {
     put: (scan) =>
-      inTurn((database) => database.withTransactionAsync(() => writeScan(database, scan))),
+      inTurn((database) => database.withTransactionAsync(() => writeScans(database, [scan]))),
     get: (id) => inTurn((database) => readScan(database, id)),
-    findUnfinished: () => inTurn(readUnfinishedScan),
-    list: (after, limit) => inTurn((database) => readSummaries(database, after, limit)),
+    findUnfinished: async () => (await inTurn(readUnfinishedScans))[0] ?? null,
+    list: (after, limit) => inTurn((database) => readPage(database, after, limit)),
     rename: (id, label) => run('UPDATE scans SET label = ? WHERE id = ?', label, id),
+    markDeleted: (id, deleted) =>
+      run('UPDATE scans SET deleted = ? WHERE id = ?', Number(deleted), id),
     remove: (id) => run('DELETE FROM scans WHERE id = ?', id),
-    removeAll: () => run('DELETE FROM scans'),
-    readPrefs: () => inTurn(readPrefs),
+    reset: erase,
+    readPrefs: () => asFound(readPrefs),
     writePrefs: (prefs) =>
       run('REPLACE INTO prefs SELECT key, value FROM json_each(?)', JSON.stringify(prefs)),
   };

@@ -9,14 +9,16 @@ const newestFirst = (a, b) => b.startedAt - a.startedAt || (a.id < b.id) - (a.id
 /** Held to the same contract suite as the SQL. */
 export function createMemoryRepository(): Repository {
   const scans = new Map();
+  const marked = new Set();
   let prefs = DEFAULT_PREFS;
-  const inOrder = () => [...scans.values()].sort(newestFirst);
+  const inOrder = () => [...scans.values()].filter(({ id }) => !marked.has(id)).sort(newestFirst);
 
   return {
     async put(scan) {
       scans.set(scan.id, copyOf(scan));
+      marked.delete(scan.id);
     },
-    get: async (id) => copyOf(scans.get(id)),
+    get: async (id) => (marked.has(id) ? null : copyOf(scans.get(id))),
     findUnfinished: async () => copyOf(inOrder().find(({ status }) => status === 'in_progress')),
     list: async (after, limit) =>
       inOrder()
@@ -26,10 +28,17 @@ export function createMemoryRepository(): Repository {
     async rename(id, label) {
       if (scans.has(id)) scans.get(id).label = label;
     },
+    async markDeleted(id, deleted) {
+      if (deleted) marked.add(id);
+      else marked.delete(id);
+    },
     async remove(id) {
       scans.delete(id);
     },
-    removeAll: async () => scans.clear(),
+    async reset() {
+      scans.clear();
+      prefs = DEFAULT_PREFS;
+    },
     readPrefs: async () => copyOf(prefs),
     async writePrefs(next) {
       prefs = copyOf(next);

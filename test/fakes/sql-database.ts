@@ -30,6 +30,7 @@ export async function openSqlDatabase(bytes?, beforeStatement = (_sql, _values) 
         .then(task)
         .then(() => execAsync('COMMIT'))
         .catch((error) => execAsync('ROLLBACK').then(() => Promise.reject(error))),
+    closeAsync: async () => sqlite.close(),
     /** Drops the connection, and gives the file that the next launch would find. */
     kill() {
       // sql.js exports only between transactions, so undo any open one as SQLite's recovery would.
@@ -39,4 +40,16 @@ export async function openSqlDatabase(bytes?, beforeStatement = (_sql, _values) 
       return file;
     },
   };
+}
+
+/** A file that holds `database` until it is erased, and an empty one after that. */
+export function fileHolding(database?) {
+  const file = {
+    database,
+    open: async () => (file.database ??= await openSqlDatabase()),
+    async erase() {
+      file.database = undefined;
+    },
+  };
+  return file;
 }

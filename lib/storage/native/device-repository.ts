@@ -1,9 +1,14 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import type { Database } from '../database';
+import type { DatabaseFile } from '../database';
 import type { Repository } from '../repository';
 import { createSqlRepository } from '../sql-repository';
 
-export const openDeviceDatabase = (): Promise<Database> => openDatabaseAsync('onceover.db');
+const FILE_NAME = 'onceover.db';
 
-export const createDeviceRepository = (): Repository => createSqlRepository(openDeviceDatabase);
+export const deviceFile: DatabaseFile = {
+  open: () => openDatabaseAsync(FILE_NAME),
+  erase: () => deleteDatabaseAsync(FILE_NAME),
+};
+
+export const createDeviceRepository = (): Repository => createSqlRepository(deviceFile);

@@ -2,10 +2,16 @@ import { openSqlDatabase } from '@/test/fakes/sql-database';
 
 /** The database that the app opened, for a test to look inside. */
 export let database;
+let isOpen = false;
 
 class NativeDatabase {
   async initAsync() {
     database = await openSqlDatabase();
+    isOpen = true;
+  }
+  async closeAsync() {
+    await database.closeAsync();
+    isOpen = false;
   }
   execAsync = (sql) => database.execAsync(sql);
   prepareAsync = async (statement, sql) => Object.assign(statement, { sql });
@@ -24,6 +30,9 @@ class NativeStatement {
 export const ExpoSQLite = {
   defaultDatabaseDirectory: '/app/Documents/SQLite',
   ensureDatabasePathExistsAsync: async () => {},
+  async deleteDatabaseAsync(path) {
+    if (isOpen) throw new Error(`Unable to delete the database ${path} that is currently open`);
+  },
   NativeDatabase,
   NativeStatement,
 };
