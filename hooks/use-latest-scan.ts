@@ -1,4 +1,4 @@
-import { latestScan } from '@/lib/history/history-store';
+import { latestScan } from '@/lib/history/listing';
 
 import { useHistory } from './use-history';
 

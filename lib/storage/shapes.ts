@@ -15,7 +15,7 @@ import type { ScanSummary } from '@/lib/scan/summary';
 
 // What a stored row must look like before any screen sees it.
 
-export const oneOf = <Word extends string>(words: readonly Word[]) =>
+export const oneOf = <const Word extends string>(words: readonly Word[]) =>
   v.union(...words.map((word) => v.literal(word))) as v.Type<Word>;
 
 const keyOf = <Key extends string>(table: Record<Key, unknown>) =>

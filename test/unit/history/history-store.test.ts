@@ -1,11 +1,8 @@
 import { UNDO_WINDOW_MS } from '@/constants/limits';
-import {
-  createHistoryStore,
-  latestScan,
-  PAGE_SIZE,
-  visibleScans,
-} from '@/lib/history/history-store';
-import { NewerDatabaseError } from '@/lib/storage/schema';
+import { createRecords } from '@/lib/history/create-records';
+import { createHistoryStore, PAGE_SIZE } from '@/lib/history/history-store';
+import { latestScan, visibleScans } from '@/lib/history/listing';
+import { NewerDatabaseError } from '@/lib/storage/errors';
 import { createMemoryRepository } from '@/test/fakes/memory-repository';
 import { NOON, savedScan } from '@/test/fakes/scans';
 
@@ -22,9 +19,20 @@ const scanNumber = (n) =>
 async function launch(size, repository = createMemoryRepository()) {
   for (let n = 0; n < size; n++) await repository.put(scanNumber(n));
   const exporter = { clear: jest.fn(async () => {}) };
-  const state = createHistoryStore({ repository, exporter }).getState;
+  const { history, prefs } = createRecords({
+    repository,
+    exporter,
+    system: { applyAppearance() {} },
+  });
+  const state = history.getState;
   await wait();
-  return { repository, exporter, state, shown: () => visibleScans(state()).map(({ id }) => id) };
+  return {
+    repository,
+    exporter,
+    prefs,
+    state,
+    shown: () => visibleScans(state()).map(({ id }) => id),
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -56,6 +64,7 @@ describe('reading', () => {
 
   test.each([
     ['unreadable', new Error('file is not a database')],
+    ['full', DISK_FULL],
     ['newer', new NewerDatabaseError(99)],
   ])('a database that is %s never passes for an empty one', async (problem, error) => {
     const repository = createMemoryRepository();
@@ -100,15 +109,28 @@ describe('deleting', () => {
     expect(await repository.get('0')).toBeNull();
   });
 
-  test('a scan survives a kill inside the window', async () => {
-    const { state, repository } = await launch(1);
-    state().remove('0');
-    await wait(UNDO_WINDOW_MS - 1);
+  test('Undo is offered only once the delete is stored, and a kill then brings nothing back', async () => {
+    const { state, shown, repository } = await launch(1);
+    const removing = state().remove('0');
+    expect([shown(), state().undoable]).toEqual([[], []]);
+    await removing;
+    expect(state().undoable).toEqual(['0']);
     jest.clearAllTimers();
 
-    const { shown } = await launch(0, repository);
-    await wait(UNDO_WINDOW_MS);
-    expect(shown()).toEqual(['0']);
+    expect((await launch(0, repository)).shown()).toEqual([]);
+  });
+
+  test('a scan is purged when its window ends, and stays deleted if that fails', async () => {
+    const { state, shown, repository } = await launch(1);
+    const purge = jest.spyOn(repository, 'remove').mockRejectedValue(DISK_FULL);
+    state().remove('0');
+    await wait(UNDO_WINDOW_MS - 1);
+    expect(purge).not.toHaveBeenCalled();
+    await wait(1);
+    expect(purge).toHaveBeenCalledWith('0');
+
+    await state().reload();
+    expect([shown(), state().mishap]).toEqual([[], null]);
   });
 
   test('Undo is no longer offered while a slow database erases the scan', async () => {
@@ -121,24 +143,46 @@ describe('deleting', () => {
     expect(shown()).toEqual([]);
   });
 
-  test('a delete that the database refuses puts the scan back and says so', async () => {
-    const { state, shown, repository } = await launch(1);
-    jest.spyOn(repository, 'remove').mockRejectedValue(DISK_FULL);
-    state().remove('0');
-    await wait(UNDO_WINDOW_MS);
+  test('a delete that fails says why at once, and later deletes do not hide it', async () => {
+    const { state, shown, repository } = await launch(2);
+    jest.spyOn(repository, 'markDeleted').mockRejectedValueOnce(DISK_FULL);
+    await state().remove('0');
+    await state().remove('1');
     expect(shown()).toEqual(['0']);
-    expect(state().deleteFailed).toBe(true);
+    expect(state()).toMatchObject({
+      undoable: ['1'],
+      mishap: { action: 'delete', problem: 'full' },
+    });
   });
 
-  test('later deletes do not hide that an earlier one failed', async () => {
-    const { state, repository } = await launch(3);
-    jest.spyOn(repository, 'remove').mockRejectedValueOnce(DISK_FULL);
-    for (const id of ['0', '1', '2']) {
-      state().remove(id);
-      await wait(UNDO_WINDOW_MS - 1000);
-    }
-    await wait(1000);
-    expect(state()).toMatchObject({ undoable: [], deleteFailed: true });
+  test.each([
+    ['tried again', 'undo', ['0']],
+    ['given up', 'dismissMishap', []],
+  ])('an Undo that fails says why, and waits to be %s', async (_how, next, left) => {
+    const { state, shown, repository } = await launch(1);
+    await state().remove('0');
+    jest.spyOn(repository, 'markDeleted').mockRejectedValueOnce(DISK_FULL);
+    await state().undo();
+    await wait(10 * UNDO_WINDOW_MS);
+    expect(state()).toMatchObject({ undoable: ['0'], mishap: { action: 'undo', problem: 'full' } });
+
+    state()[next]();
+    await wait(UNDO_WINDOW_MS);
+    expect(state()).toMatchObject({ undoable: [], mishap: null });
+    expect(shown()).toEqual(left);
+  });
+
+  test('a discard that fails says why, unless the database never held the scan', async () => {
+    const repository = createMemoryRepository();
+    jest.spyOn(repository, 'list').mockRejectedValueOnce(new Error('file is not a database'));
+    jest.spyOn(repository, 'remove').mockRejectedValue(new Error('disk I/O error'));
+    const { state } = await launch(0, repository);
+    await state().discard('unfinished');
+    expect(state().mishap).toBeNull();
+
+    await state().reload();
+    await state().discard('unfinished');
+    expect(state().mishap).toEqual({ action: 'discard', problem: 'unreadable' });
   });
 
   test('deleting a whole page brings up the next', async () => {
@@ -193,9 +237,18 @@ describe('deleting all history', () => {
     expect(exporter.clear).toHaveBeenCalledTimes(1);
   });
 
+  test('keeps the appearance, even one that the old database would not store', async () => {
+    const { state, prefs, repository } = await launch(1);
+    jest.spyOn(repository, 'writePrefs').mockRejectedValueOnce(DISK_FULL);
+    await prefs.getState().choose('dark');
+    await state().removeAll();
+    expect(await repository.readPrefs()).toEqual({ appearance: 'dark' });
+    expect(prefs.getState().unsaved).toBe(false);
+  });
+
   test('says what is left when either half fails', async () => {
     const { state, shown, repository, exporter } = await launch(1);
-    jest.spyOn(repository, 'removeAll').mockRejectedValueOnce(DISK_FULL);
+    jest.spyOn(repository, 'reset').mockRejectedValueOnce(DISK_FULL);
     expect(await state().removeAll()).toBe('scans_left');
     expect(shown()).toEqual(['0']);
 
