@@ -44,7 +44,7 @@ export function DeleteHistory() {
 
   return (
     <>
-      {outcome && <Banner {...OUTCOMES[outcome]} />}
+      {outcome && <Banner testID={outcome} {...OUTCOMES[outcome]} />}
       <Button
         kind="quiet"
         icon="delete-outline"

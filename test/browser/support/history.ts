@@ -11,6 +11,9 @@ export async function openHistory(page, size, settings = {}) {
   await expect(historyRows(page).first()).toBeVisible();
 }
 
+export const runSql = (page, sql) =>
+  page.evaluate((source) => window.previewDatabase.execAsync(source), sql);
+
 /** As a kill and a new launch would. */
 export async function reopenOn(page, tab) {
   await page.reload();
@@ -34,3 +37,7 @@ export async function scrollToOldest(page, text) {
     await expect(historyRows(page).last()).toContainText(text, { timeout: 100 });
   }).toPass({ intervals: [50] });
 }
+
+/** From here on time moves only when the test says, so a slow machine cannot miss the undo window. */
+export const stopClock = async (page) =>
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);

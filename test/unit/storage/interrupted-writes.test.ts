@@ -30,7 +30,7 @@ async function launch(file, beforeStatement = () => {}) {
 
   async function write(stage) {
     if (stage === SAVED) return current.save();
-    current.set(stage);
+    current.set({ ...stage });
     await Promise.allSettled([put.mock.results.at(-1).value]);
   }
   return { database, repository, write, state: current.store.getState };
@@ -106,7 +106,7 @@ test('when SQLite itself runs out of room mid-scan, Save works once there is roo
   const { database, repository, write, state } = await launch(undefined);
   await repository.put(EARLIER);
   const [{ page_count: pages }] = await database.getAllAsync('PRAGMA page_count');
-  await database.execAsync(`PRAGMA max_page_count = ${pages + 2}`);
+  await database.execAsync(`PRAGMA max_page_count = ${pages}`);
   for (const stage of STAGES) await write(stage);
 
   const kept = await repository.findUnfinished();
