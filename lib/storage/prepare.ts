@@ -22,8 +22,9 @@ export async function prepareDatabase(database: Database) {
   const version = await versionOf(database);
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-  // Phones change hands, so deleted text is overwritten rather than left in the file.
-  await database.execAsync('PRAGMA secure_delete = ON');
+  // Phones change hands, so deleted text is overwritten rather than left in the file,
+  // and none goes to a temporary one.
+  await database.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
   if (version < MIGRATIONS.length) await migrate(database, version);
   // Any earlier, and a migration that rebuilt `scans` would delete every record.
   await database.execAsync('PRAGMA foreign_keys = ON');

@@ -21,7 +21,7 @@ const CATEGORY_SCORES = table('old_category_scores', 'category score evaluated_c
 const SELECT_BATCH = `${selectScans(
   { ...SCANS, columns: [...SCANS.columns, 'unreported_json'] },
   { results: RESULTS, categoryScores: CATEGORY_SCORES },
-)} ORDER BY id LIMIT ${BATCH_SIZE} OFFSET ?`;
+)} WHERE id > ? ORDER BY id LIMIT ${BATCH_SIZE}`;
 
 /** With nothing in the new columns, the copy reads as a damaged scan. */
 async function copyUnchanged(database: Database, id: string) {
@@ -34,19 +34,30 @@ async function copyUnchanged(database: Database, id: string) {
   }
 }
 
+/** Answers the last id that it moved, if there was one. */
+async function moveBatch(database: Database, afterId: string) {
+  const rows = await readRows<{ id: string }>(database, SELECT_BATCH, afterId);
+  const lastId = rows.at(-1)?.id;
+  if (!lastId) return;
+
+  const scans = [];
+  for (const row of rows) {
+    const old = readAs(OLD_SCAN, row);
+    if (old) scans.push(upgradeScan(old));
+    else await copyUnchanged(database, row.id);
+  }
+  // The new rows then take the old ones' pages, so each is written once and the file hardly grows.
+  for (const { name } of [RESULTS, CATEGORY_SCORES]) {
+    await database.runAsync(`DELETE FROM ${name} WHERE scan_id <= ?`, [lastId]);
+  }
+  await writeScans(database, scans);
+  return lastId;
+}
+
 /** Moves every scan out of format 1's tables, and drops them. Call it inside a transaction. */
 export async function carryOverFormat1(database: Database) {
-  for (let done = 0; ; done += BATCH_SIZE) {
-    const rows = await readRows<{ id: string }>(database, SELECT_BATCH, done);
-    const scans = [];
-    for (const row of rows) {
-      const old = readAs(OLD_SCAN, row);
-      if (old) scans.push(upgradeScan(old));
-      else await copyUnchanged(database, row.id);
-    }
-    await writeScans(database, scans);
-    if (rows.length < BATCH_SIZE) break;
-  }
+  let lastId = await moveBatch(database, '');
+  while (lastId) lastId = await moveBatch(database, lastId);
   await database.execAsync(
     [RESULTS, CATEGORY_SCORES, SCANS].map(({ name }) => `DROP TABLE ${name}`).join(';'),
   );
