@@ -39,9 +39,11 @@ export async function writeRows(database: Database, { name, columns }: Table, ro
   if (rows.length === 0) return;
   const fields = columns.map(fieldIn);
   const values = rows.map((row) => fields.map((field) => row[field as keyof object]));
+  // Left to itself, SQLite would parse a row again for each of its columns.
   await database.runAsync(
-    `REPLACE INTO ${name} (${columns})
-    SELECT ${columns.map((_, index) => `value ->> ${index}`)} FROM json_each(?)`,
+    `WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS fields FROM json_each(?))
+    REPLACE INTO ${name} (${columns})
+    SELECT ${columns.map((_, index) => `fields ->> '$[${index}]'`)} FROM parsed`,
     [JSON.stringify(values)],
   );
 }
