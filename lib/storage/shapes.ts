@@ -28,7 +28,8 @@ export const isTime = (at: number) => !Number.isNaN(new Date(at).getTime());
 function isMeasure([key, value]: [string, unknown]) {
   const measures: Record<string, Measure<unknown>> = MEASURES;
   try {
-    return value !== null && measures[key]?.figure(value).includes('NaN') === false;
+    const figure = typeof value !== 'object' && measures[key]?.figure(value);
+    return typeof figure === 'string' && figure !== 'NaN';
   } catch {
     return false;
   }

@@ -105,6 +105,7 @@ test('a retry mends a failure at any statement', () =>
 test('when SQLite itself runs out of room mid-scan, Save works once there is room', async () => {
   const { database, repository, write, state } = await launch(undefined);
   await repository.put(EARLIER);
+  await database.execAsync('VACUUM');
   const [{ page_count: pages }] = await database.getAllAsync('PRAGMA page_count');
   await database.execAsync(`PRAGMA max_page_count = ${pages}`);
   for (const stage of STAGES) await write(stage);
