@@ -1,6 +1,7 @@
 import { Fragment, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { UserText } from '@/components/report/user-text';
 import { CheckBody } from '@/components/runner/check-body';
 import { CheckHeading } from '@/components/runner/check-heading';
 import { HoldAfterMove } from '@/components/runner/hold-after-move';
@@ -66,7 +67,11 @@ export function Runner({ scan, checkId, onDiscard }: RunnerProps) {
         <CheckBody check={check} record={record} />
       </Fragment>
       {record.note !== null && (
-        <Banner icon="note-text-outline" tone="muted" title="Your note" detail={record.note} />
+        <Banner icon="note-text-outline" tone="muted" title="Your note">
+          <UserText variant="small" tone="muted">
+            {record.note}
+          </UserText>
+        </Banner>
       )}
       <Notices scan={scan} fresh={false} />
 

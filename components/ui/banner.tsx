@@ -19,6 +19,7 @@ interface BannerProps extends Pick<ViewProps, 'role' | 'testID'> {
   detail?: string;
   actions?: ButtonProps[];
   trailing?: ReactNode;
+  children?: ReactNode;
 }
 
 /** A status, notice or error, with what to do about it. */
@@ -29,6 +30,7 @@ export function Banner({
   detail,
   actions = [],
   trailing,
+  children,
   ...rest
 }: BannerProps) {
   const stacked = useStacked();
@@ -45,6 +47,7 @@ export function Banner({
             {detail}
           </Text>
         )}
+        {children}
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map((action) => (
