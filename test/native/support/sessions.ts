@@ -30,9 +30,9 @@ export async function open(name, options = null) {
   return { hold, events, errors, release: () => act(async () => hold.release()) };
 }
 
-/** One check through the real detection, runner and adapters, with no screens. */
-export async function runOnAdapters(checkId) {
-  const app = await runChecks([checkId], { adapt: (phone) => Object.assign(phone, devicePhone) });
+/** Checks through the real detection, runner and adapters, with no screens. */
+export async function runOnAdapters(...checkIds) {
+  const app = await runChecks(checkIds, { adapt: (phone) => Object.assign(phone, devicePhone) });
   holds.push({ release: () => app.checkId() && app.answer('skipped') });
   return app;
 }
