@@ -69,6 +69,14 @@ test('a pad passes neither the cable nor the USB connection', async () => {
   expect(app.choices()).toMatchObject({ pass: true, prefilled: null });
 });
 
+test('time in the background, where nothing is watched, is no hold', async () => {
+  const app = await charge();
+  await app.plug('cable 1');
+  await app.set({ away: 'home' }, 10_000);
+  await app.set({ away: null }, 1000);
+  expect(app.choices()).toMatchObject(NO_PASS);
+});
+
 describe('drop-outs', () => {
   test('in for 2 s and out for 2 s never offers Pass', async () => {
     const app = await charge();

@@ -68,6 +68,12 @@ test('an approximate location is not blamed on the receiver', async () => {
   await app.emit('location', { type: 'approximate' });
   await pass(120_000);
   expect(app.step().finding.title).toBe('Only a rough location is allowed');
+  expect(app.flaws()).toEqual([]);
+
+  await app.set({ away: 'appSettings' }, 1000);
+  await app.set({ away: null });
+  await app.emit('location', FIX);
+  expect(app.choices().prefilled).toBe('pass');
 });
 
 test('Bluetooth keeps a count alone, and finding none suggests nothing', async () => {
