@@ -9,11 +9,11 @@ export function useSettingsLink(destination: Destination) {
   const { phone } = useApp();
   const [failure, setFailure] = useState<string>();
   const onPress = () =>
-    phone
-      .visit(destination)
-      .catch(() =>
+    phone.visit(destination).then(
+      () => setFailure(undefined),
+      () =>
         setFailure('That page wouldn’t open. Use the phone’s own Settings app, then come back.'),
-      );
+    );
 
   return { button: { label: labelFor(destination, phone.identity.platform), onPress }, failure };
 }

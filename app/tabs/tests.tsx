@@ -5,27 +5,19 @@ import { useStore } from 'zustand';
 
 import { CategoryCard } from '@/components/tests/category-card';
 import { Detecting } from '@/components/tests/detecting';
+import { TestsHead } from '@/components/tests/tests-head';
 import { Button } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
-import { ScreenHead } from '@/components/ui/screen-head';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { CATEGORY_IDS } from '@/data/categories';
+import { useFreshAvailability } from '@/hooks/use-fresh-availability';
 import { useStartScan } from '@/hooks/use-start-scan';
-import { tally } from '@/lib/availability/describe';
 import type { Category } from '@/lib/model/check';
-import type { Availability } from '@/lib/model/verdict';
-
-function subtitleOf(availability: Availability | null) {
-  if (!availability) return 'Checking this phone…';
-  const { available, total } = tally(Object.values(availability));
-  return `${available} of ${total} available on this phone`;
-}
 
 export function TestsScreen() {
-  const { detection, selection } = useApp();
-  const availability = useStore(detection, (state) => state.availability);
-  const picked = useStore(selection, (state) => state.picked);
+  const availability = useFreshAvailability();
+  const { picked, clear } = useStore(useApp().selection);
   const startScan = useStartScan();
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
@@ -46,15 +38,20 @@ export function TestsScreen() {
     scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.xs, animated });
   };
 
+  function run() {
+    startScan(picked);
+    clear();
+  }
+
   return (
     <Screen
       scrollRef={scroller}
-      head={<ScreenHead title="Tests" subtitle={subtitleOf(availability)} />}
+      head={<TestsHead availability={availability} />}
       foot={
         <Button
           label={`Run selected (${picked.length})`}
           disabled={picked.length === 0}
-          onPress={() => startScan(picked)}
+          onPress={run}
         />
       }
     >

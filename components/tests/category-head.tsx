@@ -37,19 +37,23 @@ export function CategoryHead({
   const room = width - 2 * (space.page + space.lg) - (stacked ? 1 : 2) * ICON_ROOM;
   const titleStyle = useTypeStyle('section', room / WIDEST_WORD);
   const { title, icon } = CATEGORIES[category];
-  const { total, available, needingSetup, notReported } = tally(verdicts);
+  const { total, available, needingSetup, notReported, suspect } = tally(verdicts);
 
   const counts = [
     available === total ? `${total} available` : `${available} of ${total} available`,
     needingSetup > 0 && `${needingSetup} ${needingSetup === 1 ? 'needs' : 'need'} set-up`,
     selected > 0 && `${selected} selected`,
   ].filter(Boolean);
-  const warning = notReported > 0 && `${notReported} not reported`;
+  const warnings = [
+    notReported > 0 && `${notReported} not reported`,
+    suspect > 0 && `${suspect} suspect`,
+  ].filter(Boolean);
+  const between = stacked ? '\n' : ' · ';
 
   return (
     <Target
       role="button"
-      aria-label={[title, ...counts, warning].filter(Boolean).join(', ')}
+      aria-label={[title, ...counts, ...warnings].join(', ')}
       aria-expanded={expanded}
       onPress={onPress}
       style={({ pressed }) => [styles.head, pressed && { backgroundColor: palette.brandWash }]}
@@ -58,11 +62,11 @@ export function CategoryHead({
       <View style={styles.words}>
         <Text style={titleStyle}>{title}</Text>
         <Text variant="small" tone="muted">
-          {counts.join(stacked ? '\n' : ' · ')}
+          {counts.join(between)}
         </Text>
-        {warning && (
+        {warnings.length > 0 && (
           <Text variant="smallStrong" tone="warning">
-            {warning}
+            {warnings.join(between)}
           </Text>
         )}
       </View>
