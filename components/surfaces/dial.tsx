@@ -2,7 +2,7 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 
-import { Readouts } from './readouts';
+import { Figures } from './motion-figures';
 import { spoke, Stage } from './stage';
 import type { SurfaceProps } from './surface-props';
 
@@ -17,7 +17,7 @@ const FINE_TICKS = ticks(36, 7);
 const QUARTER_TICKS = ticks(4, 13);
 
 /** It has no letters: the reading is not calibrated, so the needle does not claim to be north. */
-export function Dial({ degrees, readouts }: SurfaceProps<'dial'>) {
+export function Dial({ degrees, figures }: SurfaceProps<'dial'>) {
   const palette = usePalette();
   return (
     <>
@@ -33,7 +33,7 @@ export function Dial({ degrees, readouts }: SurfaceProps<'dial'>) {
           </G>
         }
       />
-      <Readouts readouts={readouts} />
+      <Figures {...figures} />
     </>
   );
 }

@@ -2,14 +2,14 @@ import { Circle, G, Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 
-import { axisReadouts, Readouts } from './readouts';
+import { Figures } from './motion-figures';
 import { Stage } from './stage';
 import type { SurfaceProps } from './surface-props';
 
 const GLASS = 84;
 const BUBBLE = 20;
 
-export function Level({ tilt }: SurfaceProps<'level'>) {
+export function Level({ tilt, figures }: SurfaceProps<'level'>) {
   const palette = usePalette();
   const { x, y } = tilt ?? { x: 0, y: 0 };
   const reach = (GLASS - BUBBLE - 4) / Math.max(1, Math.hypot(x, y));
@@ -38,7 +38,7 @@ export function Level({ tilt }: SurfaceProps<'level'>) {
           </>
         }
       />
-      <Readouts readouts={axisReadouts(tilt, 'g')} />
+      <Figures {...figures} />
     </>
   );
 }

@@ -4,25 +4,9 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palettes';
 import { space } from '@/constants/tokens';
 import { useStacked } from '@/hooks/use-stacked';
-import type { Vector } from '@/lib/model/hardware';
 import type { Readout } from '@/lib/trials/readout';
-import { formatNumber } from '@/utils/format';
 
 export const isNumeric = ({ figure }: Readout) => !/[a-z]/i.test(figure);
-
-export const AXES = [
-  { axis: 'x', tone: 'brand', dashes: undefined },
-  { axis: 'y', tone: 'warning', dashes: '8 5' },
-  { axis: 'z', tone: 'ink', dashes: '2 5' },
-] as const;
-
-export const axisReadouts = (vector: Vector | null | undefined, unit: string) =>
-  AXES.map(({ axis, tone }) => ({
-    label: `${axis} · ${unit}`,
-    figure: vector ? formatNumber(vector[axis], 2) : '–',
-    unit: '',
-    tone,
-  }));
 
 export function Figure({ readout }: { readout: Readout & { tone?: Tone } }) {
   return (

@@ -5,7 +5,7 @@ import type { Vector } from '@/lib/model/hardware';
 import { TRACE_SAMPLES } from '@/lib/trials/sensors/motion';
 
 import { Chart, CHART_WIDTH } from './chart';
-import { AXES, axisReadouts, Readouts } from './readouts';
+import { AXIS_TONES, Figures } from './motion-figures';
 import { STAGE_HEIGHT } from './stage';
 import type { SurfaceProps } from './surface-props';
 
@@ -13,7 +13,13 @@ const STEP = CHART_WIDTH / (TRACE_SAMPLES - 1);
 /** The scale never closes in further, or a still phone's noise would look like movement. */
 const SMALLEST_SCALE = 1.5;
 
-export function Traces({ samples }: SurfaceProps<'traces'>) {
+const LINES = [
+  { axis: 'x', dashes: undefined },
+  { axis: 'y', dashes: '8 5' },
+  { axis: 'z', dashes: '2 5' },
+] as const;
+
+export function Traces({ samples, figures }: SurfaceProps<'traces'>) {
   const palette = usePalette();
   const peak = Math.max(
     SMALLEST_SCALE,
@@ -22,26 +28,29 @@ export function Traces({ samples }: SurfaceProps<'traces'>) {
   const heightOf = (value: number) => (-value / peak) * (STAGE_HEIGHT / 2 - 4);
   const traceOf = (axis: keyof Vector) =>
     samples
-      .map((each, index) => `${index ? 'L' : 'M'}${index * STEP} ${heightOf(each[axis])}`)
+      .map(
+        (each, index) =>
+          `${index ? 'L' : 'M'}${(index * STEP).toFixed(1)} ${heightOf(each[axis]).toFixed(1)}`,
+      )
       .join('');
 
   return (
     <>
       <Chart>
         <Path d={`M0 0H${CHART_WIDTH}`} stroke={palette.line} strokeWidth={2} />
-        {AXES.map(({ axis, tone, dashes }) => (
+        {LINES.map(({ axis, dashes }, at) => (
           <Path
             key={axis}
             d={traceOf(axis)}
             fill="none"
-            stroke={palette[tone]}
+            stroke={palette[AXIS_TONES[at]!]}
             strokeWidth={3}
             strokeDasharray={dashes}
             strokeLinejoin="round"
           />
         ))}
       </Chart>
-      <Readouts readouts={axisReadouts(samples.at(-1), 'rad/s')} />
+      <Figures {...figures} />
     </>
   );
 }

@@ -6,8 +6,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     category: 'sensors',
     title: 'Accelerometer',
     icon: 'spirit-level',
-    instructions:
-      'This sensor feels tilt. Tip the phone from side to side, and the bubble should follow.',
+    instructions: 'Slowly roll the phone, tip it and flip it over. The bubble should follow.',
     advice: 'Restart the phone. If the screen never rotates either, the sensor needs repair.',
     kind: 'auto',
     weight: 2,
@@ -19,8 +18,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     category: 'sensors',
     title: 'Gyroscope',
     icon: 'rotate-orbit',
-    instructions:
-      'This sensor feels turning. Twist and tip the phone every way, and all three lines should move.',
+    instructions: 'Tip the phone, roll it and spin it like a wheel. All three lines should move.',
     advice: 'Restart the phone, rest it on a table for a moment, then try again.',
     kind: 'auto',
     weight: 2,
@@ -32,8 +30,9 @@ export const SENSORS_CHECKS: CheckDef[] = [
     category: 'sensors',
     title: 'Compass',
     icon: 'compass-outline',
-    instructions: 'Hold the phone flat and turn slowly on the spot. The dial should turn with you.',
-    advice: 'Take off any magnetic case, and wave the phone in a figure of eight.',
+    instructions:
+      'Away from magnets, slowly roll the phone, tip it and flip it over. The dial should turn.',
+    advice: 'Take off any magnetic case, move away from magnets and try again.',
     kind: 'auto',
     weight: 1,
     requires: ['compass'],
@@ -46,6 +45,8 @@ export const SENSORS_CHECKS: CheckDef[] = [
     icon: 'hand-back-right',
     instructions:
       'This sensor turns the screen off at your ear. Cover the top of the screen with your hand, then uncover it.',
+    instructionsIfVirtual:
+      'Lift the phone to your ear, as in a call, then lower it. The screen should go dark at your ear.',
     advice: 'Clean the top of the screen, and check that no protector covers the sensor.',
     kind: 'auto',
     weight: 2,

@@ -4,6 +4,7 @@ import { choicesFor } from '@/lib/runner/choices';
 import type { Services } from '@/lib/services';
 
 import { PHONES } from '../phones';
+import { isFitted } from '../simulator/sessions/sensors';
 import { createSimulator } from '../simulator/simulator';
 import type { Case, Replayed } from './cases';
 import { type Moment, RECORDED } from './recordings';
@@ -21,6 +22,7 @@ export async function replay(
   const { phone, system } = createSimulator(PHONES[name]);
   const listeners = new Map<string, { onEvent(sample: unknown): void }>();
   for (const sensor of RECORDED) {
+    if (sensor !== 'microphone' && !isFitted(PHONES[name], sensor)) continue;
     phone.open[sensor] = async (_: null, listener: { onEvent(sample: unknown): void }) => {
       listeners.set(sensor, listener);
       return { release: () => void listeners.delete(sensor) };

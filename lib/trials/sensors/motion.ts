@@ -1,122 +1,122 @@
-import { SENSOR_LIMIT_MS } from '@/constants/limits';
 import type { Vector } from '@/lib/model/hardware';
-import { describeMeasure } from '@/lib/model/measures';
-import { Span } from '@/lib/signals/span';
-import { isWithin } from '@/utils/numbers';
+import { describeMeasure, describeMeasured, type Measured } from '@/lib/model/measures';
+import { distance, length, origin, type Point } from '@/lib/signals/points';
+import { formatNumber } from '@/utils/format';
 
-import { passing, waiting } from '../findings';
+import type { Readout } from '../readout';
+import type { Scene } from '../scene';
 import type { Rig, Trial } from '../trial';
-import { doubtIfStuck, listen } from '../watching';
+import { listen } from '../watching';
+import { type Evidence, MOTION_SENSORS, type MotionSensor } from './motion-evidence';
+import { findingFor, MOVES, UNMOVED } from './motion-findings';
+import { createMotionWatch, JUDGING_MS } from './motion-watch';
+import type { MotionFigures } from './scenes';
 
 export const TRACE_SAMPLES = 60;
-const CLEAR_TILT_G = 0.25;
-const CLEAR_TURN_RAD_S = 0.4;
-const CLEAR_SWING_MICROTESLA = 10;
-/** The Earth's field is weaker than this; the rest comes from the phone's own magnets. */
-const EARTH_MAX_MICROTESLA = 70;
-/** A sensor's first values can be zeros or stale, and the jump from them is not movement. */
-const WARM_UP_SAMPLES = 3;
 
-const AXES = ['x', 'y', 'z'] as const;
-const strengthOf = ({ x, y, z }: Vector) => Math.hypot(x, y, z);
+const toPoint = ({ x, y, z }: Vector): Point => [x, y, z];
 
-interface Motion {
-  latest: Vector;
-  recent: Vector[];
-  spans: Record<keyof Vector, Span>;
+/** How a motion check is shown. `centre` is the part of the field that the phone itself makes. */
+interface Showing {
+  draw(recent: Vector[], figures: MotionFigures, centre: Point): Scene;
+  read(latest: Vector | undefined, centre: Point): Readout[];
+  measure(evidence: Evidence): Measured;
 }
 
-interface MotionRules {
-  prompt: string;
-  grounds: string;
-  /** Draws and measures, and says whether the movement so far is enough for a pass. */
-  weigh(motion: Motion): boolean;
-}
+const figuresOf = (sensor: MotionSensor, readouts: Readout[], progress: number[] = []) => ({
+  readouts,
+  directions: MOVES[sensor].map(({ label, icon }, axis) => ({
+    label,
+    icon,
+    progress: progress[axis] ?? 0,
+  })),
+});
 
-/** A stuck sensor still sends values, so a pass needs every axis to have changed. */
-async function watchMotion(
-  rig: Rig,
-  sensor: 'accelerometer' | 'gyroscope' | 'compass',
-  { prompt, grounds, weigh }: MotionRules,
-) {
-  const spans = { x: new Span(), y: new Span(), z: new Span() };
-  const isStuck = () => AXES.some((axis) => spans[axis].size === 0);
+async function watchMotion(rig: Rig, sensor: MotionSensor, { draw, read, measure }: Showing) {
+  const watch = createMotionWatch(sensor);
   let recent: Vector[] = [];
-  let received = 0;
-  let passed = false;
+  let centre = origin();
+  let figures = figuresOf(sensor, read(undefined, centre));
+  let finding = UNMOVED;
+  let hasBegun = false;
 
-  rig.report(waiting(prompt));
-  await listen(rig, sensor, (latest) => {
-    const strength = strengthOf(latest);
-    // Only a gyroscope at rest can truly read zero on every axis.
-    const blank = !Number.isFinite(strength) || (strength === 0 && sensor !== 'gyroscope');
-    if (blank || ++received <= WARM_UP_SAMPLES) return;
+  function judge() {
+    const judgement = watch.weigh(rig.now());
+    const { evidence } = judgement;
+    const progress = evidence[sensor].axes.map((axis) => axis.progress);
+    if (evidence.field.holds) centre = evidence.field.centre;
+    figures = figuresOf(sensor, read(recent.at(-1), centre), progress);
+    rig.show(draw(recent, figures, centre));
+    rig.measure({ ...measure(evidence), axesMoved: progress.join() });
 
-    AXES.forEach((axis) => spans[axis].add(latest[axis]));
-    recent = [...recent, latest].slice(-TRACE_SAMPLES);
-    const enough = weigh({ latest, recent, spans });
-    if (isStuck()) return;
+    // A fault keeps the figure that it was first seen with.
+    const next = findingFor(sensor, judgement);
+    if (next.title !== finding.title || next.flaw?.kind !== finding.flaw?.kind) finding = next;
+    rig.report(finding);
+    rig.after(JUDGING_MS, judge);
+  }
 
-    passed ||= enough;
-    rig.report(passed ? passing(grounds) : waiting(prompt));
-  });
+  const hear = (name: MotionSensor) => (sample: Vector) => {
+    if (name === sensor && !hasBegun) rig.after(JUDGING_MS, judge);
+    hasBegun ||= name === sensor;
+    if (!Number.isFinite(length(toPoint(sample)))) return;
 
-  doubtIfStuck(
-    rig,
-    SENSOR_LIMIT_MS,
-    isStuck,
-    'If it stays stuck while you move the phone, choose Fail.',
+    watch.hear(name, toPoint(sample), rig.now());
+    if (name !== sensor) return;
+    recent = [...recent, sample].slice(-TRACE_SAMPLES);
+    rig.show(draw(recent, figures, centre));
+  };
+
+  rig.report(finding);
+  await Promise.all(
+    MOTION_SENSORS.map((name) =>
+      name === sensor ? listen(rig, name, hear(name)) : rig.openIfAble(name, hear(name)),
+    ),
   );
 }
 
-export const feelTilt: Trial = {
-  idle: { surface: 'level', tilt: null },
-  run: (rig) =>
-    watchMotion(rig, 'accelerometer', {
-      prompt: 'Tip the phone',
-      grounds: 'It feels gravity, and followed the tilt.',
-      weigh({ latest, recent, spans }) {
-        // The median, because a shake adds to gravity for a moment.
-        const gravityG = recent.map(strengthOf).sort((a, b) => a - b)[recent.length >> 1] ?? 0;
-        rig.show({ surface: 'level', tilt: latest });
-        rig.measure({ gravityG });
-        return (
-          isWithin(gravityG, 0.75, 1.25) && Math.max(spans.x.size, spans.y.size) >= CLEAR_TILT_G
-        );
-      },
-    }),
-};
+const motionTrial = (sensor: MotionSensor, showing: Showing): Trial => ({
+  idle: showing.draw([], figuresOf(sensor, showing.read(undefined, origin())), origin()),
+  recall({ measured }) {
+    const progress = measured.axesMoved?.split(',').map(Number);
+    return showing.draw([], figuresOf(sensor, describeMeasured(measured), progress), origin());
+  },
+  run: (rig) => watchMotion(rig, sensor, showing),
+});
 
-export const feelTurning: Trial = {
-  idle: { surface: 'traces', samples: [] },
-  run: (rig) =>
-    watchMotion(rig, 'gyroscope', {
-      prompt: 'Twist and tip the phone',
-      grounds: 'It felt turning in all three directions.',
-      weigh({ recent, spans }) {
-        rig.show({ surface: 'traces', samples: recent });
-        rig.measure({ peakTurn: Math.max(...AXES.flatMap((a) => [spans[a].high, -spans[a].low])) });
-        return AXES.every((axis) => spans[axis].size >= CLEAR_TURN_RAD_S);
-      },
-    }),
-};
+const readAxes = (unit: string) => (latest?: Vector) =>
+  (['x', 'y', 'z'] as const).map((axis) => ({
+    label: `${axis} · ${unit}`,
+    figure: latest ? formatNumber(latest[axis], Math.abs(latest[axis]) < 9.995 ? 2 : 1) : '–',
+    unit: '',
+  }));
 
-export const followNorth: Trial = {
-  idle: { surface: 'dial', degrees: 0, readouts: [] },
-  run: (rig) =>
-    watchMotion(rig, 'compass', {
-      prompt: 'Turn on the spot',
-      grounds: 'The reading changed as the phone turned.',
-      weigh({ latest, spans }) {
-        const fieldMicrotesla = strengthOf(latest);
-        // Under a strong bias the dial would barely move, so it turns about the middle of the swing.
-        const biased = fieldMicrotesla > EARTH_MAX_MICROTESLA;
-        const x = latest.x - (biased ? spans.x.middle : 0);
-        const y = latest.y - (biased ? spans.y.middle : 0);
-        const readouts = [describeMeasure('fieldMicrotesla', fieldMicrotesla)];
-        rig.show({ surface: 'dial', degrees: (Math.atan2(x, y) * 180) / Math.PI, readouts });
-        rig.measure({ fieldMicrotesla });
-        return Math.max(spans.x.size, spans.y.size) >= CLEAR_SWING_MICROTESLA;
-      },
-    }),
-};
+export const feelTilt = motionTrial('accelerometer', {
+  draw: (recent, figures) => ({ surface: 'level', tilt: recent.at(-1) ?? null, figures }),
+  read: readAxes('g'),
+  measure: ({ gravity: { size } }) => (Number.isNaN(size) ? {} : { gravityG: size }),
+});
+
+export const feelTurning = motionTrial('gyroscope', {
+  draw: (samples, figures) => ({ surface: 'traces', samples, figures }),
+  read: readAxes('rad/s'),
+  measure: ({ gyroscope }) => ({
+    peakTurn: Math.max(0, ...gyroscope.stretches.map(({ end }) => length(end))),
+  }),
+});
+
+export const followNorth = motionTrial('compass', {
+  draw(recent, figures, [x, y]) {
+    const latest = recent.at(-1) ?? { x, y };
+    const degrees = (Math.atan2(latest.x - x, latest.y - y) * 180) / Math.PI;
+    return { surface: 'dial', degrees, figures };
+  },
+  read(latest, centre) {
+    const readout = describeMeasure(
+      'fieldMicrotesla',
+      latest ? distance(toPoint(latest), centre) : 0,
+    );
+    return [latest ? readout : { ...readout, figure: '–' }];
+  },
+  measure: ({ field }) => (field.holds ? { fieldMicrotesla: field.radius } : {}),
+});
