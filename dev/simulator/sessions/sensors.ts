@@ -24,7 +24,7 @@ export function sensorSessions({ session, getState, profile }: Workbench) {
 
   /** The three share one clock, which starts when the first of them opens. */
   const motionSensor =
-    (name: MotionSensor): Opener<MotionSensor> =>
+    <Name extends MotionSensor>(name: Name): Opener<Name> =>
     async (...request) => {
       if (!isFitted(profile, name)) return 'unsupported';
       if (!MOTION_SENSORS.some((each) => getState().held.includes(each)))
