@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
-import { Target } from '@/components/ui/target';
+import { HoldPresses, Target } from '@/components/ui/target';
 import { Text } from '@/components/ui/text';
 import { radius, space, stroke } from '@/constants/tokens';
 import { usePalette } from '@/hooks/use-palette';
@@ -36,13 +36,16 @@ export function Fills({ fills, seen, cover }: SurfaceProps<'fills'>) {
             key={cover.index}
             title={`${showing.name} · ${cover.index + 1} of ${fills.length}`}
           />
-          <Target
-            testID="fill"
-            role="button"
-            aria-label={`${showing.name} screen. Next`}
-            onPress={cover.onNext}
-            style={StyleSheet.absoluteFill}
-          />
+          {/* A double tap would count a screen as seen. */}
+          <HoldPresses since={cover.index}>
+            <Target
+              testID="fill"
+              role="button"
+              aria-label={`${showing.name} screen. Next`}
+              onPress={cover.onNext}
+              style={StyleSheet.absoluteFill}
+            />
+          </HoldPresses>
         </Cover>
       )}
     </View>

@@ -47,8 +47,8 @@ const box: Shape = (w, h) => `h${w}v${h}h${-w}z`;
 const cross: Shape = (w, h) =>
   `m${w / 4} ${h / 4}l${w / 2} ${h / 2}m0 ${-h / 2}l${-w / 2} ${h / 2}`;
 const dot: Shape = (w, h) => {
-  const half = `a${0.3 * w} ${0.3 * w} 0 0 0 `;
-  return `m${0.2 * w} ${h / 2}${half}${0.6 * w} 0${half}${-0.6 * w} 0`;
+  const half = `a${0.2 * w} ${0.2 * w} 0 0 0 `;
+  return `m${0.3 * w} ${h / 2}${half}${0.4 * w} 0${half}${-0.4 * w} 0`;
 };
 
 interface GridCellsProps extends GridSize {
@@ -71,9 +71,9 @@ export const GridCells = memo(function GridCells({ map, dead, ...size }: GridCel
       .join('');
   const felt = (cells: number[]) => inEach(cells.filter((cell) => map[cell] !== BLANK));
   const missed = blankAmong(EDGE_CELLS, map);
+  const strays = straysIn(map);
   const strokeWidth = Math.max(1, across / 24);
   const seams = { stroke: palette.ground, strokeWidth };
-  const marks = { stroke: ON_FILL, strokeWidth: 1.5 * strokeWidth };
 
   return (
     <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill} aria-hidden>
@@ -81,8 +81,9 @@ export const GridCells = memo(function GridCells({ map, dead, ...size }: GridCel
       <Path d={felt(MIDDLE_CELLS)} fill={palette.brand} fillOpacity={MIDDLE_PAINT} {...seams} />
       <Path d={inEach(missed)} fill={dead ? fills.red : palette.line} {...seams} />
       <Path d={felt(EDGE_CELLS)} fill={palette.brand} {...seams} />
-      {dead && <Path d={inEach(missed, cross)} {...marks} />}
-      <Path d={inEach(straysIn(map), dot)} fill={fills.amber} {...marks} />
+      {dead && <Path d={inEach(missed, cross)} stroke={ON_FILL} strokeWidth={1.5 * strokeWidth} />}
+      <Path d={inEach(strays)} fill={fills.amber} {...seams} />
+      <Path d={inEach(strays, dot)} fill={ON_FILL} />
     </Svg>
   );
 });

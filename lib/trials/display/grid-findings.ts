@@ -44,7 +44,7 @@ export function judgeMap(map: TouchMap, { outOfTime = false, broken = false }): 
     asking(question, `If so, choose Pass. ${fault}`, { again: 'Retry' });
   if (straysIn(map).length > 0) return ask('Did you tap where the dots are?', GHOSTS);
   if (broken)
-    return ask('Did you skip the blank cells?', 'If they ignored your finger, choose Fail.');
+    return ask('Did you miss the blank cells?', 'If they ignored your finger, choose Fail.');
   if (outOfTime) return ask('Were you touching it all along?', GHOSTS);
   return passing(`Every ${map.includes(BLANK) ? 'edge ' : ''}cell felt your finger.`);
 }

@@ -64,7 +64,12 @@ export async function carryOut(page, checkId) {
   if (startLabel) await press(page, startLabel);
 
   if (idle.surface === 'fills') {
-    for (const { name } of idle.fills) await press(page, `${name} screen. Next`);
+    for (const { name } of idle.fills) {
+      // A click's own retries come further and further apart, and would double each wait.
+      const ready = `[aria-label="${name} screen. Next"]:not([aria-disabled])`;
+      await page.waitForFunction((selector) => document.querySelector(selector) !== null, ready);
+      await page.click(ready);
+    }
   }
   if (idle.surface === 'edges') {
     await traceBorder(page);

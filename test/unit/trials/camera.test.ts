@@ -127,6 +127,20 @@ describe('the extra lenses', () => {
     await expectBothToPass(app);
   });
 
+  test('a lens that keeps throwing is the one opened when the check is gone back to', async () => {
+    const app = await onIphone();
+    const breakDown = () => app.sessions.get('camera').listener.onError(new Error('No input'));
+    await opened(app);
+    await app.act('Try telephoto');
+    breakDown();
+    await app.start();
+    breakDown();
+    await app.answer('skipped');
+    app.runner.goBack();
+    await app.start();
+    expect([liveLens(app), app.flaws()]).toEqual(['telephoto', ['wont_open']]);
+  });
+
   test('on Android a lens counts only after a trip to the camera app, and an earlier pass stands', async () => {
     const app = await runChecks(['camera.lenses']);
     await app.act('Try ultra-wide');

@@ -117,8 +117,12 @@ describe('the grid', () => {
     return { ...app, feel, afterKill, drag: (points, isDead?) => drag(feel, points, isDead) };
   }
   async function leave(app) {
-    app.scene().cover.onLeave();
+    const { cover } = app.scene();
+    cover.onLeave();
     await pass(100);
+    // A finger that lifts as the grid closes must not bring it back.
+    cover.onFingers([]);
+    expect(app.scene().cover).toBeUndefined();
   }
 
   test('stays open for a sweep, closes after 2 s untouched, and pre-fills Pass', async () => {
@@ -149,7 +153,8 @@ describe('the grid', () => {
 
   test('asks nothing about a middle that was only partly swept', async () => {
     const app = await openGrid();
-    [LAP, SWEEP.slice(0, 100), SWEEP.slice(104, 700)].forEach((points) => app.drag(points));
+    const beside = through(at(5.5, 1.5), at(5.5, 9));
+    [LAP, SWEEP.slice(0, 100), SWEEP.slice(104, 290), beside].forEach((points) => app.drag(points));
     await pass(2_000);
     expect(app.choices().prefilled).toBe('pass');
   });
