@@ -31,7 +31,7 @@ interface Opening {
 export async function openCamera(rig: Rig, { lens, torch = false, actions }: Opening) {
   const part = lens === 'main' || lens === 'front' ? undefined : lens;
   const hindrance = 'The camera was still opening.';
-  rig.report(waiting('Opening the camera…', undefined, { hindrance }));
+  rig.report(waiting('Opening the camera…', undefined, { hindrance, part }));
   let onReady = () => {};
   const ready = new Promise<void>((resolve) => (onReady = resolve));
   const camera = await rig.open('camera', { lens, torch }, () => onReady());
@@ -39,8 +39,8 @@ export async function openCamera(rig: Rig, { lens, torch = false, actions }: Ope
   const callOff = rig.after(CAMERA_LIMIT_MS, () => {
     const { title, remedy } = UNOPENED[rig.platform];
     const advice = `${remedy} ${RESTART_ADVICE}`;
-    const flaw: Flaw = { kind: 'no_reading', seen: 'Never gave a picture.', advice, part };
-    rig.report(doubtful(title, remedy, { actions, again: 'Retry', flaw }));
+    const flaw: Flaw = { kind: 'no_reading', seen: 'Never gave a picture.', advice };
+    rig.report(doubtful(title, remedy, { actions, again: 'Retry', flaw, part }));
   });
   return { ...camera, ready: ready.then(callOff) };
 }

@@ -1,4 +1,4 @@
-import { type CheckRecord, hasMisbehaved, wasTried } from '@/lib/model/record';
+import { type CheckRecord, hasFlaw, wasTried } from '@/lib/model/record';
 import type { VerdictKind } from '@/lib/model/verdict';
 
 import { asking, waiting } from '../findings';
@@ -21,10 +21,12 @@ function recall(record: CheckRecord): Scene {
   return { surface: 'lenses', tried: drawn.map((lens) => wasTried(record, lens)) };
 }
 
-/** The lens that a flaw is against or may have come from, since only that one can clear it. */
-const suspectAmong = (lenses: ExtraLens[], record: CheckRecord) =>
-  lenses.find((lens) => record.flaws.some(({ part }) => part === lens)) ??
-  lenses.find((lens) => hasMisbehaved(record) && !wasTried(record, lens));
+/** Only a flawed lens can clear its flaw, but one that keeps throwing must not block the other. */
+function mostInDoubt(lenses: ExtraLens[], record: CheckRecord) {
+  const flawed = lenses.find((lens) => record.flaws.some(({ part }) => part === lens));
+  const untried = lenses.find((lens) => lens !== flawed && !wasTried(record, lens));
+  return (hasFlaw(record, 'wont_open') && untried) || flawed;
+}
 
 /** `last` outlasts a run, so that Retry and a return to the app open the same lens. */
 async function previewEach(rig: Rig, last: { lens?: ExtraLens }) {
@@ -44,11 +46,11 @@ async function previewEach(rig: Rig, last: { lens?: ExtraLens }) {
     await camera.ready;
     rig.markTried(lens, 'phone');
     const question = `Is the ${NAMES[lens]} free of spots?`;
-    rig.report(asking(question, undefined, { actions }));
+    rig.report(asking(question, undefined, { actions, part: lens }));
   }
 
   const first =
-    suspectAmong(lenses, rig.record()) ?? lenses.find((lens) => lens === last.lens) ?? lenses[0];
+    mostInDoubt(lenses, rig.record()) ?? lenses.find((lens) => lens === last.lens) ?? lenses[0];
   rig.show({ surface: 'viewfinder' });
   if (first) await preview(first);
 }

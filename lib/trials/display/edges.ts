@@ -54,11 +54,12 @@ async function coverWithGrid(rig: Rig) {
     rig.show({ surface: 'edges', map: strokes.map(), cover });
   }
 
-  /** So that a kill loses at most one stroke. */
+  /** So that a kill loses at most one stroke of the border. */
   function store() {
     const map = strokes.map();
+    if (edgesLeft === 0) return reportMap(rig, map, { ...judge(), title: 'Now sweep the middle' });
     const soFar = clock - gainedAt < STAYS_DEAD_MS ? unfinished(map) : shortfallIn(map);
-    reportMap(rig, map, edgesLeft ? waiting('Trace the border', undefined, soFar) : judge());
+    reportMap(rig, map, waiting('Trace the border', undefined, soFar));
   }
 
   function onFingers(fingers: Finger[]) {

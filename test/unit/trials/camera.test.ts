@@ -127,18 +127,15 @@ describe('the extra lenses', () => {
     await expectBothToPass(app);
   });
 
-  test('a lens that keeps throwing is the one opened when the check is gone back to', async () => {
+  test('a lens that keeps throwing has its own flaw, and lets the other be tried', async () => {
     const app = await onIphone();
-    const breakDown = () => app.sessions.get('camera').listener.onError(new Error('No input'));
+    for (let tries = 0; tries < 2; tries++) {
+      app.sessions.get('camera').listener.onError(new Error('No input'));
+      await app.start();
+    }
     await opened(app);
-    await app.act('Try telephoto');
-    breakDown();
-    await app.start();
-    breakDown();
-    await app.answer('skipped');
-    app.runner.goBack();
-    await app.start();
-    expect([liveLens(app), app.flaws()]).toEqual(['telephoto', ['wont_open']]);
+    expect([liveLens(app), app.choices().pass]).toEqual(['telephoto', false]);
+    expect(app.record().flaws).toMatchObject([{ kind: 'wont_open', part: 'ultraWide' }]);
   });
 
   test('on Android a lens counts only after a trip to the camera app, and an earlier pass stands', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeMeasured } from '@/lib/model/measures';
 import {
@@ -157,6 +157,7 @@ describe('the grid', () => {
     [LAP, SWEEP.slice(0, 100), SWEEP.slice(104, 290), beside].forEach((points) => app.drag(points));
     await pass(2_000);
     expect(app.choices().prefilled).toBe('pass');
+    expect(unpackMap(app.record().measured.touchMap)).toBe(app.scene().map);
   });
 
   test('asks about a patch in the middle that broke the stroke', async () => {
