@@ -27,9 +27,9 @@ test('with large text and a cut-out, the grid, the pad and the picture fit the f
     const title = page.getByTestId('check-title');
     const before = await title.boundingBox();
     const devtools = await page.context().newCDPSession(page);
-    for (const down of [20, 40, 60, 80, 100]) {
+    for (const down of [100, 80, 60, 40, 20]) {
       await devtools.send('Input.dispatchTouchEvent', {
-        type: down === 20 ? 'touchStart' : 'touchMove',
+        type: down === 100 ? 'touchStart' : 'touchMove',
         touchPoints: [100, 250].map((x) => ({ x, y: box.y + down })),
       });
     }

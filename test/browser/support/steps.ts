@@ -57,33 +57,37 @@ export async function drag(page, [start, ...rest]) {
 export const traceBorder = async (page, sides = 4) =>
   drag(page, (await borderOf(page)).slice(0, sides + 1));
 
+/** Looks every frame. A click's own retries come further and further apart, and double each wait. */
+const untilShown = (page, selector) =>
+  page.waitForFunction((wanted) => document.querySelector(wanted) !== null, selector);
+
+async function pressAtOnce(page, name) {
+  await untilShown(page, `[aria-label="${name}"]:not([aria-disabled])`);
+  await press(page, name);
+}
+
 /** Does what the check's instructions ask of a finger. The simulated phone does the rest. */
 export async function carryOut(page, checkId) {
   const { idle, startLabel } = makeTrial(checkById(checkId).trial);
   const onIphone = page.url().includes('iphone');
-  if (startLabel) await press(page, startLabel);
+  if (startLabel) await pressAtOnce(page, startLabel);
 
   if (idle.surface === 'fills') {
-    for (const { name } of idle.fills) {
-      // A click's own retries come further and further apart, and would double each wait.
-      const ready = `[aria-label="${name} screen. Next"]:not([aria-disabled])`;
-      await page.waitForFunction((selector) => document.querySelector(selector) !== null, ready);
-      await page.click(ready);
-    }
+    for (const { name } of idle.fills) await pressAtOnce(page, `${name} screen. Next`);
   }
   if (idle.surface === 'edges') {
     await traceBorder(page);
-    await page.getByTestId('touch-map').waitFor();
+    await untilShown(page, '[data-testid=touch-map]');
   }
   if (idle.surface === 'touchPad')
     await page.getByTestId('touch-pad').click({ position: { x: 60, y: 60 } });
   if (checkId === 'battery.charging' && onIphone) await press(page, 'It’s a cable');
-  if (checkId === 'camera.flash') await press(page, 'Fire the flash');
+  if (checkId === 'camera.flash') await pressAtOnce(page, 'Fire the flash');
   if (checkId === 'camera.lenses') {
-    if (!onIphone) await press(page, 'Try ultra-wide');
+    if (!onIphone) await pressAtOnce(page, 'Try ultra-wide');
     await expect(page.getByTestId('part-ultraWide')).toContainText('Tried');
     if (await button(page, 'Try telephoto').isVisible()) {
-      await press(page, 'Try telephoto');
+      await pressAtOnce(page, 'Try telephoto');
       await expect(page.getByTestId('part-telephoto')).toContainText('Tried');
     }
   }
