@@ -22,7 +22,7 @@ export function DamagedRow({
       icon="file-alert"
       tone="warning"
       title={title}
-      detail={`${name.join(', ')}. It can’t be opened. Other scans aren’t affected.`}
+      detail={`${name.join(', ')}\nIt can’t be opened.`}
       actions={[{ label: 'Delete it', onPress: () => remove(id) }]}
     />
   );

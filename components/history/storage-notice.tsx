@@ -69,6 +69,6 @@ export function StorageNotice() {
     return <Banner role="alert" tone="warning" {...PROBLEMS[problem]} actions={actions} />;
   }
   if (newest && isDamaged(newest))
-    return <DamagedRow scan={newest} title="Your last scan is damaged" />;
+    return <DamagedRow key={newest.id} scan={newest} title="Your last scan is damaged" />;
   return loading && <StillOpening />;
 }

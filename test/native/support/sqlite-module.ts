@@ -2,16 +2,20 @@ import { openSqlDatabase } from '@/test/fakes/sql-database';
 
 /** The database that the app opened, for a test to look inside. */
 export let database;
-let isOpen = false;
+/** Null while no file is open. */
+export let openPath = null;
 
 class NativeDatabase {
+  constructor(path) {
+    this.path = path;
+  }
   async initAsync() {
     database = await openSqlDatabase();
-    isOpen = true;
+    openPath = this.path;
   }
   async closeAsync() {
     await database.closeAsync();
-    isOpen = false;
+    openPath = null;
   }
   execAsync = (sql) => database.execAsync(sql);
   prepareAsync = async (statement, sql) => Object.assign(statement, { sql });
@@ -31,7 +35,8 @@ export const ExpoSQLite = {
   defaultDatabaseDirectory: '/app/Documents/SQLite',
   ensureDatabasePathExistsAsync: async () => {},
   async deleteDatabaseAsync(path) {
-    if (isOpen) throw new Error(`Unable to delete the database ${path} that is currently open`);
+    if (path === openPath)
+      throw new Error(`Unable to delete the database ${path} that is currently open`);
   },
   NativeDatabase,
   NativeStatement,

@@ -13,6 +13,7 @@ import { relaunch } from '@/test/fakes/running-app';
 import { savedScan } from '@/test/fakes/scans';
 import { fileHolding, openSqlDatabase } from '@/test/fakes/sql-database';
 import version1 from '@/test/fixtures/version-1.json';
+import version2 from '@/test/fixtures/version-2.json';
 
 const fixture = (name) => Uint8Array.from(readFileSync(`test/fixtures/${name}.db`));
 const VERSION_1 = fixture('version-1');
@@ -56,14 +57,11 @@ async function expectVersion1Contents(repository) {
 
 afterEach(() => jest.useRealTimers());
 
-describe('a file written by version 1', () => {
-  test('gives back every scan and the preferences', async () => {
-    await expectVersion1Contents(repositoryOn(await openSqlDatabase(VERSION_1)));
-  });
-
-  test('ends with the same tables as a fresh install', async () => {
+test.each(['version-1', 'version-2'])(
+  '%s ends with the same tables as a fresh install',
+  async (name) => {
     const [upgraded, fresh] = await Promise.all(
-      [VERSION_1, undefined].map(async (file) => {
+      [fixture(name), undefined].map(async (file) => {
         const database = await openSqlDatabase(file);
         await prepareDatabase(database);
         expect(await versionOf(database)).toBe(MIGRATIONS.length);
@@ -71,6 +69,18 @@ describe('a file written by version 1', () => {
       }),
     );
     expect(upgraded).toEqual(fresh);
+  },
+);
+
+test('a file written by version 2 gives back every scan and the preferences', async () => {
+  const repository = repositoryOn(await openSqlDatabase(fixture('version-2')));
+  expect(await repository.readPrefs()).toEqual(version2.prefs);
+  for (const scan of version2.scans) expect(await repository.get(scan.id)).toEqual(scan);
+});
+
+describe('a file written by version 1', () => {
+  test('gives back every scan and the preferences', async () => {
+    await expectVersion1Contents(repositoryOn(await openSqlDatabase(VERSION_1)));
   });
 
   test('loses nothing to a kill at any statement of its migration', async () => {
