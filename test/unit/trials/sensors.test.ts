@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import { integer, noBias, sample } from 'fast-check';
 
 import { pass, runChecks } from '@/test/fakes/running-app';
 
@@ -10,7 +10,7 @@ const FIELDS = { light: 'lux', proximity: 'distance', barometer: 'hPa' };
 /** A signal is a list of values, each with the milliseconds until the next. */
 const every = (ms, ...values) => values.map((value) => [value, ms]);
 const noise = (count, low, high, seed = 1) =>
-  fc.sample(fc.noBias(fc.integer({ min: low, max: high })), { numRuns: count, seed });
+  sample(noBias(integer({ min: low, max: high })), { numRuns: count, seed });
 
 async function send(app, sensor, signal) {
   for (const [value, ms] of signal) {
