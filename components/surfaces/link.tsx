@@ -32,7 +32,7 @@ export function Link({ contact, partner, caption, held, flawed }: SurfaceProps<'
       >
         <View style={[styles.row, { transform: [{ scale }] }]}>
           <Token icon="cellphone" lit ripple={contact === 'seeking' && TOKEN_SIZE * 1.5} />
-          <View style={[styles.wire, !whole && styles.broken]}>
+          <View style={[styles.wire, whole ? { backgroundColor: lit } : styles.broken]}>
             {DASHES.map((dash) => (
               <View
                 key={dash}

@@ -16,12 +16,4 @@ export class Span {
   get size() {
     return this.isEmpty ? 0 : this.high - this.low;
   }
-
-  get hasHalved() {
-    return this.low < this.high && this.low <= this.high / 2;
-  }
-
-  get middle() {
-    return this.low + this.size / 2;
-  }
 }

@@ -75,7 +75,10 @@ export function followLink({ subject, partner, captions, whyOff, ...said }: Link
         connection.note(!off, rig.now());
         const { held, dropOuts, keepsDropping: flawed } = connection;
         if (connection.hasConnected) rig.measure({ dropOuts: dropOuts || undefined });
-        const caption = withDropOuts(off ? captions.off : captions.on, dropOuts);
+        const caption = withDropOuts(
+          off ? captions.off : flawed ? 'Unsteady' : captions.on,
+          dropOuts,
+        );
         show({
           surface: 'link',
           contact: off ? 'seeking' : 'found',

@@ -67,12 +67,3 @@ export async function within<Value>(rig: Rig, ms: number, work: Promise<Value>) 
   callOff();
   return value;
 }
-
-/** A sensor that is stuck is named in reports even if its check is then skipped. */
-export function doubtIfStuck(rig: Rig, afterMs: number, isStuck: () => boolean, advice: string) {
-  rig.after(afterMs, () => {
-    if (!isStuck()) return;
-    const flaw: Flaw = { kind: 'frozen', seen: 'Its reading never changed.' };
-    rig.report(doubtful('The reading isn’t changing', advice, { flaw }));
-  });
-}

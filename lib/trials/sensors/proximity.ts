@@ -30,7 +30,7 @@ const handset = (caption: string, covered = false): Scene => ({
 });
 
 /** The handset is drawn with a hand, which a virtual sensor ignores. */
-const ear = (contact: Contact, caption = 'It may tell apps nothing'): Scene => ({
+const ear = (contact: Contact, caption = 'Virtual sensor'): Scene => ({
   surface: 'link',
   partner: 'ear-hearing',
   contact,
