@@ -19,17 +19,18 @@ import { useRoom } from '@/hooks/use-room';
 import { useStartScan } from '@/hooks/use-start-scan';
 
 /** As low as the panel can sit and still be seen without scrolling. */
-function usePanelPlace() {
+function useBlocksAbovePanel() {
   const room = useRoom().height / useWindowDimensions().fontScale;
-  return room >= 830 ? 'bottom' : room >= 630 ? 'middle' : 'top';
+  return room >= 830 ? 3 : room >= 610 ? 1 : 0;
 }
 
 export function HomeScreen() {
   const { model, osVersion } = useApp().phone.identity;
   const navigation = useNavigation();
   const startScan = useStartScan();
-  const panelPlace = usePanelPlace();
-  const panelAt = (place: typeof panelPlace) => place === panelPlace && <ToDoPanel />;
+  // Keyed, so that the panel keeps its dialog and its ticks when the window changes size.
+  const blocks = [<Tiles key="tiles" />, <StorageNotice key="notice" />, <LastScan key="last" />];
+  blocks.splice(useBlocksAbovePanel(), 0, <ToDoPanel key="panel" />);
 
   return (
     <Screen
@@ -47,12 +48,7 @@ export function HomeScreen() {
     >
       <BuildNotice />
       <UnfinishedScan />
-      {panelAt('top')}
-      <Tiles />
-      <StorageNotice />
-      {panelAt('middle')}
-      <LastScan />
-      {panelAt('bottom')}
+      {blocks}
       <View style={styles.promise}>
         <Icon name="shield-lock" size={18} tone="muted" />
         <Text variant="small" tone="muted" style={styles.words}>

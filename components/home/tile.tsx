@@ -84,7 +84,7 @@ export function Tile<Name extends keyof Readings>({
 }
 
 const styles = StyleSheet.create({
-  tile: { gap: 6, padding: space.md },
+  tile: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm },
   half: { flex: 1 },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   label: { flex: 1, letterSpacing: 0.2 },

@@ -43,6 +43,7 @@ test('Home follows the phone while it stays open, asking for nothing and holding
   expect(await simulated(page, 'away')).toBe('nfc');
 
   await simulate(page, { nfc: true, away: null });
+  await page.setViewportSize(SMALL_PHONE);
   await expect(page.getByRole('dialog')).toContainText('NFCReady');
   await press(page, 'Close');
 
