@@ -107,7 +107,7 @@ function arrowOf([older, newer]: Pair<number | null>, checks: ComparedCheck[]): 
 
 function byRootCause(parts: ComparedPart[]): RootCause[] {
   const follows = ({ sides: [older, newer], trend }: ComparedPart, root: ComparedPart) =>
-    trend === root.trend &&
+    (trend === root.trend || (trend === 'not_tested_before' && isWrong(root.sides[1]))) &&
     (isWrong(newer) ? newer : older).flaws.some(({ cause }) => cause === root.checkId);
 
   return parts

@@ -136,6 +136,13 @@ test.each([
   expect(app.record('controls.sdcard')).toMatchObject({ outcome: null, reason: null });
 });
 
+test('a scan can start after a moment even if no probe has ever answered', async () => {
+  const allHung = Object.fromEntries(Object.keys(COMPLETE).map((fact) => [fact, hang]));
+  const fresh = launch('android-complete', allHung).detection.getState().freshen();
+  await pass(STRAGGLER_WAIT_MS);
+  expect((await fresh)['camera.rear'].kind).toBe('could_not_tell');
+});
+
 test('a round that changes nothing tells no one, and one change renews only its verdict', async () => {
   const { detection, refresh, values } = launch('android-complete');
   const first = await refresh();

@@ -1,10 +1,15 @@
+import { act, renderHook } from '@testing-library/react-native';
 import { assert, constantFrom, dictionary, property } from 'fast-check';
+import { createElement } from 'react';
 
 import { SENSOR_LIMIT_MS } from '@/constants/limits';
+import { AppContext } from '@/contexts/app-context';
 import { CHECKS } from '@/data/checks';
+import { useComparison } from '@/hooks/use-comparison';
 import { compareScans } from '@/lib/compare/compare-scans';
 import { describeArrows, leadOf, listsOf, notesOn, titleOf } from '@/lib/compare/wording';
 import { concludeScan } from '@/lib/scan/transitions';
+import { DamagedScanError } from '@/lib/storage/errors';
 import { pass, runChecks } from '@/test/fakes/running-app';
 import { NOON, savedScan } from '@/test/fakes/scans';
 
@@ -196,6 +201,21 @@ describe('flaws and vanished parts', () => {
     expect(causes[0]?.trend).toBe(trend);
   });
 
+  test('what follows a missing camera shares its row, unless only the camera was tested again', () => {
+    const gone = { kind: 'not_reported', seen: 'Gone.' };
+    const missing = {
+      'camera.rear': { flaws: [gone] },
+      'camera.torch': { flaws: [{ ...gone, cause: 'camera.rear' }] },
+    };
+    const working = { 'camera.rear': 'pass', 'camera.torch': { unsure: true } };
+
+    expect(listed(compare(working, missing))).toEqual({ 'What changed': ['Rear camera'] });
+    expect(listed(compare(missing, working))).toEqual({
+      'What changed': ['Rear camera'],
+      'Suspect before, not tested again': ['Torch'],
+    });
+  });
+
   test('a card that was taken out is no fault', () => {
     const comparison = compare({ 'controls.sdcard': 'pass' }, { 'controls.sdcard': 'unavailable' });
     expect(listed(comparison)).toEqual({});
@@ -289,6 +309,24 @@ test('lines up measured values, with a gap where one scan has none', () => {
     { label: 'Charge', texts: [null, '0%'] },
     { label: 'State', texts: ['Charging', 'On battery'] },
   ]);
+});
+
+test.each([
+  ['deleted', async () => null],
+  ['damaged', () => Promise.reject(new DamagedScanError('newer'))],
+  ['unreadable', () => Promise.reject(new Error('Busy'))],
+])('a scan that is %s says so, and a retry reads it again', async (state, readNewer) => {
+  const get = jest.fn(async (id) => (id === 'older' ? older({}) : readNewer()));
+  const value = { repository: { get } };
+  const { result } = renderHook(() => useComparison(['older', 'newer']), {
+    wrapper: ({ children }) => createElement(AppContext, { value }, children),
+  });
+  await act(pass);
+  expect(result.current.comparison).toBe(state);
+
+  get.mockImplementation(async (id) => older({}, { id }));
+  await act(async () => result.current.retry());
+  expect(result.current.comparison.summaries).toHaveLength(2);
 });
 
 test('any two scans compare the same in either order, and lose no outcome or problem', () => {
