@@ -134,7 +134,7 @@ test.each([
     'covered, and then noise',
     [...every(1000, 300, 3), ...every(100, ...noise(60, 0, 400))],
   ],
-  ['light', 'a drop with no calm before it', every(200, 900, 400, 700, 20, 90, 5)],
+  ['light', 'a drop with no calm before it', every(200, 900, 400, 700, 20, 90, 5, 40, 9)],
   ['proximity', 'a lull in chatter', [...every(100, 5, 0, 5, 0, 5), ...every(600, 5, 0, 5)]],
   ['proximity', 'never covered', [[5, 60_000]]],
   ['proximity', 'lying face down', [[0, 60_000]]],
