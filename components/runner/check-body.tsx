@@ -26,8 +26,13 @@ export function CheckBody({ check, record }: { check: CheckDef; record: CheckRec
   const isTask = useStore(runner.scene, (scene) => TASKS.includes(scene?.surface));
   const surfaceFirst = useRoom().cramped && isTask && step.name === 'running';
 
+  const blocked = step.name === 'setup' || step.name === 'missing';
+  // Where its parts are listed, each has this answer of its own.
+  const canDisown = choices.unavailable && (blocked || !check.parts);
   const mayNeedToSkip =
-    step.name !== 'review' && step.name !== 'missing' && (check.kind === 'manual' || !choices.pass);
+    step.name !== 'review' &&
+    record.flaws.length === 0 &&
+    (check.kind === 'manual' || !choices.pass);
   const flawIsShown = step.name === 'missing' || (step.name === 'running' && step.finding.flaw);
   const earlier = flawIsShown ? [] : flawsAgainstPass(record);
 
@@ -50,13 +55,9 @@ export function CheckBody({ check, record }: { check: CheckDef; record: CheckRec
   return (
     <>
       {!surfaceFirst && words}
-      <LiveCard
-        check={check}
-        record={record}
-        blocked={step.name === 'setup' || step.name === 'missing'}
-      />
+      <LiveCard check={check} record={record} blocked={blocked} />
       {surfaceFirst && words}
-      {choices.unavailable && (
+      {canDisown && (
         <Button
           slim
           kind="quiet"

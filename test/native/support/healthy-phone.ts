@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
-import { DOUBLE_PRESS_MS } from '@/constants/limits';
+import { motionAt } from '@/dev/simulator/body';
+import { clipOf, voice } from '@/dev/simulator/voice';
 import { makeTrial } from '@/lib/trials';
-import { COLUMNS, EDGE_CELLS, placeOf, ROWS } from '@/lib/trials/display/edge-grid';
 
 import { canPass, happen, press, shownCheck } from './app';
 import { moveApp } from './app-state';
@@ -20,18 +21,41 @@ export async function repeat(times, event) {
 const touch = (testID, points) =>
   fireEvent(screen.getByTestId(testID), 'responderMove', {
     nativeEvent: {
-      touches: points.map(([pageX, pageY]) => ({ pageX, pageY, locationX: 0, locationY: 0 })),
+      touches: points.map(([pageX, pageY], identifier) => ({
+        identifier,
+        pageX,
+        pageY,
+        locationX: 0,
+        locationY: 0,
+      })),
     },
   });
 
-const swing = (sensor, size) => () =>
-  repeat(12, (step) => {
-    const [sin, cos] = [Math.sin(step / 2), Math.cos(step / 2)];
-    sensors[sensor].send({ x: size * sin * 0.8, y: size * sin * 0.6, z: size * cos });
-  });
+async function turn() {
+  for (let step = 0; step < 70; step++) {
+    const {
+      accelerometer: { x, y, z },
+      gyroscope,
+      compass,
+    } = motionAt(step / 20);
+    await act(async () => {
+      sensors.accelerometer.send(onAndroid ? { x, y, z } : { x: -x, y: -y, z: -z });
+      sensors.gyroscope.send(gyroscope);
+      sensors.compass.send(compass);
+      await jest.advanceTimersByTimeAsync(50);
+    });
+  }
+}
 
-const hum = (size) => Array.from({ length: 4800 }, (_, at) => size * Math.sin(at / 10));
-const speak = () => repeat(32, (step) => hear(hum(step < 8 ? 20 : 8000)));
+/** Each value stands for a second. */
+const inTurn = (values, send) => async () => {
+  for (const value of values) {
+    await happen(() => send(value));
+    await pass(1000);
+  }
+};
+
+const speak = () => repeat(32, (step) => hear(clipOf(voice, step / 10, 48_000).samples));
 const plugIn = () => happen(() => Object.assign(device.charge, { state: 2, plugged: 1 }));
 const connect = (type, port) => () => happen(() => (device.output = onAndroid ? type : port));
 
@@ -44,12 +68,17 @@ async function leaveAndReturn(meanwhile = () => {}) {
 /** What the user and the hardware do in the checks that do not run by themselves. */
 const PARTS_PLAYED = {
   'display.edges': () => {
-    const layout = { width: COLUMNS, height: ROWS };
-    fireEvent(screen.getByTestId('edge-grid'), 'layout', { nativeEvent: { layout } });
-    touch(
-      'edge-grid',
-      EDGE_CELLS.map(placeOf).map(({ column, row }) => [column + 0.5, row + 0.5]),
-    );
+    const { width, height } = Dimensions.get('window');
+    const [right, bottom] = [width - 9, height - 9];
+    for (const corner of [
+      [9, 9],
+      [right, 9],
+      [right, bottom],
+      [9, bottom],
+      [9, 9],
+    ])
+      touch('edge-grid', [corner]);
+    touch('edge-grid', []);
   },
   'display.multitouch': () =>
     touch(
@@ -64,20 +93,23 @@ const PARTS_PLAYED = {
     await press('Try telephoto');
     if (onAndroid) await leaveAndReturn();
   },
+  'camera.flash': () => press('Fire the flash'),
   'battery.charging': async () => {
     await plugIn();
     await pass(500);
-    if (!canPass()) await press('It’s a cable');
+    if (!onAndroid) await press('It’s a cable');
   },
   'battery.usb': plugIn,
   'connectivity.bluetooth': () => happen(() => advertise('AA:01')),
   'connectivity.gps': () => happen(() => sendFix()),
   'connectivity.nfc': () => happen(tapTag),
-  'sensors.accelerometer': swing('accelerometer', 1),
-  'sensors.gyroscope': swing('gyroscope', 2),
-  'sensors.compass': swing('compass', 45),
-  'sensors.proximity': () => happen(() => localModule.emit('onProximity', { distance: 0 })),
-  'sensors.light': () => repeat(2, (step) => sensors.light.send({ illuminance: step ? 2 : 300 })),
+  'sensors.accelerometer': turn,
+  'sensors.gyroscope': turn,
+  'sensors.compass': turn,
+  'sensors.proximity': inTurn([5, 0, 5], (distance) =>
+    localModule.emit('onProximity', { distance }),
+  ),
+  'sensors.light': inTurn([300, 2], (illuminance) => sensors.light.send({ illuminance })),
   'sensors.barometer': () => happen(() => sensors.barometer.send({ pressure: 1013 })),
   'controls.buttons': async () => {
     await happen(() => ['up', 'down'].forEach(pressVolume));
@@ -91,7 +123,6 @@ export async function passFullScan() {
   for (let check = shownCheck(); check; check = shownCheck()) {
     const { startLabel, idle } = makeTrial(check.trial);
     if (startLabel) await press(startLabel);
-    if (idle.fills) await pass(DOUBLE_PRESS_MS);
     for (const { name } of idle.fills ?? []) await press(`${name} screen. Next`);
     await PARTS_PLAYED[check.id]?.();
 
