@@ -17,8 +17,8 @@ import type { Expectation } from './expectation';
 
 const LAMP_RESTING = needsSetup({
   name: 'the flash',
-  title: 'The phone may be too hot for its flash',
-  remedy: 'iOS switches the flash and torch off in the heat. Let the phone cool.',
+  title: 'The flash may be too hot',
+  remedy: 'Let the phone cool.',
   ifStuck: 'If it stays off on a cool phone, choose Fail.',
 });
 

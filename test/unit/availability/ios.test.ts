@@ -147,7 +147,7 @@ describe('cameras', () => {
   test('a lamp that is resting names the heat, for the flash and the torch', () => {
     const verdicts = iphone(SE, { cameras: [{ ...main, torchAvailable: false }, front] });
     expect(idsOfKind(verdicts, 'needs_setup')).toEqual(['camera.flash', 'camera.torch']);
-    expect(verdicts['camera.flash'].reason).toBe('The phone may be too hot for its flash.');
+    expect(verdicts['camera.flash'].reason).toBe('The flash may be too hot.');
   });
 });
 
