@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { DISCLAIMER } from '@/constants/wording';
+import { useStacked } from '@/hooks/use-stacked';
 import type { CheckId } from '@/lib/model/check';
 import type { Report } from '@/lib/report/report';
 
@@ -20,18 +21,24 @@ export function FullReport({
   onRetest(checkIds: CheckId[]): void;
 }) {
   const { phone, systemAndDate, label, categories, toRetest } = report;
+  // With large text it would push the headline off the screen.
+  const stacked = useStacked();
+  const identity = (
+    <View accessible testID="scanned-phone">
+      <Text variant="strong">{phone}</Text>
+      <Text variant="small" tone="muted">
+        {systemAndDate}
+      </Text>
+      {label !== null && <Quote tag="Label" text={label} />}
+    </View>
+  );
 
   return (
     <>
-      <View accessible testID="scanned-phone">
-        <Text variant="strong">{phone}</Text>
-        <Text variant="small" tone="muted">
-          {systemAndDate}
-        </Text>
-        {label !== null && <Quote tag="Label" text={label} />}
-      </View>
+      {!stacked && identity}
       <ReportBody
         report={report}
+        underScore={stacked && identity}
         underLists={<TestButton verb="Retest" checkIds={toRetest} onPress={onRetest} />}
       />
       {categories.map(({ id, title, lines }) => (

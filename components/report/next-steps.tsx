@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Text, type TextProps } from '@/components/ui/text';
 import { useApp } from '@/contexts/app-context';
 import { useSavedScan } from '@/hooks/use-saved-scan';
 import { useSettingsLink } from '@/hooks/use-settings-link';
 import type { CheckId } from '@/lib/model/check';
 import { isAvailable } from '@/lib/model/verdict';
+
+const Remark = (props: TextProps) => <Text variant="small" tone="muted" {...props} />;
 
 interface TestButtonProps {
   verb: 'Test' | 'Retest';
@@ -23,14 +25,19 @@ export function TestButton({ verb, checkIds, busy, onPress }: TestButtonProps) {
   if (runnable.length === 0) return null;
 
   return (
-    <Button
-      slim
-      kind="outline"
-      icon="play"
-      label={`${verb} ${runnable.length === 1 ? 'this one' : `these ${runnable.length}`}`}
-      busy={busy}
-      onPress={() => onPress(runnable)}
-    />
+    <>
+      <Button
+        slim
+        kind="outline"
+        icon="play"
+        label={`${verb} ${runnable.length === 1 ? 'this one' : `these ${runnable.length}`}`}
+        busy={busy}
+        onPress={() => onPress(runnable)}
+      />
+      {verb === 'Retest' && (
+        <Remark>A new scan of all that didn’t pass. This one stays as it is.</Remark>
+      )}
+    </>
   );
 }
 
@@ -39,11 +46,7 @@ export function SettingsButton() {
   return (
     <>
       <Button slim kind="outline" icon="cog" {...button} />
-      {failure !== undefined && (
-        <Text variant="small" tone="muted">
-          {failure}
-        </Text>
-      )}
+      {failure !== undefined && <Remark>{failure}</Remark>}
     </>
   );
 }
@@ -62,11 +65,7 @@ export function CompareOffer({ scanIds, save, busy }: CompareOfferProps) {
   const compare = () => navigation.navigate('Compare', { scanIds });
 
   if (earlier === null) {
-    return (
-      <Text variant="small" tone="muted">
-        The earlier scan was deleted, so there is nothing to compare this with.
-      </Text>
-    );
+    return <Remark>The earlier scan was deleted, so there is nothing to compare.</Remark>;
   }
   return (
     <Button

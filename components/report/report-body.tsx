@@ -29,7 +29,7 @@ interface ReportBodyProps {
   report: Report;
   /** Given while a row may still open its check. */
   onOpen?(entry: Entry, list: ListId): void;
-  underScore?: ReactNode;
+  underScore: ReactNode;
   underLists: ReactNode;
 }
 

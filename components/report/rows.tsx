@@ -24,7 +24,7 @@ const MARKS: Record<ListId, Mark> = {
   failed: STATUSES.fail,
   flawed: { icon: 'alert', tone: 'warning' },
   disowned: { icon: 'account-voice', tone: 'ink' },
-  untested: { icon: 'checkbox-blank-outline', tone: 'muted' },
+  untested: { icon: 'help-box', tone: 'muted' },
 };
 
 interface RowProps {
@@ -41,20 +41,21 @@ function Row({ mark, title, tag, onPress, testID, children }: RowProps) {
   const palette = usePalette();
   const stacked = useStacked();
   const style = [styles.row, { borderColor: palette.line }];
+  const icon = <Icon name={mark.icon} tone={mark.tone} />;
   const chevron = onPress && <Icon name="chevron-right" tone="muted" />;
 
   const content = (
     <>
-      {!stacked && <Icon name={mark.icon} tone={mark.tone} />}
+      {!stacked && icon}
       <View style={styles.words}>
-        <View style={styles.head}>
-          <Text variant="strong" style={styles.title}>
+        <View style={[styles.head, stacked && styles.tight]}>
+          <Text variant="strong" style={stacked ? styles.wideTitle : styles.title}>
             {title}
           </Text>
-          {stacked && <Icon name={mark.icon} tone={mark.tone} size={28} />}
-          {tag}
+          {stacked ? icon : tag}
           {stacked && chevron}
         </View>
+        {stacked && <View style={styles.under}>{tag}</View>}
         {children}
       </View>
       {!stacked && chevron}
@@ -152,6 +153,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: space.sm,
   },
+  tight: { columnGap: 0 },
   title: { flexShrink: 1 },
+  wideTitle: { flex: 1, minWidth: 0 },
+  under: { alignItems: 'flex-start' },
   status: { marginLeft: 'auto' },
 });

@@ -36,16 +36,20 @@ export function HeadlineBand({ icon, fill, title, detail, testID }: BandProps) {
   );
 }
 
-/** "Key part failed · Speaker, and 1 more problem" */
+/** For a scan in a list. With large text the title stands alone, so that a row stays short. */
 export function HeadlineLine({ headline: { kind, detail } }: { headline: Headline }) {
-  const { title, tone } = HEADLINES[kind];
+  const { title, icon, tone } = HEADLINES[kind];
+  const stacked = useStacked();
   return (
-    <Text variant="small" testID="headline-line" style={styles.line}>
-      <Text variant="smallStrong" tone={tone}>
-        {title}
+    <View testID="headline-line" style={styles.line}>
+      {!stacked && <Icon name={icon} tone={tone} size={20} />}
+      <Text variant="small" style={[styles.words, styles.left]}>
+        <Text variant="strong" tone={tone}>
+          {title}
+        </Text>
+        {!stacked && `\n${detail}`}
       </Text>
-      {`\u00A0· ${detail}`}
-    </Text>
+    </View>
   );
 }
 
@@ -60,5 +64,6 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1 },
   onFill: { color: ON_FILL },
-  line: { textAlign: 'left' },
+  line: { flexDirection: 'row', gap: 6, marginVertical: space.xs },
+  left: { textAlign: 'left' },
 });

@@ -2,6 +2,7 @@ import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/palettes';
 import { checkById } from '@/data/checks';
 import type { CheckDef } from '@/data/checks/check-def';
+import { worthTrying } from '@/lib/availability/reasons';
 import { PART_TITLES } from '@/lib/model/check';
 import { describeMeasured } from '@/lib/model/measures';
 import {
@@ -60,7 +61,10 @@ export interface CheckLine {
 /** The other witness, on a check or part that the user says is not there. */
 export function phonesWord({ flaws, reason }: CheckRecord) {
   const said = flaws.find(({ kind }) => kind === 'not_reported')?.seen ?? reason;
-  return said ? `The phone said: “${said}”` : 'The phone couldn’t tell.';
+  // Its invitation to try the test means nothing to a reader.
+  return said
+    ? `The phone said: “${said.replace(worthTrying('').reason, '')}”`
+    : 'The phone couldn’t tell.';
 }
 
 /** Why a check has no pass or fail, where there is more to say than that it was left out. */

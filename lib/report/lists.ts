@@ -165,6 +165,8 @@ export function listsOf(scan: Scan) {
     untested: hinderedEntries(untested),
   };
   const toTest = untested.flatMap((gap) => entryOf(gap).checkIds);
+  const troubled = [...lists.failed, ...lists.flawed].flatMap(({ checkIds }) => checkIds);
+  const disputed = scan.records.filter(hasDispute).map(({ checkId }) => checkId);
 
   return {
     lists,
@@ -173,9 +175,6 @@ export function listsOf(scan: Scan) {
     /** What "Test these" runs. */
     toTest,
     /** What a retest runs. */
-    toRetest: [
-      ...[...lists.failed, ...lists.flawed].flatMap(({ checkIds }) => checkIds),
-      ...toTest,
-    ],
+    toRetest: [...new Set([...troubled, ...disputed, ...toTest])],
   };
 }

@@ -7,12 +7,23 @@ import { CHECKS } from '@/data/checks';
 import { printSheets, squeeze } from './report/printing';
 import { expectAccessible, test } from './support/audits';
 import { historyRow, openHistory, scrollToOldest } from './support/history';
-import { button, launch, press, scanPicked, simulate, typeInto } from './support/steps';
+import {
+  button,
+  expectCheck,
+  forEachCheck,
+  heading,
+  launch,
+  press,
+  pressBack,
+  simulate,
+  startPicked,
+  typeInto,
+} from './support/steps';
 
 const shareSheet = (page) => page.getByRole('dialog', { name: 'Share sheet' });
 
 async function openScan(page, text = 'After the drop', settings = {}) {
-  await openHistory(page, 8, settings);
+  await openHistory(page, 9, settings);
   await historyRow(page, text).getByRole('button').click();
   await expect(page.getByTestId('score-panel')).toBeVisible();
 }
@@ -60,13 +71,43 @@ test('acceptance 9: Export PDF opens the share sheet with every outcome and the 
   expect(fonts).toEqual(['loaded', 'loaded', 'loaded']);
 });
 
-test('a result that is not saved can be exported', async ({ page }) => {
+test('an unsaved result opens a row’s check, can be exported, and carries on', async ({ page }) => {
   await launch(page);
-  await scanPicked(page, { 'audio.speaker': 'Fail', 'battery.charge': 'Pass' });
-  await press(page, 'Export PDF');
+  await simulate(page, { permissions: { microphone: 'denied' } });
+  await startPicked(page, ['audio.speaker', 'audio.microphone']);
+  await press(page, 'Fail');
+  await expect(page.getByTestId('headline')).toHaveText(/Key part failedSpeaker$/);
+  await expect(page.getByTestId('notice')).toBeVisible();
+  await expect(button(page, 'Open settings')).toHaveCount(1);
 
+  await page.getByTestId('failed-audio.speaker').click();
+  await expectCheck(page, 'audio.speaker');
+  await press(page, 'Skip');
+  await expect(page.getByTestId('headline')).toContainText('Not fully tested');
+  await expect(page.getByTestId('notice')).toHaveCount(0);
+  await expect(button(page, 'Open settings')).toHaveCount(1);
+
+  await press(page, 'Export PDF');
   const verdict = page.getByTitle('PDF report').contentFrame().locator('.verdict');
-  await expect(verdict).toHaveText('40 Needs repair 1 failed 2 of 42 tested · Custom');
+  await expect(verdict).toHaveText('Not enough tests 0 failed 0 of 42 tested · Custom');
+  await press(page, 'Close');
+
+  await press(page, 'Test these 42');
+  await expectCheck(page, 'display.colours');
+});
+
+test('a retest is a new scan, and one press saves it and compares the two', async ({ page }) => {
+  await openScan(page, 'Monthly check');
+  await page.getByRole('button', { name: /^Retest these/ }).click();
+  await expectCheck(page, 'camera.flash');
+  await forEachCheck(page, () => press(page, 'Skip'));
+
+  await press(page, 'Save and compare');
+  await expect(heading(page, 'Compare')).toBeVisible();
+  await pressBack(page);
+  await expect(button(page, 'Saved to History')).toBeVisible();
+  await press(page, 'Done');
+  await expect(historyRow(page, 'Monthly check')).toContainText('Fault found');
 });
 
 test('a saved scan shows its result, then every outcome', async ({ page }) => {
@@ -75,15 +116,20 @@ test('a saved scan shows its result, then every outcome', async ({ page }) => {
   await expect(page.getByTestId('score')).toHaveText('93');
   await expect(page.getByTestId('score-panel')).toContainText(/Excellent2 failed35 of 40 tested/);
   await expect(page.getByTestId(/^failed-/)).toHaveText([
-    /SpeakerKey part.+What to try: .+NoteCrackles above half volume$/,
-    /ProximityWhat to try/,
+    /SpeakerKey part.+Brush the speaker.+NoteCrackles above half volume$/,
+    /ProximityClean the top/,
   ]);
-  await expect(page.getByTestId('warning-not-tried')).toContainText('Wireless charging');
+  await expect(page.getByTestId('left-out')).toContainText(/wired headphones.+NFC/i);
   await expect(page.getByTestId(/^outcome-/)).toContainText(OUTCOMES);
   await expect(page.getByTestId('outcome-battery.voltage')).toContainText(
     '4.112 VMeasured by the phone',
   );
   await expect(page.getByTestId('outcome-sensors.barometer')).toContainText('no pressure sensor');
+
+  const beyond = page.getByTestId('beyond-any-app');
+  await expect(beyond).not.toContainText('Carrier lock');
+  await beyond.getByRole('button').click();
+  await expect(beyond).toContainText('Carrier lockPut in your own SIM');
 });
 
 test('a scan with nothing evaluated has no score', async ({ page }) => {

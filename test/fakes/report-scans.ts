@@ -15,7 +15,7 @@ export const allPassed = () =>
     parts: Object.fromEntries(parts.map(({ id }) => [id, PASSED_PART])),
   }));
 
-/** A full scan with every kind of outcome and warning in it. */
+/** A full scan with every kind of outcome and flaw in it. */
 export const troubledScan = (fields = {}) =>
   savedScan(
     {
@@ -25,6 +25,7 @@ export const troubledScan = (fields = {}) =>
       'audio.wired': { outcome: 'skipped', skipReason: 'user' },
       'battery.temperature': { outcome: 'fail', source: 'phone', measured: { tempC: 47.5 } },
       'battery.voltage': { outcome: 'pass', source: 'phone', measured: { voltageMv: 4012 } },
+      'battery.storage': { outcome: 'pass', source: 'phone', measured: { totalBytes: 112e9 } },
       'battery.charging': {
         outcome: 'pass',
         source: 'phone',

@@ -56,6 +56,9 @@ function leftOutRows({ leftOut }: Report) {
   return [row([{ markup, height: textHeight(strong + plain, FULL_WIDTH, BODY_TYPE) }])];
 }
 
+const beyondRow = ({ title, where }: Report['beyond'][number]) =>
+  row([nameCell(title), textCell(COLUMNS.wide, where, 'muted')]);
+
 function checkRow({ check, status, basis, flaws, readings, parts, note }: CheckLine) {
   const { title, tone } = STATUSES[status];
   const failed = status === 'fail';
@@ -86,9 +89,7 @@ export const sectionsOf = (report: Report): Group[] => [
   })),
   {
     title: BEYOND_TITLE,
-    blocks: report.beyond.map(({ title, where }) =>
-      row([nameCell(title), textCell(COLUMNS.wide, where, 'muted')]),
-    ),
+    blocks: [stack('', report.beyond.map(beyondRow))],
   },
   ...report.categories.map(({ title, lines }) => ({ title, blocks: lines.map(checkRow) })),
 ];
