@@ -5,7 +5,12 @@ import { useStore } from 'zustand';
 
 import { ExportButtons } from '@/components/report/export-buttons';
 import { LabelField } from '@/components/report/label-field';
-import { CompareOffer, SettingsButton, TestButton } from '@/components/report/next-steps';
+import {
+  CompareOffer,
+  RetestButton,
+  SettingsButton,
+  TestButton,
+} from '@/components/report/next-steps';
 import { ReportBody } from '@/components/report/report-body';
 import { HoldAfterMove } from '@/components/runner/hold-after-move';
 import { Notices } from '@/components/runner/notices';
@@ -106,20 +111,13 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
             )}
           </>
         }
+        besideUntested={
+          canChangeAnswers && <TestButton checkIds={report.toTest} onPress={runner.tryAgain} />
+        }
         underLists={
           <>
             {needsSettingsLink && <SettingsButton />}
-            {canChangeAnswers && (
-              <TestButton verb="Test" checkIds={report.toTest} onPress={runner.tryAgain} />
-            )}
-            {saved && (
-              <TestButton
-                verb="Retest"
-                checkIds={report.toRetest}
-                busy={retesting}
-                onPress={retest}
-              />
-            )}
+            {saved && <RetestButton checkIds={report.toRetest} busy={retesting} onPress={retest} />}
           </>
         }
       />

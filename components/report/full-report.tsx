@@ -7,7 +7,7 @@ import { useStacked } from '@/hooks/use-stacked';
 import type { CheckId } from '@/lib/model/check';
 import type { Report } from '@/lib/report/report';
 
-import { TestButton } from './next-steps';
+import { RetestButton } from './next-steps';
 import { Quote } from './quote';
 import { ReportBody } from './report-body';
 import { OutcomeRow } from './rows';
@@ -39,7 +39,7 @@ export function FullReport({
       <ReportBody
         report={report}
         underScore={stacked && identity}
-        underLists={<TestButton verb="Retest" checkIds={toRetest} onPress={onRetest} />}
+        underLists={<RetestButton checkIds={toRetest} onPress={onRetest} />}
       />
       {categories.map(({ id, title, lines }) => (
         <Section key={id} title={title}>

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/button';
 import { Text, type TextProps } from '@/components/ui/text';
+import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { useSavedScan } from '@/hooks/use-saved-scan';
 import { useSettingsLink } from '@/hooks/use-settings-link';
@@ -11,33 +13,32 @@ import { isAvailable } from '@/lib/model/verdict';
 
 const Remark = (props: TextProps) => <Text variant="small" tone="muted" {...props} />;
 
-interface TestButtonProps {
-  verb: 'Test' | 'Retest';
+interface RunProps {
   checkIds: CheckId[];
-  busy?: boolean;
   onPress(checkIds: CheckId[]): void;
 }
 
-/** "Test these 11". It counts only what the phone can run now. */
-export function TestButton({ verb, checkIds, busy, onPress }: TestButtonProps) {
+/** A button such as "Test these 11", for those of the checks that the phone can run now, if any. */
+function useRunButton(verb: string, { checkIds, onPress }: RunProps) {
   const availability = useStore(useApp().detection, (state) => state.availability);
   const runnable = checkIds.filter((checkId) => isAvailable(availability?.[checkId]));
-  if (runnable.length === 0) return null;
+  const label = `${verb} ${runnable.length === 1 ? 'this one' : `these ${runnable.length}`}`;
+  return runnable.length > 0 && { label, onPress: () => onPress(runnable) };
+}
 
+export function TestButton(props: RunProps) {
+  const button = useRunButton('Test', props);
+  return button && <Button kind="link" icon="play" style={styles.link} {...button} />;
+}
+
+export function RetestButton({ busy, ...props }: RunProps & { busy?: boolean }) {
+  const button = useRunButton('Retest', props);
+  if (!button) return null;
   return (
-    <>
-      <Button
-        slim
-        kind="outline"
-        icon="play"
-        label={`${verb} ${runnable.length === 1 ? 'this one' : `these ${runnable.length}`}`}
-        busy={busy}
-        onPress={() => onPress(runnable)}
-      />
-      {verb === 'Retest' && (
-        <Remark>A new scan of all that didn’t pass. This one stays as it is.</Remark>
-      )}
-    </>
+    <View style={styles.step}>
+      <Button slim kind="outline" icon="play" busy={busy} {...button} />
+      <Remark>A new scan of all that didn’t pass. This one stays as it is.</Remark>
+    </View>
   );
 }
 
@@ -78,3 +79,8 @@ export function CompareOffer({ scanIds, save, busy }: CompareOfferProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  link: { marginHorizontal: -space.sm },
+  step: { gap: space.xs, marginTop: space.xs },
+});

@@ -20,15 +20,15 @@ interface Mark {
   tone: Tone;
 }
 
-const MARKS: Record<ListId, Mark> = {
+const MARKS: Partial<Record<ListId, Mark>> = {
   failed: STATUSES.fail,
   flawed: { icon: 'alert', tone: 'warning' },
   disowned: { icon: 'account-voice', tone: 'ink' },
-  untested: { icon: 'help-box', tone: 'muted' },
 };
 
 interface RowProps {
-  mark: Mark;
+  /** A row without one is a quiet one. */
+  mark?: Mark;
   title: string;
   /** Beside the title, or under it where there is no room. */
   tag?: ReactNode;
@@ -40,16 +40,19 @@ interface RowProps {
 function Row({ mark, title, tag, onPress, testID, children }: RowProps) {
   const palette = usePalette();
   const stacked = useStacked();
-  const style = [styles.row, { borderColor: palette.line }];
-  const icon = <Icon name={mark.icon} tone={mark.tone} />;
+  const style = [styles.row, !mark && styles.quiet, { borderColor: palette.line }];
+  const icon = mark && <Icon name={mark.icon} tone={mark.tone} />;
   const chevron = onPress && <Icon name="chevron-right" tone="muted" />;
 
   const content = (
     <>
       {!stacked && icon}
       <View style={styles.words}>
-        <View style={[styles.head, stacked && styles.tight]}>
-          <Text variant="strong" style={stacked ? styles.wideTitle : styles.title}>
+        <View style={[styles.head, mark && styles.besideIcon, stacked && styles.tight]}>
+          <Text
+            variant={mark ? 'strong' : 'smallStrong'}
+            style={stacked ? styles.wideTitle : styles.title}
+          >
             {title}
           </Text>
           {stacked ? icon : tag}
@@ -105,7 +108,7 @@ export function EntryRow({
       tag={badge && <Badge small {...badge} />}
       onPress={onPress}
     >
-      <Lines lines={[evidence]} />
+      <Lines lines={[evidence]} tone={list === 'untested' ? 'muted' : 'ink'} />
       <Lines lines={[advice]} tone="muted" />
       {notes.map((note) => (
         <Quote key={note.tag} {...note} />
@@ -145,14 +148,15 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderTopWidth: stroke.quiet,
   },
+  quiet: { alignItems: 'center', paddingVertical: space.xs },
   words: { flex: 1, gap: 2 },
   head: {
-    minHeight: 24,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: space.sm,
   },
+  besideIcon: { minHeight: 24 },
   tight: { columnGap: 0 },
   title: { flexShrink: 1 },
   wideTitle: { flex: 1, minWidth: 0 },

@@ -50,7 +50,8 @@ test('the PDF gives the phone, the grade and all that qualifies it', async ({ pa
   }
   for (const words of [
     'Compass No compass answers. Not in the score.',
-    'NOT TESTED Wireless charging Microphone KEY PART Permission denied.',
+    'NOT TESTED Wireless charging',
+    'Microphone KEY PART Permission denied.',
     'Gyroscope Skipped Timed out Gave no reading.',
     'Volume up: passed, measured by the phone Volume down: failed',
     'Earpiece FAIL Observed by the user NOTE Crackles above half volume',

@@ -23,7 +23,7 @@ import {
 const shareSheet = (page) => page.getByRole('dialog', { name: 'Share sheet' });
 
 async function openScan(page, text = 'After the drop', settings = {}) {
-  await openHistory(page, 9, settings);
+  await openHistory(page, 8, settings);
   await historyRow(page, text).getByRole('button').click();
   await expect(page.getByTestId('score-panel')).toBeVisible();
 }
@@ -73,7 +73,7 @@ test('acceptance 9: Export PDF opens the share sheet with every outcome and the 
 
 test('an unsaved result opens a row’s check, can be exported, and carries on', async ({ page }) => {
   await launch(page);
-  await simulate(page, { permissions: { microphone: 'denied' } });
+  await simulate(page, { permissions: { microphone: 'deny' } });
   await startPicked(page, ['audio.speaker', 'audio.microphone']);
   await press(page, 'Fail');
   await expect(page.getByTestId('headline')).toHaveText(/Key part failedSpeaker$/);
@@ -97,9 +97,9 @@ test('an unsaved result opens a row’s check, can be exported, and carries on',
 });
 
 test('a retest is a new scan, and one press saves it and compares the two', async ({ page }) => {
-  await openScan(page, 'Monthly check');
-  await page.getByRole('button', { name: /^Retest these/ }).click();
-  await expectCheck(page, 'camera.flash');
+  await openScan(page, 'Before the drop');
+  await press(page, 'Retest these 5');
+  await expectCheck(page, 'audio.wired');
   await forEachCheck(page, () => press(page, 'Skip'));
 
   await press(page, 'Save and compare');
@@ -107,7 +107,7 @@ test('a retest is a new scan, and one press saves it and compares the two', asyn
   await pressBack(page);
   await expect(button(page, 'Saved to History')).toBeVisible();
   await press(page, 'Done');
-  await expect(historyRow(page, 'Monthly check')).toContainText('Fault found');
+  await expect(historyRow(page, 'Before the drop')).toContainText('Fault found');
 });
 
 test('a saved scan shows its result, then every outcome', async ({ page }) => {
@@ -119,7 +119,8 @@ test('a saved scan shows its result, then every outcome', async ({ page }) => {
     /SpeakerKey part.+Brush the speaker.+NoteCrackles above half volume$/,
     /ProximityClean the top/,
   ]);
-  await expect(page.getByTestId('left-out')).toContainText(/wired headphones.+NFC/i);
+  await expect(page.getByTestId('left-out')).toHaveText('USB, hotspot');
+  await expect(page.getByTestId('untested-connectivity.nfc')).toContainText('switched off');
   await expect(page.getByTestId(/^outcome-/)).toContainText(OUTCOMES);
   await expect(page.getByTestId('outcome-battery.voltage')).toContainText(
     '4.112 VMeasured by the phone',

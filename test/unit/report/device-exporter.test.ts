@@ -2,12 +2,14 @@ import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as fc from 'fast-check';
 
-import { deviceExporter } from '@/lib/report/native/device-exporter';
 import { buildReport } from '@/lib/report/report';
 import { sharePdfReport, shareScoreCard } from '@/lib/report/share';
 import { troubledScan } from '@/test/fakes/report-scans';
 
 import { capture, print, share } from './native-modules';
+
+// Not imported, because it must load after the native modules.
+const { deviceExporter } = jest.requireActual('@/lib/report/native/device-exporter');
 
 const VIEW_TAG = 7;
 const PDF = 'Onceover-report-Galaxy-S24-Plus-5-Jan-2027.pdf';

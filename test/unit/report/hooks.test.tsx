@@ -1,5 +1,9 @@
-import { act, renderHook, waitFor } from '@testing-library/react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { ThemeProvider } from 'react-native-paper';
 
+import { CompareOffer } from '@/components/report/next-steps';
+import { themes } from '@/constants/themes';
 import { AppContext } from '@/contexts/app-context';
 import { useExport } from '@/hooks/use-export';
 import { useSavedScan } from '@/hooks/use-saved-scan';
@@ -28,4 +32,19 @@ test('a scan that could not be read can be tried again', async () => {
   await act(async () => result.current.retry());
 
   expect(result.current.scan).toBe(scan);
+});
+
+test('a retest of a scan that has since been deleted offers no comparison', async () => {
+  render(
+    <AppContext value={{ repository: { get: async () => null } }}>
+      <NavigationContext value={{}}>
+        <ThemeProvider theme={themes.light.paper}>
+          <CompareOffer scanIds={['gone', 'retest']} busy={false} />
+        </ThemeProvider>
+      </NavigationContext>
+    </AppContext>,
+  );
+
+  expect(await screen.findByText(/earlier scan was deleted/)).toBeTruthy();
+  expect(screen.queryByRole('button')).toBeNull();
 });
