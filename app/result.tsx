@@ -114,11 +114,11 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
         besideUntested={
           canChangeAnswers && <TestButton checkIds={report.toTest} onPress={runner.tryAgain} />
         }
+        underEntry={({ checkIds }) =>
+          needsSettingsLink && checkIds.includes(denial.checkIds[0]) && <SettingsButton />
+        }
         underLists={
-          <>
-            {needsSettingsLink && <SettingsButton />}
-            {saved && <RetestButton checkIds={report.toRetest} busy={retesting} onPress={retest} />}
-          </>
+          saved && <RetestButton checkIds={report.toRetest} busy={retesting} onPress={retest} />
         }
       />
       <LabelField label={scan.label} onChange={(label) => currentScan.set({ ...scan, label })} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Section } from '@/components/ui/section';
@@ -27,11 +27,12 @@ export interface EntryListProps {
   list: ListId;
   /** Given while a row may still open its check. */
   onOpen?(entry: Entry, list: ListId): void;
+  underEntry?(entry: Entry): ReactNode;
   /** Beside the heading, so that a long list cannot push it out of sight. */
   action?: ReactNode;
 }
 
-export function EntryList({ report, list, onOpen, action }: EntryListProps) {
+export function EntryList({ report, list, onOpen, underEntry, action }: EntryListProps) {
   const entries = report.lists[list];
   const leftOut = list === 'untested' && runOn(report.leftOut);
   if (entries.length === 0 && !leftOut) return null;
@@ -52,7 +53,10 @@ export function EntryList({ report, list, onOpen, action }: EntryListProps) {
       </View>
       {leftOut && <LeftOut {...leftOut} />}
       {entries.map((entry) => (
-        <EntryRow key={entry.id} list={list} entry={entry} onPress={opener(entry)} />
+        <Fragment key={entry.id}>
+          <EntryRow list={list} entry={entry} onPress={opener(entry)} />
+          {underEntry?.(entry)}
+        </Fragment>
       ))}
     </View>
   );

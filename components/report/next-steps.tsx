@@ -37,7 +37,7 @@ export function RetestButton({ busy, ...props }: RunProps & { busy?: boolean }) 
   return (
     <View style={styles.step}>
       <Button slim kind="outline" icon="play" busy={busy} {...button} />
-      <Remark>A new scan of all that didn’t pass. This one stays as it is.</Remark>
+      <Remark centred>A new scan of all that didn’t pass</Remark>
     </View>
   );
 }
@@ -46,7 +46,7 @@ export function SettingsButton() {
   const { button, failure } = useSettingsLink('appSettings');
   return (
     <>
-      <Button slim kind="outline" icon="cog" {...button} />
+      <Button kind="link" icon="cog" style={styles.link} {...button} />
       {failure !== undefined && <Remark>{failure}</Remark>}
     </>
   );
@@ -81,6 +81,6 @@ export function CompareOffer({ scanIds, save, busy }: CompareOfferProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { marginHorizontal: -space.sm },
+  link: { alignSelf: 'flex-start', marginHorizontal: -space.sm },
   step: { gap: space.xs, marginTop: space.xs },
 });

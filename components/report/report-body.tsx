@@ -8,7 +8,7 @@ import { CategoryBar } from './category-bar';
 import { EntryList, type EntryListProps } from './entry-list';
 import { ScorePanel } from './score-panel';
 
-interface ReportBodyProps extends Pick<EntryListProps, 'report' | 'onOpen'> {
+interface ReportBodyProps extends Pick<EntryListProps, 'report' | 'onOpen' | 'underEntry'> {
   underScore: ReactNode;
   besideUntested?: ReactNode;
   underLists: ReactNode;
@@ -18,6 +18,7 @@ interface ReportBodyProps extends Pick<EntryListProps, 'report' | 'onOpen'> {
 export function ReportBody({
   report,
   onOpen,
+  underEntry,
   underScore,
   besideUntested,
   underLists,
@@ -32,6 +33,7 @@ export function ReportBody({
           report={report}
           list={list}
           onOpen={onOpen}
+          underEntry={underEntry}
           action={list === 'untested' && besideUntested}
         />
       ))}

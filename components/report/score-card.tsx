@@ -11,7 +11,7 @@ import { GRADES } from '@/data/grades';
 import { HEADLINES } from '@/data/headlines';
 import { LIST_TITLES } from '@/lib/report/lists';
 import { BEYOND_TITLE, type CategoryReport, NOT_TESTED, type Report } from '@/lib/report/report';
-import { countOf, midSentence } from '@/utils/format';
+import { midSentence } from '@/utils/format';
 import { flattenText } from '@/utils/user-text';
 
 import { scaled, styles } from './score-card-styles';
@@ -100,8 +100,7 @@ function Paragraph({
 function Lists({ report: { lists, leftOut, beyond } }: { report: Report }) {
   const briefs = (list: keyof typeof lists) => lists[list].map(({ brief }) => brief);
   const { key, others } = leftOut;
-  const lesser =
-    others.length > MOST_UNTESTED_NAMED ? [countOf(others.length, 'lesser check')] : others;
+  const lesser = others.length > MOST_UNTESTED_NAMED ? [`and ${others.length} more`] : others;
 
   return (
     <View style={styles.findings}>

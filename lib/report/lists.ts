@@ -2,6 +2,7 @@ import { fills } from '@/constants/palettes';
 import { checkById } from '@/data/checks';
 import { isKeyPart } from '@/data/checks/check-def';
 import { namesOf } from '@/data/names';
+import { suspect } from '@/lib/availability/reasons';
 import type { CheckId } from '@/lib/model/check';
 import { type Flaw, type FlawKind, RESTART_ADVICE } from '@/lib/model/flaw';
 import { type CheckRecord, isEvaluated } from '@/lib/model/record';
@@ -52,6 +53,9 @@ const SILENT_KINDS: FlawKind[] = [
   'implausible',
   'wont_open',
 ];
+
+/** A row's heading says this already. */
+const CAN_MEAN_A_FAULT = suspect('').reason;
 
 const keyPart = (fill: string) => ({ label: 'Key part', fill });
 const sentences = (all: (string | null | false)[]) => [...new Set(all)].filter(Boolean).join(' ');
@@ -109,7 +113,7 @@ function problemEntry(problem: Problem): Entry {
     ...entry,
     badge: isKey ? keyPart(failed ? fills.red : fills.amber) : null,
     evidence: sentences([
-      sentences(seen((flaw) => flaw.seen)) || sentences(readings),
+      sentences(seen((flaw) => flaw.seen.replace(CAN_MEAN_A_FAULT, ''))) || sentences(readings),
       alsoFailed && `That also fails the ${alsoFailed}.`,
       alsoOut && `The ${alsoOut} can’t work without it.`,
       notTried,
