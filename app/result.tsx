@@ -43,7 +43,7 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
   const saved = scan.status !== 'in_progress' && unwritten === null;
   const denial = noticesOf(scan).find(({ interruption }) => interruption === 'permission_denied');
   // A fresh denial has a notice, and that has the link.
-  const needsSettingsLink = denial && !(denial.fresh && canChangeAnswers);
+  const linkedCheck = denial?.fresh && canChangeAnswers ? undefined : denial?.checkIds[0];
 
   function done() {
     // A retest that is starting needs this screen to arrive on.
@@ -115,7 +115,7 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
           canChangeAnswers && <TestButton checkIds={report.toTest} onPress={runner.tryAgain} />
         }
         underEntry={({ checkIds }) =>
-          needsSettingsLink && checkIds.includes(denial.checkIds[0]) && <SettingsButton />
+          linkedCheck !== undefined && checkIds.includes(linkedCheck) && <SettingsButton />
         }
         underLists={
           saved && <RetestButton checkIds={report.toRetest} busy={retesting} onPress={retest} />

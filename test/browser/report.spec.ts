@@ -50,7 +50,7 @@ test('the PDF gives the phone, the grade and all that qualifies it', async ({ pa
   }
   for (const words of [
     'Compass No compass answers. Not in the score.',
-    'NOT TESTED Wireless charging',
+    'NOT TESTED Wired headphones, wireless charging',
     'Microphone KEY PART Permission denied.',
     'Gyroscope Skipped Timed out Gave no reading.',
     'Volume up: passed, measured by the phone Volume down: failed',

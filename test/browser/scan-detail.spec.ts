@@ -185,14 +185,19 @@ for (const [action, failure] of [
   });
 }
 
-test('a new label stays text on the screen, in the PDF and after a restart', async ({ page }) => {
+test('a new label stays text, in its box, on the screen, in the PDF and after a restart', async ({
+  page,
+}) => {
   const label = `<b>"Sam's"</b> & 😀 هاتف البائع`;
   await openScan(page);
   await rename(page, label);
-  await expect(page.getByTestId('scanned-phone')).toContainText(label);
+  await expect(page.getByTestId('scanned-phone').getByText(label)).toHaveCSS('overflow', 'hidden');
 
   await press(page, 'Export PDF');
-  await expect(page.getByTitle('PDF report').contentFrame().getByText(label)).toBeVisible();
+  await expect(page.getByTitle('PDF report').contentFrame().getByText(label)).toHaveCSS(
+    'overflow',
+    'hidden',
+  );
 
   await openScan(page, label);
   await rename(page, '   ');

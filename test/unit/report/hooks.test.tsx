@@ -1,14 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
-import { act, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { ThemeProvider } from 'react-native-paper';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { CompareOffer } from '@/components/report/next-steps';
+import { Result } from '@/app/result';
+import { DOUBLE_PRESS_MS, PROBE_LIMIT_MS } from '@/constants/limits';
 import { themes } from '@/constants/themes';
 import { AppContext } from '@/contexts/app-context';
 import { useExport } from '@/hooks/use-export';
 import { useSavedScan } from '@/hooks/use-saved-scan';
 import { buildReport } from '@/lib/report/report';
 import { troubledScan } from '@/test/fakes/report-scans';
+import { pass, runChecks } from '@/test/fakes/running-app';
 
 const renderIn = (app, hook) =>
   renderHook(hook, { wrapper: ({ children }) => <AppContext value={app}>{children}</AppContext> });
@@ -34,17 +37,53 @@ test('a scan that could not be read can be tried again', async () => {
   expect(result.current.scan).toBe(scan);
 });
 
-test('a retest of a scan that has since been deleted offers no comparison', async () => {
-  render(
-    <AppContext value={{ repository: { get: async () => null } }}>
-      <NavigationContext value={{}}>
-        <ThemeProvider theme={themes.light.paper}>
-          <CompareOffer scanIds={['gone', 'retest']} busy={false} />
-        </ThemeProvider>
-      </NavigationContext>
-    </AppContext>,
-  );
+describe('a retest from Result', () => {
+  const navigation = { isFocused: () => true, addListener: () => () => {} };
+  const insets = { top: 0, bottom: 0, left: 0, right: 0 };
+  const onLeave = jest.fn();
+  const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+  let app;
 
-  expect(await screen.findByText(/earlier scan was deleted/)).toBeTruthy();
-  expect(screen.queryByRole('button')).toBeNull();
+  async function showResult() {
+    render(
+      <AppContext value={app}>
+        <NavigationContext value={navigation}>
+          <SafeAreaInsetsContext value={insets}>
+            <ThemeProvider theme={themes.light.paper}>
+              <Result scan={app.scan()} onLeave={onLeave} />
+            </ThemeProvider>
+          </SafeAreaInsetsContext>
+        </NavigationContext>
+      </AppContext>,
+    );
+    await act(() => pass(DOUBLE_PRESS_MS));
+  }
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    app = await runChecks(['battery.memory']);
+    await app.answer('fail');
+    await app.currentScan.save();
+  });
+
+  test('leaves the saved scan as it was, and Done cannot strand it as it starts', async () => {
+    const saved = app.scan();
+    await showResult();
+    press('Retest these 42');
+    press('Done');
+    await act(() => pass(PROBE_LIMIT_MS));
+
+    expect(onLeave).not.toHaveBeenCalled();
+    expect(app.scan()).toMatchObject({ retestOf: saved.id, mode: 'custom', status: 'in_progress' });
+    expect(await app.repository.get(saved.id)).toEqual(saved);
+  });
+
+  test('offers no comparison once the earlier scan is gone', async () => {
+    await Promise.all([app.runner.start(['battery.memory'], 'gone'), pass(PROBE_LIMIT_MS)]);
+    await app.answer('pass');
+    await showResult();
+
+    expect(screen.getByText(/earlier scan was deleted/)).toBeTruthy();
+    expect(screen.queryByText('Save and compare')).toBeNull();
+  });
 });
