@@ -1,7 +1,7 @@
 import { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
-import { METER_BARS } from '@/lib/trials/audio/microphone';
+import { METER_BARS } from '@/lib/trials/audio/scenes';
 
 import { Chart, CHART_WIDTH } from './chart';
 import { Caption, STAGE_HEIGHT } from './stage';
@@ -11,7 +11,7 @@ const PITCH = CHART_WIDTH / METER_BARS;
 
 function barAt(level: number, index: number) {
   // Squared, so that speech stands well clear of a room's hum.
-  const height = Math.max(6, level ** 2 * STAGE_HEIGHT);
+  const height = Math.max(6, Math.round(level ** 2 * STAGE_HEIGHT));
   return `M${(index + 0.5) * PITCH} ${-height / 2}v${height}`;
 }
 

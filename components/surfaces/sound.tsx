@@ -1,60 +1,49 @@
-import { StyleSheet, View } from 'react-native';
-import { G, Path } from 'react-native-svg';
+import { G, Path, Rect } from 'react-native-svg';
 
-import { Text } from '@/components/ui/text';
+import { Icon } from '@/components/ui/icon';
 import { usePalette } from '@/hooks/use-palette';
+import { isHeadphones } from '@/lib/trials/audio/scenes';
 
-import { pointAt, Stage } from './stage';
+import { Caption, pointAt, Stage } from './stage';
 import type { SurfaceProps } from './surface-props';
 import { Token } from './token';
 
-const WAVES = [60, 84, 108]
-  .map((radius) => {
-    const [from, to] = [pointAt(radius, 54), pointAt(radius, 126)];
-    return `M${from.x} ${from.y}A${radius} ${radius} 0 0 1 ${to.x} ${to.y}`;
-  })
-  .join('');
+/** Arcs round the centre, facing `degrees` clockwise from the top. */
+const wavesAt = (degrees: number, spread: number, radii: number[]) =>
+  radii
+    .map((radius) => {
+      const [from, to] = [pointAt(radius, degrees - spread), pointAt(radius, degrees + spread)];
+      return `M${from.x} ${from.y}A${radius} ${radius} 0 0 1 ${to.x} ${to.y}`;
+    })
+    .join('');
 
-const SIDES = [
-  { side: 'left', title: 'Left', turn: 180 },
-  { side: 'right', title: 'Right', turn: 0 },
-] as const;
+const LEFT_WAVES = { d: wavesAt(270, 36, [60, 84, 108]), strokeWidth: 10 };
+const TOP_WAVES = { d: wavesAt(0, 30, [58, 71, 84]), strokeWidth: 7 };
+const PHONE_BODY = { x: -25, y: -43, width: 50, height: 86, rx: 9, strokeWidth: 4 };
 
-export function Sound({ playing, stereo, icon }: SurfaceProps<'sound'>) {
+export function Sound({ output, playing, caption, icon }: SurfaceProps<'sound'>) {
   const palette = usePalette();
-  const isPlaying = (side: string) => playing === side || playing === 'both';
+  const worn = isHeadphones(output);
+  const waves = worn ? LEFT_WAVES : TOP_WAVES;
+  const colourOf = (side: string) =>
+    playing === side || playing === 'both' ? palette.brand : palette.line;
 
   return (
     <>
       <Stage
         drawing={
-          <G fill="none" strokeWidth={10}>
-            {SIDES.map(({ side, turn }) => (
-              <Path
-                key={side}
-                d={WAVES}
-                transform={`rotate(${turn})`}
-                stroke={isPlaying(side) ? palette.brand : palette.line}
-              />
-            ))}
+          <G fill="none">
+            <Path {...waves} stroke={colourOf('left')} />
+            {output !== 'earpiece' && (
+              <Path {...waves} transform="rotate(180)" stroke={colourOf('right')} />
+            )}
+            {!worn && <Rect {...PHONE_BODY} fill={palette.panel} stroke={palette.ink} />}
           </G>
         }
       >
-        <Token icon={icon} lit />
+        {worn ? <Token icon={icon} lit={playing !== undefined} /> : <Icon name={icon} size={30} />}
       </Stage>
-      {stereo && (
-        <View aria-hidden style={styles.sides}>
-          {SIDES.map(({ side, title }) => (
-            <Text key={side} variant="label" tone={isPlaying(side) ? 'brand' : 'muted'}>
-              {title}
-            </Text>
-          ))}
-        </View>
-      )}
+      <Caption>{caption}</Caption>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sides: { flexDirection: 'row', justifyContent: 'space-around' },
-});

@@ -7,12 +7,12 @@ export const AUDIO_CHECKS: CheckDef[] = [
     title: 'Speaker',
     icon: 'volume-high',
     instructions:
-      'Listen for two tones, left and then right. Both should be clear, with no crackle or buzz.',
+      'Listen for tones from the top and bottom, then a rising sweep. Some phones have only one speaker.',
     advice: 'Brush the speaker grille gently, and let it dry if it got wet.',
     kind: 'hybrid',
     weight: 3,
     requires: ['speaker'],
-    trial: { name: 'tone', output: 'speaker', question: 'Were both tones clear?' },
+    trial: { name: 'tone', output: 'speaker', question: 'Was it clear, with no rattle?' },
   },
   {
     id: 'audio.earpiece',
@@ -32,7 +32,7 @@ export const AUDIO_CHECKS: CheckDef[] = [
     category: 'audio',
     title: 'Microphone',
     icon: 'microphone',
-    instructions: 'Stay quiet for a moment, then speak or clap. The bars should jump.',
+    instructions: 'Say a sentence, or play a voice from another device. The bars should follow it.',
     advice: 'Take off the case and clear the small hole beside the charging port.',
     kind: 'auto',
     weight: 3,

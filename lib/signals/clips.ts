@@ -2,7 +2,7 @@ import type { Clip } from '@/lib/model/hardware';
 import { clamp } from '@/utils/numbers';
 
 const SAMPLE_RATE = 22_050;
-const FULL_SCALE = 32_767;
+export const FULL_SCALE = 32_767;
 const TONE_LOUDNESS = 0.6;
 /** Enough for a healthy microphone, and too little to make a blocked one sound well. */
 const MOST_GAIN = 8;
@@ -11,33 +11,35 @@ const FADE_S = 0.02;
 
 export type Side = 'left' | 'right' | 'both';
 
-/** Pure notes, one after another, in stereo. */
-export function makeTone(pitchesHz: number[], noteS: number, side: Side): Clip {
-  const noteFrames = Math.round(noteS * SAMPLE_RATE);
-  const samples = new Int16Array(2 * noteFrames * pitchesHz.length);
+/** A pure note, which slides evenly from one pitch to the other if they differ. */
+export type Note = [seconds: number, fromHz: number, toHz?: number];
 
-  pitchesHz.forEach((pitch, note) => {
-    for (let frame = 0; frame < noteFrames; frame++) {
-      const time = frame / SAMPLE_RATE;
-      const fade = Math.min(1, time / FADE_S, (noteS - time) / FADE_S);
-      const value = FULL_SCALE * TONE_LOUDNESS * fade * Math.sin(2 * Math.PI * pitch * time);
-      const left = 2 * (note * noteFrames + frame);
+/** Notes, one after another, in stereo. */
+export function makeTone(notes: Note[], side: Side, gain: number): Clip {
+  const framesIn = (seconds: number) => Math.round(seconds * SAMPLE_RATE);
+  const samples = new Int16Array(notes.reduce((sum, [seconds]) => sum + 2 * framesIn(seconds), 0));
+  let left = 0;
+
+  for (const [seconds, fromHz, toHz = fromHz] of notes) {
+    const frames = framesIn(seconds);
+    const slide = (toHz / fromHz) ** (1 / frames);
+    let turn = (2 * Math.PI * fromHz) / SAMPLE_RATE;
+    for (let frame = 0, phase = 0; frame < frames; frame++, left += 2) {
+      const fade = Math.min(1, Math.min(frame, frames - frame) / SAMPLE_RATE / FADE_S);
+      const value = FULL_SCALE * TONE_LOUDNESS * gain * fade * Math.sin(phase);
       if (side !== 'right') samples[left] = value;
       if (side !== 'left') samples[left + 1] = value;
+      phase += turn;
+      turn *= slide;
     }
-  });
+  }
   return { samples, sampleRate: SAMPLE_RATE, channels: 2 };
 }
 
 export const durationS = (clip: Clip) => clip.samples.length / clip.channels / clip.sampleRate;
 
-/** Decibels below full scale, about the clip's own mean, so that a stuck offset is silence. */
-export function loudnessDb({ samples }: Clip): number {
-  const count = Math.max(1, samples.length);
-  const mean = samples.reduce((sum, sample) => sum + sample, 0) / count;
-  const power = samples.reduce((sum, sample) => sum + (sample - mean) ** 2, 0) / count;
-  return 10 * Math.log10(power / FULL_SCALE ** 2);
-}
+/** No room is as quiet as this. A stuck offset counts too. */
+export const isDigitalSilence = ({ samples }: Clip) => samples.every((each) => each === samples[0]);
 
 export function appendClip(first: Clip | undefined, second: Clip): Clip {
   if (!first) return { ...second, samples: second.samples.slice() };

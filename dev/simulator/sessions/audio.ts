@@ -1,14 +1,22 @@
 import { durationS } from '@/lib/signals/clips';
 
-import { voiceAt } from '../voice';
+import { BROKEN_SOUNDS, clipOf, quietRoom, type Sound, voice } from '../voice';
+import type { World } from '../world';
 import type { Workbench } from './script';
+
+function soundIn({ faults, troubles }: World): Sound {
+  if (faults.microphone === 'frozen') return () => 0;
+  const broken = (['static', 'hum', 'crackle'] as const).find((name) => troubles[name]);
+  if (broken) return BROKEN_SOUNDS[broken];
+  return troubles.saysNothing ? quietRoom : voice;
+}
 
 export const audioSessions = ({ session, getState, loudspeaker }: Workbench) => ({
   microphone: session('microphone', ({ emit, onRelease }) => {
     let seconds = 0;
     const timer = setInterval(() => {
-      emit(voiceAt(seconds));
-      if (getState().faults.microphone !== 'frozen') seconds += 0.1;
+      emit(clipOf(soundIn(getState()), seconds));
+      seconds += 0.1;
     }, 100);
     onRelease(() => clearInterval(timer));
   }),

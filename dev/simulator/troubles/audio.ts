@@ -1,1 +1,6 @@
-export const AUDIO_TROUBLES = {};
+export const AUDIO_TROUBLES = {
+  static: 'Microphone gives static',
+  hum: 'Microphone hums',
+  crackle: 'Microphone crackles',
+  saysNothing: 'User says nothing',
+};

@@ -8,6 +8,7 @@ export const AUDIO_MEASURES = {
     bluetooth: 'Bluetooth',
     other: 'Another device',
   }),
+  volumePercent: amount('Volume', '%'),
   riseDb: amount('Rise over quiet', 'dB'),
   recordedS: amount('Recorded', 's', 1),
 };

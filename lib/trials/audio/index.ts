@@ -1,4 +1,5 @@
-import { meterMicrophone, recordAndPlay } from './microphone';
+import { meterMicrophone } from './microphone';
+import { recordAndPlay } from './playback';
 import { playTone } from './tone';
 
 export const AUDIO_TRIALS = {

@@ -1,127 +1,95 @@
 import { SENSOR_LIMIT_MS } from '@/constants/limits';
-import type { Clip } from '@/lib/model/hardware';
-import { amplify, appendClip, durationS, loudnessDb } from '@/lib/signals/clips';
-import { Span } from '@/lib/signals/span';
-import { clamp } from '@/utils/numbers';
+import { durationS, isDigitalSilence } from '@/lib/signals/clips';
+import { hasLostTheRoom, levelsOf, voiceIn } from '@/lib/signals/voice';
 
-import { asking, doubtful, passing, waiting } from '../findings';
+import { doubtful, passing, waiting } from '../findings';
+import { gaugeScene } from '../gauge';
 import type { Rig, Trial } from '../trial';
-import { play, untilAudible } from './playing';
-import { listen, POLL_MS, within } from '../watching';
+import { POLL_MS } from '../watching';
+import { hasHeadset, NOT_LISTENING, onlySilence, openMeter, untilNoHeadset } from './hearing';
 
-export const METER_BARS = 30;
-/** Anything quieter is the microphone's own hiss. */
-const QUIETEST_DB = -70;
-const CLEAR_RISE_DB = 15;
-/** A microphone pops or fades in as it opens. */
-const WARM_UP_CLIPS = 3;
-const RECORDING_S = 3;
+/** Time to read the instructions and say something. */
+const SPEAKING_MS = 8_000;
+/** Any microphone may give silence for less than this as it opens. */
+const OPENING_MS = 500;
+/** A voice stops counting once nothing at all has come for this long. */
+const LAPSE_MS = 3_000;
+/** Time to stop talking and press Pass, on a phone that mutes the gaps between words. */
+const GATED_LAPSE_MS = 10_000;
+const LOUDEST_RISE_DB = 70;
 
-const ONLY_SILENCE = doubtful(
-  'The microphone gives only silence',
-  'Check that microphone access isn’t switched off for the whole phone. If it is on, choose Fail.',
-  { again: 'Retry', flaw: { kind: 'no_reading', seen: 'Gave only silence.' } },
+const NO_VOICE = { hindrance: 'No voice was heard.' };
+const SPEAK = waiting('Say a sentence', 'Nothing is recorded.', NO_VOICE);
+const SPEAK_UP = waiting(
+  'No voice heard yet',
+  'Keep talking, close to the bottom edge. If the bars ignore you, choose Fail.',
+  NO_VOICE,
 );
+const HEARD = passing('The microphone heard a voice.');
+const SPEAK_AGAIN = waiting('Say something more', 'The sound has changed since you last spoke.', {
+  hindrance: 'A voice was heard, but then only noise or silence.',
+});
+const STOPPED = doubtful('The microphone stopped', 'A call or another app may have taken it.', {
+  again: 'Retry',
+  hindrance: 'The microphone stopped part-way.',
+});
 
-const withLevel = (levels: number[], db: number) =>
-  [...levels, clamp(1 - db / QUIETEST_DB)].slice(-METER_BARS);
+/** Judges the microphone for as long as it is the phone's own. */
+async function judgeUntilHeadset(rig: Rig) {
+  let clipAt = Infinity;
+  let silentMs = 0;
+  /** Some phones mute all that is not speech, so once they have heard some, silence is no flaw. */
+  let gates = false;
+  const { moments, release } = await openMeter(rig, 'Listening', (clip) => {
+    clipAt = rig.now();
+    const silent = isDigitalSilence(clip);
+    gates ||= !silent && silentMs >= OPENING_MS;
+    silentMs = silent ? silentMs + 1000 * durationS(clip) : 0;
+  });
 
-const hasHeadset = async (rig: Rig) => (await rig.readIfAble('audio'))?.outputs.includes('wired');
+  const openedAt = rig.now();
+  /** The level between the words, once a voice has been heard. */
+  let roomDb: number | undefined;
+  let holds = false;
 
-/** A headset's microphone would stand in for a dead built-in one. */
-async function untilNoHeadset(rig: Rig) {
-  while (await hasHeadset(rig)) {
-    rig.report(
-      waiting('Unplug the headphones', 'Their microphone would answer for the phone’s own.'),
-    );
+  function judge() {
+    if (rig.now() - clipAt >= LAPSE_MS) return STOPPED;
+
+    if (silentMs >= (gates ? GATED_LAPSE_MS : LAPSE_MS)) holds = false;
+    else if (voiceIn(moments) >= 1) {
+      const { quietDb, loudDb } = levelsOf(moments);
+      if (!holds) {
+        rig.measure({ riseDb: Math.round(loudDb - quietDb) });
+        roomDb = quietDb;
+      }
+      holds = true;
+    } else if (roomDb !== undefined && !silentMs && hasLostTheRoom(moments, roomDb)) holds = false;
+    if (holds) return HEARD;
+
+    if (roomDb === undefined) {
+      if (silentMs >= SENSOR_LIMIT_MS) return onlySilence(rig);
+      return rig.now() - openedAt < SPEAKING_MS ? SPEAK : SPEAK_UP;
+    }
+    return !gates && silentMs >= LAPSE_MS + SENSOR_LIMIT_MS ? onlySilence(rig) : SPEAK_AGAIN;
+  }
+
+  for (;;) {
+    // Judged first, so that nothing a headset has heard can count.
+    const finding = judge();
+    if (await hasHeadset(rig)) return release();
+    rig.report(finding);
     await rig.wait(POLL_MS);
   }
 }
 
-/** Meters the microphone, and calls `onRise` whenever it is clearly over its quietest. */
-async function meter(rig: Rig, onRise: (riseDb: number) => void) {
-  const loudness = new Span();
-  let levels: number[] = [];
-
-  const microphone = await listen(rig, 'microphone', (clip) => {
-    const db = loudnessDb(clip);
-    levels = withLevel(levels, db);
-    rig.show({ surface: 'meter', levels, caption: 'Listening' });
-    if (levels.length <= WARM_UP_CLIPS || !Number.isFinite(db)) return;
-
-    loudness.add(Math.max(QUIETEST_DB, db));
-    const riseDb = db - loudness.low;
-    if (riseDb >= CLEAR_RISE_DB) onRise(Math.round(riseDb));
-  });
-
-  const callOff = rig.after(SENSOR_LIMIT_MS, () => {
-    if (!loudness.isEmpty) return;
-    rig.report(ONLY_SILENCE);
-  });
-  return () => {
-    callOff();
-    return microphone.release();
-  };
-}
-
 export const meterMicrophone: Trial = {
-  idle: { surface: 'meter', levels: [], caption: 'Not listening' },
+  idle: NOT_LISTENING,
+  recall: ({ measured: { riseDb } }) =>
+    riseDb ? gaugeScene({ place: () => riseDb / LOUDEST_RISE_DB }, { riseDb }) : undefined,
   async run(rig) {
-    await untilNoHeadset(rig);
-    rig.report(waiting('Speak or clap', 'Nothing is recorded.'));
-    let riseDb: number | undefined;
-    const stopMeter = await meter(rig, (rise) => (riseDb = Math.max(rise, riseDb ?? 0)));
-
     for (;;) {
-      const heardDb = riseDb;
-      if (await hasHeadset(rig)) break;
-      if (heardDb !== undefined) {
-        rig.measure({ riseDb: heardDb });
-        return rig.report(passing('The microphone heard the sound rise.'));
-      }
-      await rig.wait(POLL_MS);
+      await untilNoHeadset(rig);
+      await judgeUntilHeadset(rig);
     }
-    await stopMeter();
-    return meterMicrophone.run(rig);
-  },
-};
-
-export const recordAndPlay: Trial = {
-  idle: { surface: 'meter', levels: [], caption: 'Ready to record' },
-  startLabel: 'Record',
-  async run(rig) {
-    await untilNoHeadset(rig);
-    rig.report(waiting('Speak now'));
-
-    let levels: number[] = [];
-    let take: Clip | undefined;
-    let onRecorded: (recording: Clip) => void;
-    const recorded = new Promise<Clip>((resolve) => (onRecorded = resolve));
-    const microphone = await listen(rig, 'microphone', (clip) => {
-      take = appendClip(take, clip);
-      levels = withLevel(levels, loudnessDb(clip));
-      rig.show({ surface: 'meter', levels, caption: 'Recording' });
-      if (durationS(take) >= RECORDING_S) onRecorded(take);
-    });
-    const recording = await within(rig, 1000 * RECORDING_S + 2 * SENSOR_LIMIT_MS, recorded);
-    await microphone.release();
-
-    const silent = !Number.isFinite(loudnessDb(recording));
-    rig.measure({ recordedS: durationS(recording) });
-    if (!silent) {
-      await untilAudible(rig);
-      rig.show({ surface: 'meter', levels, caption: 'Playing back' });
-      rig.report(waiting('Listen…'));
-      amplify(recording);
-      await play(rig, recording);
-    }
-
-    recording.samples.fill(0);
-    rig.show({ surface: 'meter', levels, caption: 'Recording dropped' });
-    rig.report(
-      silent
-        ? ONLY_SILENCE
-        : asking('Was your voice clear?', 'If so, choose Pass.', { again: 'Record again' }),
-    );
   },
 };

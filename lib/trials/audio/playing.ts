@@ -1,32 +1,112 @@
 import type { Clip } from '@/lib/model/hardware';
-import type { AudioRoute } from '@/lib/phone/readings';
+import type { AudioRoute, Readings } from '@/lib/phone/readings';
 import { durationS } from '@/lib/signals/clips';
 
-import { waiting } from '../findings';
-import type { Rig } from '../trial';
-import { pollUntil, within } from '../watching';
+import { doubtful, linkTo, waiting } from '../findings';
+import { gaugeScene } from '../gauge';
+import type { Scene } from '../scene';
+import type { Finding, Rig } from '../trial';
+import { POLL_MS, pollUntil, showChanges, within } from '../watching';
+import { isHeadphones, notPlaying, type Output } from './scenes';
 
 const PLAYBACK_GRACE_MS = 5_000;
+/** Below this, a torn speaker does not rattle and a healthy one sounds faint. */
+const LEAST_SPEAKER_VOLUME = 0.5;
 
-/** Plays a clip to its end, and answers every route that carried any of it. */
-export async function play(rig: Rig, clip: Clip, earpiece = false): Promise<AudioRoute[]> {
-  const routes = new Set<AudioRoute>();
-  let onFinished = () => {};
-  const finished = new Promise<void>((resolve) => (onFinished = resolve));
+const STRAY_ROUTES: Record<AudioRoute, [title: string, detail: string]> = {
+  wired: ['Wired headphones have the sound', 'Unplug them. If there are none, clean the socket.'],
+  bluetooth: ['A Bluetooth device has the sound', 'Disconnect it, and the sound plays here.'],
+  other: ['The sound went somewhere else', 'Disconnect anything that could take it, then retry.'],
+  speaker: ['The loudspeaker had the sound', 'So this part was not tested.'],
+  earpiece: ['The earpiece had the sound', 'So this part was not tested.'],
+};
 
-  const sound = await rig.open('sound', { clip, earpiece }, (progress) => {
-    routes.add(progress.route);
-    if (progress.finished) onFinished();
-  });
-  await within(rig, 1000 * durationS(clip) + PLAYBACK_GRACE_MS, finished);
-  await sound.release();
-  return [...routes];
+const strayedTo = (route: AudioRoute) =>
+  doubtful(...STRAY_ROUTES[route], { again: 'Retry', hindrance: 'The sound went somewhere else.' });
+
+export const volumeMeasure = (volume: number) => ({ volumePercent: Math.round(100 * volume) });
+
+/** What would keep a sound from being heard as it should be, and how to show that. */
+function obstacleTo(
+  rig: Rig,
+  output: Output,
+  { outputs, volume }: Readings['audio'],
+): [Finding, Scene] | undefined {
+  // The earpiece follows the call volume, which cannot be zero, and may outrank a headset.
+  if (output === 'earpiece') return undefined;
+
+  const tooQuiet = (title: string, detail: string): [Finding, Scene] => [
+    waiting(title, detail, { hindrance: 'The volume was too low.' }),
+    gaugeScene({ place: () => volume }, volumeMeasure(volume)),
+  ];
+
+  if (output === 'speaker') {
+    // This comes first, so that nobody is told to turn up their headphones.
+    const worn = outputs.find(isHeadphones);
+    if (worn) return [strayedTo(worn), notPlaying(output)];
+    if (volume >= LEAST_SPEAKER_VOLUME) return undefined;
+    return tooQuiet('Turn the volume up to half', 'Or higher. The sound then plays by itself.');
+  }
+
+  if (!outputs.includes(output)) {
+    return [
+      waiting('Waiting for headphones', 'Connect them, and leave them in until you’ve answered.', {
+        hindrance: 'No headphones were connected.',
+        ...(output === 'bluetooth' && linkTo(rig, 'bluetooth')),
+      }),
+      { surface: 'link', contact: 'seeking', partner: 'headphones', caption: 'Not connected' },
+    ];
+  }
+  if (volume > 0) return undefined;
+  return tooQuiet('The volume is at zero', 'Turn it up a little, and the sound plays by itself.');
 }
 
-/** Silence at zero volume would sound like a dead speaker. */
-export const untilAudible = (rig: Rig) =>
-  pollUntil(rig, 'audio', ({ volume }) => {
-    if (volume > 0) return true;
-    rig.report(waiting('The volume is at zero', 'Turn it up, and the sound plays by itself.'));
-    return false;
+/** Answers the volume, once nothing is in the way. */
+export async function untilAudible(rig: Rig, output: Output) {
+  const show = showChanges(rig);
+  for (;;) {
+    const audio = await rig.read('audio');
+    const obstacle = obstacleTo(rig, output, audio);
+    if (!obstacle) return audio.volume;
+    show(obstacle[1]);
+    rig.report(obstacle[0]);
+    await rig.wait(POLL_MS);
+  }
+}
+
+/** Answers the route that had the clip when it ended or strayed, or none if an obstacle came up. */
+export async function play(rig: Rig, output: Output, clip: Clip) {
+  let end: (route?: AudioRoute) => void;
+  const ended = new Promise<AudioRoute | undefined>((resolve) => (end = resolve));
+  const sound = await rig.open('sound', { clip, earpiece: output === 'earpiece' }, (progress) => {
+    if (progress.finished || progress.route !== output) end(progress.route);
   });
+
+  let over = false;
+  const obstructed = pollUntil(rig, 'audio', (audio) => over || !!obstacleTo(rig, output, audio));
+  const limitMs = 1000 * durationS(clip) + PLAYBACK_GRACE_MS;
+  const route = await within(rig, limitMs, Promise.race([ended, obstructed]));
+  over = true;
+  await sound.release();
+  return obstacleTo(rig, output, await rig.read('audio')) ? undefined : route || undefined;
+}
+
+/** Runs `perform` until all of its sound has come out of `output`, loud enough to be judged. */
+export async function untilPlayed(
+  rig: Rig,
+  output: Output,
+  perform: (volume: number) => Promise<AudioRoute | undefined>,
+) {
+  for (;;) {
+    const volume = await untilAudible(rig, output);
+    rig.report(waiting('Listen…'));
+    const route = await perform(volume);
+    if (route === output) return volume;
+    if (!route) continue;
+
+    rig.show(notPlaying(output));
+    rig.report(strayedTo(route));
+    const before = String((await rig.read('audio')).outputs);
+    await pollUntil(rig, 'audio', ({ outputs }) => String(outputs) !== before);
+  }
+}

@@ -1,82 +1,86 @@
-import type { AudioRoute } from '@/lib/phone/readings';
-import { makeTone, type Side } from '@/lib/signals/clips';
+import type { Measured } from '@/lib/model/measures';
+import { makeTone, type Note, type Side } from '@/lib/signals/clips';
 
-import { asking, doubtful, linkTo, waiting } from '../findings';
+import { asking, waiting } from '../findings';
+import type { Scene } from '../scene';
 import type { Rig, Trial } from '../trial';
-import { play, untilAudible } from './playing';
 import { pollUntil } from '../watching';
+import { play, untilAudible, untilPlayed, volumeMeasure } from './playing';
+import { isHeadphones, notPlaying, type Output } from './scenes';
 
-type Output = Exclude<AudioRoute, 'other'>;
-
-const NOTE_S = 0.4;
+/** Time to read what to listen for. */
+const READING_MS = 2_500;
 /** Time to take the phone from the ear. Any longer, and a stuck sensor would hide the buttons. */
 const LOWERING_MS = 4_000;
-const LEFT_THEN_RIGHT: [Side, number[]][] = [
-  ['left', [523, 659]],
-  ['right', [659, 784]],
-];
-/** Long enough to raise the phone to an ear. */
-const EARPIECE_TUNE: [Side, number[]][] = [['both', [523, 659, 784, 659, 523, 659, 784, 659, 523]]];
 
-const STRAY_ROUTES: Record<AudioRoute, [title: string, detail: string]> = {
-  wired: ['Wired headphones have the sound', 'Unplug them, and the tone plays again.'],
-  bluetooth: ['A Bluetooth device has the sound', 'Disconnect it, and the tone plays again.'],
-  other: ['The sound went somewhere else', 'Disconnect anything that could take it, then retry.'],
-  speaker: ['The loudspeaker had the sound', 'So this part was not tested.'],
-  earpiece: ['The earpiece had the sound', 'So this part was not tested.'],
+type Piece = [caption: string, side: Side, notes: Note[]];
+
+const tune = (...pitchesHz: number[]) => pitchesHz.map((hz): Note => [0.4, hz]);
+
+const eachSide = (left: string, right: string): Piece[] => [
+  [left, 'left', tune(523, 659)],
+  [right, 'right', tune(659, 784)],
+];
+
+const PROGRAMMES: Record<Output, Piece[]> = {
+  // A loose or torn speaker rattles only at certain pitches.
+  speaker: [...eachSide('Top', 'Bottom'), ['Low to high', 'both', [[2, 200, 6_000]]]],
+  // Long enough to raise the phone to an ear.
+  earpiece: [['Playing', 'both', tune(523, 659, 784, 659, 523, 659, 784, 659, 523)]],
+  wired: eachSide('Left', 'Right'),
+  bluetooth: eachSide('Left', 'Right'),
 };
 
-async function untilConnected(rig: Rig, output: 'wired' | 'bluetooth') {
-  const settings = output === 'bluetooth' ? linkTo(rig, 'bluetooth') : undefined;
-  await pollUntil(rig, 'audio', ({ outputs }) => {
-    if (outputs.includes(output)) return true;
-    rig.show({
-      surface: 'link',
-      contact: 'seeking',
-      partner: 'headphones',
-      caption: 'Not connected',
-    });
-    rig.report(waiting('Waiting for headphones', 'The tone plays once they connect.', settings));
-    return false;
-  });
+/**
+ * The speaker check may have left the volume high, so headphones get a softer tone, and the 20 dB
+ * or so that the top half of the volume adds is taken off again.
+ */
+const gainFor = (output: Output, volume: number) =>
+  isHeadphones(output) ? 0.4 / 100 ** Math.max(0, volume - 0.5) : 1;
+
+const played = (output: Output, { volumePercent }: Measured): Scene => ({
+  surface: 'sound',
+  output,
+  caption: volumePercent ? `Played at ${volumePercent}% volume` : 'Played',
+});
+
+async function playProgramme(rig: Rig, output: Output, volume: number) {
+  // Blanks the screen at the ear, so that a cheek cannot answer the check.
+  const blanking = output === 'earpiece' ? await rig.openIfAble('proximity') : undefined;
+  for (const [caption, playing, notes] of PROGRAMMES[output]) {
+    rig.show({ surface: 'sound', output, playing, caption });
+    const route = await play(rig, output, makeTone(notes, playing, gainFor(output, volume)));
+    if (route === output) continue;
+    await blanking?.release();
+    return route;
+  }
+  if (blanking) rig.after(LOWERING_MS, blanking.release);
+  return output;
 }
 
-/** Answers the route that took the sound in place of `output`, if one did. */
-async function playThrough(rig: Rig, output: Output) {
-  const earpiece = output === 'earpiece';
-  rig.report(waiting('Listen…'));
-  for (const [side, pitches] of earpiece ? EARPIECE_TUNE : LEFT_THEN_RIGHT) {
-    rig.show({ surface: 'sound', playing: side, stereo: !earpiece });
-    const routes = await play(rig, makeTone(pitches, NOTE_S, side), earpiece);
-    const stray = routes.find((route) => route !== output);
-    if (stray) return stray;
-  }
-  return undefined;
+async function leaveTimeToRead(rig: Rig) {
+  const readBy = rig.now() + READING_MS;
+  await untilAudible(rig, 'speaker');
+  rig.show({ surface: 'sound', output: 'speaker', caption: 'About to play' });
+  rig.report(waiting('Get ready to listen', 'Nothing should crackle, buzz or rattle.'));
+  await rig.wait(Math.max(0, readBy - rig.now()));
 }
 
 export const playTone = ({ output, question }: { output: Output; question: string }): Trial => ({
-  idle: { surface: 'sound', playing: null, stereo: output !== 'earpiece' },
+  idle: notPlaying(output),
+  recall: ({ measured }) => (measured.route === output ? played(output, measured) : undefined),
   async run(rig) {
+    if (output === 'speaker' && !rig.record().measured.route) await leaveTimeToRead(rig);
+
     for (;;) {
-      if (output === 'wired' || output === 'bluetooth') await untilConnected(rig, output);
-      // The earpiece follows the call volume, which cannot be zero.
-      if (output !== 'earpiece') await untilAudible(rig);
+      const volume = await untilPlayed(rig, output, (at) => playProgramme(rig, output, at));
+      const measured = { route: output, ...(output === 'speaker' && volumeMeasure(volume)) };
+      rig.measure(measured);
+      rig.show(played(output, measured));
+      rig.report(asking(question, 'If so, choose Pass.', { again: 'Play again' }));
 
-      // Blanks the screen at the ear, so that a cheek cannot answer the check.
-      const blanking = output === 'earpiece' ? await rig.openIfAble('proximity') : undefined;
-      const stray = await playThrough(rig, output);
-      rig.show({ surface: 'sound', playing: null, stereo: output !== 'earpiece' });
-      rig.measure({ route: stray ?? output });
-      if (!stray) {
-        rig.report(asking(question, 'If so, choose Pass.', { again: 'Play again' }));
-        await rig.wait(LOWERING_MS);
-        return blanking?.release();
-      }
-
-      await blanking?.release();
-      rig.report(doubtful(...STRAY_ROUTES[stray], { again: 'Retry' }));
-      const before = String((await rig.read('audio')).outputs);
-      await pollUntil(rig, 'audio', ({ outputs }) => String(outputs) !== before);
+      if (!isHeadphones(output)) return;
+      await pollUntil(rig, 'audio', ({ outputs }) => !outputs.includes(output));
     }
   },
 });
