@@ -15,8 +15,6 @@ const STEPS_PER_SEMITONE = 8;
 const LEAST_SEMITONES = 1;
 /** Longer than one squeak, or a buzz getting up to speed. */
 const LEAST_S = 0.6;
-/** A room's own ups and downs stay within this. */
-const ROOM_RANGE_DB = 20;
 
 /** The level of the gaps, and of the loud parts. One click or drop-out moves neither. */
 export function levelsOf(moments: Moment[]) {
@@ -53,6 +51,11 @@ export function voiceIn(moments: Moment[]) {
   return Math.min(steps.size / STEPS_PER_SEMITONE / LEAST_SEMITONES, seconds / LEAST_S);
 }
 
-/** No trace of a voice is left, and what remains is far louder or quieter than the room was. */
-export const hasLostTheRoom = (moments: Moment[], roomDb: number) =>
-  voiceIn(moments) === 0 && Math.abs(levelsOf(moments).loudDb - roomDb) > ROOM_RANGE_DB;
+/** A level well over the room's and near the voice's, which a listener at rest would not reach. */
+export function dinLevelOf(moments: Moment[]) {
+  const { quietDb, loudDb } = levelsOf(moments.filter(({ db }) => db > QUIETEST_DB));
+  return Math.max(quietDb + 15, loudDb - 20);
+}
+
+export const isDin = (moments: Moment[], dinDb: number) =>
+  levelsOf(moments).loudDb > dinDb && voiceIn(moments) === 0;

@@ -1,6 +1,7 @@
 import { SENSOR_LIMIT_MS } from '@/constants/limits';
 import { durationS, isDigitalSilence } from '@/lib/signals/clips';
-import { hasLostTheRoom, levelsOf, voiceIn } from '@/lib/signals/voice';
+import { MOMENTS_PER_S } from '@/lib/signals/moments';
+import { dinLevelOf, isDin, levelsOf, voiceIn } from '@/lib/signals/voice';
 
 import { doubtful, passing, waiting } from '../findings';
 import { gaugeScene } from '../gauge';
@@ -12,10 +13,10 @@ import { hasHeadset, NOT_LISTENING, onlySilence, openMeter, untilNoHeadset } fro
 const SPEAKING_MS = 8_000;
 /** Any microphone may give silence for less than this as it opens. */
 const OPENING_MS = 500;
-/** A voice stops counting once nothing at all has come for this long. */
+/** Silence, a din or a stalled stream must last this long to undo a voice. */
 const LAPSE_MS = 3_000;
-/** Time to stop talking and press Pass, on a phone that mutes the gaps between words. */
-const GATED_LAPSE_MS = 10_000;
+/** Time to press Pass. It has an end, as a microphone that dies to a hiss sounds like a quiet room. */
+const ANSWERING_MS = 10_000;
 const LOUDEST_RISE_DB = 70;
 
 const NO_VOICE = { hindrance: 'No voice was heard.' };
@@ -26,8 +27,8 @@ const SPEAK_UP = waiting(
   NO_VOICE,
 );
 const HEARD = passing('The microphone heard a voice.');
-const SPEAK_AGAIN = waiting('Say something more', 'The sound has changed since you last spoke.', {
-  hindrance: 'A voice was heard, but then only noise or silence.',
+const SPEAK_AGAIN = waiting('Say something more', 'That shows the microphone is still working.', {
+  hindrance: 'A voice was heard at first, but not later.',
 });
 const STOPPED = doubtful('The microphone stopped', 'A call or another app may have taken it.', {
   again: 'Retry',
@@ -48,29 +49,33 @@ async function judgeUntilHeadset(rig: Rig) {
   });
 
   const openedAt = rig.now();
-  /** The level between the words, once a voice has been heard. */
-  let roomDb: number | undefined;
-  let holds = false;
+  /** A voice counts `until` a time, unless silence or a din takes its place. */
+  let voice: { until: number; dinDb: number } | undefined;
 
   function judge() {
-    if (rig.now() - clipAt >= LAPSE_MS) return STOPPED;
+    const now = rig.now();
+    if (now - clipAt >= LAPSE_MS) return STOPPED;
 
-    if (silentMs >= (gates ? GATED_LAPSE_MS : LAPSE_MS)) holds = false;
-    else if (voiceIn(moments) >= 1) {
-      const { quietDb, loudDb } = levelsOf(moments);
-      if (!holds) {
-        rig.measure({ riseDb: Math.round(loudDb - quietDb) });
-        roomDb = quietDb;
+    if (voice && now < voice.until) {
+      const lately = moments.slice((-LAPSE_MS / 1000) * MOMENTS_PER_S);
+      if ((gates || silentMs < LAPSE_MS) && !isDin(lately, voice.dinDb)) {
+        if (voiceIn(moments) >= 1) voice.until = now + ANSWERING_MS;
+        return HEARD;
       }
-      holds = true;
-    } else if (roomDb !== undefined && !silentMs && hasLostTheRoom(moments, roomDb)) holds = false;
-    if (holds) return HEARD;
-
-    if (roomDb === undefined) {
-      if (silentMs >= SENSOR_LIMIT_MS) return onlySilence(rig);
-      return rig.now() - openedAt < SPEAKING_MS ? SPEAK : SPEAK_UP;
+      voice.until = now;
+      moments.length = 0;
     }
-    return !gates && silentMs >= LAPSE_MS + SENSOR_LIMIT_MS ? onlySilence(rig) : SPEAK_AGAIN;
+
+    if (voiceIn(moments) >= 1) {
+      const { quietDb, loudDb } = levelsOf(moments);
+      rig.measure({ riseDb: Math.round(loudDb - quietDb) });
+      voice = { until: now + ANSWERING_MS, dinDb: dinLevelOf(moments) };
+      return HEARD;
+    }
+    if (voice)
+      return gates || silentMs < LAPSE_MS + SENSOR_LIMIT_MS ? SPEAK_AGAIN : onlySilence(rig);
+    if (silentMs >= SENSOR_LIMIT_MS) return onlySilence(rig);
+    return now - openedAt < SPEAKING_MS ? SPEAK : SPEAK_UP;
   }
 
   for (;;) {

@@ -7,7 +7,7 @@ import { asking, doubtful, waiting } from '../findings';
 import type { Rig, Trial } from '../trial';
 import { within } from '../watching';
 import { hasHeadset, onlySilence, openMeter, untilNoHeadset } from './hearing';
-import { play, untilPlayed } from './playing';
+import { CUT_SHORT, play, untilPlayed } from './playing';
 
 const RECORDING_S = 3;
 /** The recording is short, and the user judges it too. */
@@ -46,7 +46,7 @@ export const recordAndPlay: Trial = {
   startLabel: 'Record',
   async run(rig) {
     await untilNoHeadset(rig);
-    rig.report(waiting('Speak now', 'Keep talking until the bars reach the end.'));
+    rig.report(waiting('Speak now', 'Keep talking until the bars reach the end.', CUT_SHORT));
     const { recording, meter } = await record(rig);
     rig.measure({ recordedS: durationS(recording) });
 

@@ -24,6 +24,8 @@ const STRAY_ROUTES: Record<AudioRoute, [title: string, detail: string]> = {
 const strayedTo = (route: AudioRoute) =>
   doubtful(...STRAY_ROUTES[route], { again: 'Retry', hindrance: 'The sound went somewhere else.' });
 
+export const CUT_SHORT = { hindrance: 'The check was left before it ended.' };
+
 export const volumeMeasure = (volume: number) => ({ volumePercent: Math.round(100 * volume) });
 
 /** What would keep a sound from being heard as it should be, and how to show that. */
@@ -51,7 +53,7 @@ function obstacleTo(
   if (!outputs.includes(output)) {
     return [
       waiting('Waiting for headphones', 'Connect them, and leave them in until you’ve answered.', {
-        hindrance: 'No headphones were connected.',
+        hindrance: 'Headphones weren’t connected.',
         ...(output === 'bluetooth' && linkTo(rig, 'bluetooth')),
       }),
       { surface: 'link', contact: 'seeking', partner: 'headphones', caption: 'Not connected' },
@@ -84,8 +86,10 @@ export async function play(rig: Rig, output: Output, clip: Clip) {
 
   let over = false;
   const obstructed = pollUntil(rig, 'audio', (audio) => over || !!obstacleTo(rig, output, audio));
-  const limitMs = 1000 * durationS(clip) + PLAYBACK_GRACE_MS;
-  const route = await within(rig, limitMs, Promise.race([ended, obstructed]));
+  const stopped = Promise.race([ended, obstructed]);
+  // Android holds timers back in a pause, so a single long one could run out at the ear.
+  await Promise.race([stopped, rig.wait(1000 * durationS(clip))]);
+  const route = await within(rig, PLAYBACK_GRACE_MS, stopped);
   over = true;
   await sound.release();
   return obstacleTo(rig, output, await rig.read('audio')) ? undefined : route || undefined;
@@ -99,7 +103,7 @@ export async function untilPlayed(
 ) {
   for (;;) {
     const volume = await untilAudible(rig, output);
-    rig.report(waiting('Listen…'));
+    rig.report(waiting('Listen…', undefined, CUT_SHORT));
     const route = await perform(volume);
     if (route === output) return volume;
     if (!route) continue;

@@ -5,7 +5,7 @@ import { asking, waiting } from '../findings';
 import type { Scene } from '../scene';
 import type { Rig, Trial } from '../trial';
 import { pollUntil } from '../watching';
-import { play, untilAudible, untilPlayed, volumeMeasure } from './playing';
+import { CUT_SHORT, play, untilAudible, untilPlayed, volumeMeasure } from './playing';
 import { isHeadphones, notPlaying, type Output } from './scenes';
 
 /** Time to read what to listen for. */
@@ -59,11 +59,10 @@ async function playProgramme(rig: Rig, output: Output, volume: number) {
 }
 
 async function leaveTimeToRead(rig: Rig) {
-  const readBy = rig.now() + READING_MS;
   await untilAudible(rig, 'speaker');
   rig.show({ surface: 'sound', output: 'speaker', caption: 'About to play' });
-  rig.report(waiting('Get ready to listen', 'Nothing should crackle, buzz or rattle.'));
-  await rig.wait(Math.max(0, readBy - rig.now()));
+  rig.report(waiting('Get ready to listen', 'Nothing should crackle, buzz or rattle.', CUT_SHORT));
+  await rig.wait(READING_MS);
 }
 
 export const playTone = ({ output, question }: { output: Output; question: string }): Trial => ({
