@@ -1,6 +1,7 @@
 import { isWithin } from '@/utils/numbers';
 
 import { type Moment, MOMENTS_PER_S, QUIETEST_DB } from './moments';
+import { quantile } from './points';
 
 /** How many moments are judged together: time for a short sentence. */
 export const VOICE_WINDOW = 5 * MOMENTS_PER_S;
@@ -17,10 +18,9 @@ const LEAST_SEMITONES = 1;
 const LEAST_S = 0.6;
 
 /** The level of the gaps, and of the loud parts. One click or drop-out moves neither. */
-export function levelsOf(moments: Moment[]) {
-  const levels = moments.map(({ db }) => db).sort((a, b) => a - b);
-  const levelAt = (share: number) => levels[Math.floor(share * levels.length)] ?? QUIETEST_DB;
-  return { quietDb: levelAt(0.1), loudDb: levelAt(0.9) };
+function levelsOf(moments: Moment[]) {
+  const levels = moments.map(({ db }) => db);
+  return { quietDb: quantile(levels, 0.1), loudDb: quantile(levels, 0.9) };
 }
 
 /** The pitches that lie within three steps running, all up or all down, and when each came. */
@@ -51,10 +51,10 @@ export function voiceIn(moments: Moment[]) {
   return Math.min(steps.size / STEPS_PER_SEMITONE / LEAST_SEMITONES, seconds / LEAST_S);
 }
 
-/** A level well over the room's and near the voice's, which a listener at rest would not reach. */
-export function dinLevelOf(moments: Moment[]) {
+/** `dinDb` is well over the room and near the voice, so the room alone will not reach it. */
+export function measureVoice(moments: Moment[]) {
   const { quietDb, loudDb } = levelsOf(moments.filter(({ db }) => db > QUIETEST_DB));
-  return Math.max(quietDb + 15, loudDb - 20);
+  return { riseDb: Math.round(loudDb - quietDb), dinDb: Math.max(quietDb + 15, loudDb - 20) };
 }
 
 export const isDin = (moments: Moment[], dinDb: number) =>

@@ -1,7 +1,7 @@
 import { SENSOR_LIMIT_MS } from '@/constants/limits';
 import { durationS, isDigitalSilence } from '@/lib/signals/clips';
 import { MOMENTS_PER_S } from '@/lib/signals/moments';
-import { dinLevelOf, isDin, levelsOf, voiceIn } from '@/lib/signals/voice';
+import { isDin, measureVoice, voiceIn } from '@/lib/signals/voice';
 
 import { doubtful, passing, waiting } from '../findings';
 import { gaugeScene } from '../gauge';
@@ -15,6 +15,7 @@ const SPEAKING_MS = 8_000;
 const OPENING_MS = 500;
 /** Silence, a din or a stalled stream must last this long to undo a voice. */
 const LAPSE_MS = 3_000;
+const LAPSE_MOMENTS = (LAPSE_MS / 1000) * MOMENTS_PER_S;
 /** Time to press Pass. It has an end, as a microphone that dies to a hiss sounds like a quiet room. */
 const ANSWERING_MS = 10_000;
 const LOUDEST_RISE_DB = 70;
@@ -50,28 +51,24 @@ async function judgeUntilHeadset(rig: Rig) {
 
   const openedAt = rig.now();
   /** A voice counts `until` a time, unless silence or a din takes its place. */
-  let voice: { until: number; dinDb: number } | undefined;
+  let voice: { until: number; riseDb: number; dinDb: number } | undefined;
+
+  function voiceCounts(now: number) {
+    const standing = voice && now < voice.until ? voice : undefined;
+    const fellSilent = !gates && silentMs >= LAPSE_MS;
+    if (standing && (fellSilent || isDin(moments.slice(-LAPSE_MOMENTS), standing.dinDb))) {
+      standing.until = now;
+      moments.length = 0;
+    } else if (voiceIn(moments) >= 1) {
+      voice = { ...(standing ?? measureVoice(moments)), until: now + ANSWERING_MS };
+    }
+    return voice && now < voice.until;
+  }
 
   function judge() {
     const now = rig.now();
     if (now - clipAt >= LAPSE_MS) return STOPPED;
-
-    if (voice && now < voice.until) {
-      const lately = moments.slice((-LAPSE_MS / 1000) * MOMENTS_PER_S);
-      if ((gates || silentMs < LAPSE_MS) && !isDin(lately, voice.dinDb)) {
-        if (voiceIn(moments) >= 1) voice.until = now + ANSWERING_MS;
-        return HEARD;
-      }
-      voice.until = now;
-      moments.length = 0;
-    }
-
-    if (voiceIn(moments) >= 1) {
-      const { quietDb, loudDb } = levelsOf(moments);
-      rig.measure({ riseDb: Math.round(loudDb - quietDb) });
-      voice = { until: now + ANSWERING_MS, dinDb: dinLevelOf(moments) };
-      return HEARD;
-    }
+    if (voiceCounts(now)) return HEARD;
     if (voice)
       return gates || silentMs < LAPSE_MS + SENSOR_LIMIT_MS ? SPEAK_AGAIN : onlySilence(rig);
     if (silentMs >= SENSOR_LIMIT_MS) return onlySilence(rig);
@@ -82,6 +79,7 @@ async function judgeUntilHeadset(rig: Rig) {
     // Judged first, so that nothing a headset has heard can count.
     const finding = judge();
     if (await hasHeadset(rig)) return release();
+    rig.measure({ riseDb: voice?.riseDb });
     rig.report(finding);
     await rig.wait(POLL_MS);
   }

@@ -11,7 +11,7 @@ import { CUT_SHORT, play, untilPlayed } from './playing';
 
 const RECORDING_S = 3;
 /** The recording is short, and the user judges it too. */
-const LEAST_VOICE = 0.5;
+const LEAST_VOICE = 1 / 3;
 const DROPPED = 'Recording dropped';
 
 const again = 'Record again';

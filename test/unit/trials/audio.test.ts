@@ -92,7 +92,7 @@ describe('the microphone', () => {
     const app = await listenTo([voice, 2]);
     expect(app.choices().prefilled).toBe('pass');
     await app.answer('pass');
-    app.runner.back();
+    app.runner.goBack();
     expect(app.record().measured.riseDb).toBeGreaterThan(30);
     expect(app.scene().readouts).toMatchObject([{ key: 'riseDb' }]);
   });
@@ -231,7 +231,7 @@ describe('the speaker', () => {
     expect(app.choices()).toMatchObject({ pass: true, prefilled: null });
 
     await app.answer('pass');
-    app.runner.back();
+    app.runner.goBack();
     expect(app.record().measured).toEqual({ route: 'speaker', volumePercent: 75 });
     expect(app.scene().caption).toBe('Played at 75% volume');
     await app.start();
