@@ -1,6 +1,7 @@
 import { RESTART_ADVICE } from '@/lib/model/flaw';
 import type { Clip } from '@/lib/model/hardware';
 import { createEar, type Moment, MOMENTS_PER_S } from '@/lib/signals/moments';
+import { quantile } from '@/lib/signals/points';
 import { VOICE_WINDOW } from '@/lib/signals/voice';
 import { clamp } from '@/utils/numbers';
 
@@ -19,7 +20,7 @@ export const NOT_LISTENING: Scene = { surface: 'meter', levels: [], caption: 'No
 export function onlySilence({ platform }: Rig) {
   const advice =
     platform === 'android'
-      ? 'Check that Microphone access is on in quick settings.'
+      ? 'Switch on the phone’s microphone access.'
       : 'End any call that may be using it.';
   return doubtful(
     'The microphone gives only silence',
@@ -64,7 +65,8 @@ export async function openMeter(rig: Rig, caption: string, onClip: (clip: Clip) 
     for (const moment of ear(clip)) {
       if (moments.push(moment) > VOICE_WINDOW) moments.shift();
       if (undrawn.push(moment.db) < MOMENTS_PER_BAR) continue;
-      const level = (Math.max(...undrawn.splice(0)) - EMPTY_BAR_DB) / (FULL_BAR_DB - EMPTY_BAR_DB);
+      const level =
+        (quantile(undrawn.splice(0), 0.5) - EMPTY_BAR_DB) / (FULL_BAR_DB - EMPTY_BAR_DB);
       levels = [...levels, clamp(level)].slice(-METER_BARS);
     }
     if (levels !== drawn) show(caption);

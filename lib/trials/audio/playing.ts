@@ -52,7 +52,7 @@ function obstacleTo(
 
   if (!outputs.includes(output)) {
     return [
-      waiting('Waiting for headphones', 'Connect them, and leave them in until you’ve answered.', {
+      waiting('Waiting for headphones', 'Keep them connected until you answer.', {
         hindrance: 'Headphones weren’t connected.',
         ...(output === 'bluetooth' && linkTo(rig, 'bluetooth')),
       }),

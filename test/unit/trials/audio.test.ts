@@ -111,7 +111,7 @@ describe('the microphone', () => {
   test.each([0, 9000])('stuck at %i has a flaw, until it hears a voice', async (value) => {
     const app = await listenTo([() => value, 6]);
     expect(app.flaws()).toEqual(['no_reading']);
-    expect(app.step().finding.detail).toMatch(/^Check that Microphone access/);
+    expect(app.step().finding.detail).toMatch(/^Switch on the phone’s microphone access/);
     expect(app.choices()).toMatchObject({ pass: false, prefilled: null });
     await hear(app, voice, 2);
     expect(app.flaws()).toEqual([]);
