@@ -42,6 +42,15 @@ describe('sound', () => {
     expect(events).toEqual([{ route: 'speaker', finished: false }]);
     expect(errors).toEqual([new Error('The sound was interrupted.')]);
   });
+
+  test('that headphones leave ends on the speaker, and is no error', async () => {
+    device.output = 'headphones';
+    const { events, errors } = await open('sound', { clip: ONE_SECOND, earpiece: false });
+    device.sound.lengthMs = 50;
+    device.output = null;
+    await pass(2000);
+    expect([events, errors]).toEqual([[{ route: 'speaker', finished: true }], []]);
+  });
 });
 
 describe('lenses', () => {

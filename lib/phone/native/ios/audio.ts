@@ -35,10 +35,11 @@ export const openSound = session<'sound'>(async (scope) => {
 
   scope.onRelease(() => hardware.stopSound());
   await hardware.startSound(toWav(clip), earpiece);
+  const [startedOn] = (await hardware.soundProgress()).outputs;
   followSound(scope, sleep, async (elapsedMs) => {
     const { outputs, playing } = await hardware.soundProgress();
-    // A call, or headphones coming out, also stops the player.
-    if (!playing && elapsedMs < durationMs(clip) - END_SLACK_MS) {
+    // A call stops the player. So do headphones coming out, which show as a change of route.
+    if (!playing && outputs[0] === startedOn && elapsedMs < durationMs(clip) - END_SLACK_MS) {
       throw new Error('The sound was interrupted.');
     }
     return { route: toRoutes(outputs)[0] ?? null, finished: !playing };
