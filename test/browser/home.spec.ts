@@ -100,7 +100,7 @@ test('a last scan with nothing evaluated shows no score', async ({ page }) => {
   await openTab(page, 'Home');
 
   await expect(lastScan(page)).toHaveAccessibleName(
-    /\d{4} Not fully tested .* more Not enough tests 0 failed · 0 of 42 tested/,
+    /\d{4} Not fully tested.* Not enough tests 0 failed · 0 of 42 tested/,
   );
 });
 
