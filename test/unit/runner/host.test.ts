@@ -58,7 +58,7 @@ describe('permissions', () => {
       on: 'iphone-pro',
       adapt({ probes }) {
         probes.each.device = async () => ({ identifier: 'iPhone17,1', physical: true });
-        probes.each.biometry = async () => ({ type: 'touchId', error: -6 });
+        probes.each.biometry = async () => ({ type: 'touchId', error: -6, prompted: true });
       },
     });
     await pass(2000);
