@@ -6,6 +6,9 @@ import { localModule } from '../support/local-module';
 import { spyOn } from '../support/sessions';
 import { openPath } from '../support/sqlite-module';
 
+// In development, expo-sqlite looks for Metro.
+jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
+
 test('the file that Delete all makes is empty, and in the folder kept out of backups', async () => {
   jest.useRealTimers();
   const exclude = spyOn(localModule, 'excludeFromBackup');
