@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import type { Tone } from '@/constants/palettes';
@@ -8,13 +8,18 @@ import type { Readout } from '@/lib/trials/readout';
 
 export const isNumeric = ({ figure }: Readout) => !/[a-z]/i.test(figure);
 
-export function Figure({ readout }: { readout: Readout & { tone?: Tone } }) {
+type Toned = Readout & { tone?: Tone };
+
+/** Narrower than this, three large figures do not fit side by side. */
+const NARROW_BELOW = 365;
+
+export function Figure({ readout, small }: { readout: Toned; small?: boolean }) {
   return (
     <View accessible style={styles.figure}>
       <Text variant="label" tone={readout.tone ?? 'muted'} centred>
         {readout.label}
       </Text>
-      <Text variant={isNumeric(readout) ? 'reading' : 'strong'} centred>
+      <Text variant={isNumeric(readout) && !small ? 'reading' : 'strong'} centred>
         {readout.figure}
         {readout.unit !== '' && <Text variant="smallStrong">{`\u00A0${readout.unit}`}</Text>}
       </Text>
@@ -22,15 +27,17 @@ export function Figure({ readout }: { readout: Readout & { tone?: Tone } }) {
   );
 }
 
-export function Readouts({ readouts }: { readouts: (Readout & { tone?: Tone })[] }) {
+export function Readouts({ readouts }: { readouts: Toned[] }) {
   const stacked = useStacked();
+  const { width } = useWindowDimensions();
+  const small = !stacked && width < NARROW_BELOW && readouts.length === 3;
   if (readouts.length === 0) return null;
 
   return (
     <View style={stacked ? styles.stack : styles.row}>
       {readouts.map((readout) => (
-        <View key={readout.label} style={!stacked && styles.column}>
-          <Figure readout={readout} />
+        <View key={readout.label} style={[!stacked && styles.column, small && styles.third]}>
+          <Figure readout={readout} small={small} />
         </View>
       ))}
     </View>
@@ -41,5 +48,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.sm },
   stack: { gap: space.sm },
   column: { flexGrow: 1, flexBasis: 96 },
+  third: { flexBasis: 'auto', minWidth: '33%' },
   figure: { gap: 2 },
 });

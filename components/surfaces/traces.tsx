@@ -2,14 +2,14 @@ import { Path } from 'react-native-svg';
 
 import { usePalette } from '@/hooks/use-palette';
 import type { Vector } from '@/lib/model/hardware';
-import { TRACE_SAMPLES } from '@/lib/trials/sensors/motion';
 
 import { Chart, CHART_WIDTH } from './chart';
 import { AXIS_TONES, Figures } from './motion-figures';
 import { STAGE_HEIGHT } from './stage';
 import type { SurfaceProps } from './surface-props';
 
-const STEP = CHART_WIDTH / (TRACE_SAMPLES - 1);
+/** The lines grow from the left until they have this many steps, and then close up. */
+const FEWEST_STEPS = 30;
 /** The scale never closes in further, or a still phone's noise would look like movement. */
 const SMALLEST_SCALE = 1.5;
 
@@ -25,12 +25,13 @@ export function Traces({ samples, figures }: SurfaceProps<'traces'>) {
     SMALLEST_SCALE,
     ...samples.flatMap(({ x, y, z }) => [x, y, z].map(Math.abs)),
   );
+  const step = CHART_WIDTH / Math.max(FEWEST_STEPS, samples.length - 1);
   const heightOf = (value: number) => (-value / peak) * (STAGE_HEIGHT / 2 - 4);
   const traceOf = (axis: keyof Vector) =>
     samples
       .map(
         (each, index) =>
-          `${index ? 'L' : 'M'}${(index * STEP).toFixed(1)} ${heightOf(each[axis]).toFixed(1)}`,
+          `${index ? 'L' : 'M'}${(index * step).toFixed(1)} ${heightOf(each[axis]).toFixed(1)}`,
       )
       .join('');
 

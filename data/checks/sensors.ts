@@ -18,7 +18,7 @@ export const SENSORS_CHECKS: CheckDef[] = [
     category: 'sensors',
     title: 'Gyroscope',
     icon: 'rotate-orbit',
-    instructions: 'Tip the phone, roll it and spin it like a wheel. All three lines should move.',
+    instructions: 'Tip the phone, roll it and spin it. All three lines should move.',
     advice: 'Restart the phone, rest it on a table for a moment, then try again.',
     kind: 'auto',
     weight: 2,

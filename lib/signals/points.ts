@@ -9,6 +9,7 @@ export const origin = (): Point => [0, 0, 0];
 export const { dot, distance, length } = vec3;
 export const minus = (a: Point, b: Point) => vec3.subtract(origin(), a, b) as Point;
 export const cross = (a: Point, b: Point) => vec3.cross(origin(), a, b) as Point;
+export const times = (a: Point, b: Point) => vec3.multiply(origin(), a, b) as Point;
 export const scaled = (a: Point, by: number) => vec3.scale(origin(), a, by) as Point;
 export const between = (a: Point, b: Point, share: number) =>
   vec3.lerp(origin(), a, b, share) as Point;
@@ -62,7 +63,7 @@ export function fitSphere(points: Point[]) {
   const spread = spreadOf(points, mean);
   const shift = bestFit(
     points.map((point) => [minus(mean, point), (distance(point, mean) ** 2 - spread ** 2) / 2]),
-    1e-3 * spread ** 2 * points.length || 1,
+    1e-4 * spread ** 2 * points.length || 1,
   );
   const centre = minus(mean, shift);
   const radius = Math.hypot(spread, length(shift));

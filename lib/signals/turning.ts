@@ -9,6 +9,7 @@ import {
   type Point,
   scaled,
   sumOf,
+  times,
 } from './points';
 import { STRETCH_S } from './track';
 
@@ -35,16 +36,22 @@ export const mismatchOf = (turns: Turn[], offset?: Point) =>
 export const unfeltTurn = (turn: Turn) =>
   cross(minus(turn.change, expectedChange(turn)), turn.direction);
 
-/** The steady error in the gyroscope that best explains what it got wrong. */
-export const offsetOf = (turns: Turn[]) =>
+/** The error on each of the gyroscope's axes, in `unit`s, that best explains what it got wrong. */
+const errorOf = (turns: Turn[], unit: (turn: Turn) => Point, damping: number) =>
   bestFit(
     turns.flatMap((turn) => {
       const excess = minus(expectedChange(turn), turn.change);
       return AXES.map((axis): [Point, number] => {
         const along = origin();
         along[axis] = STRETCH_S;
-        return [cross(along, turn.direction), excess[axis]];
+        return [times(cross(along, turn.direction), unit(turn)), excess[axis]];
       });
     }),
-    1e-3,
+    damping,
   );
+
+/** The turn that the gyroscope always adds. */
+export const offsetOf = (turns: Turn[]) => errorOf(turns, () => [1, 1, 1], 1e-3);
+
+/** The share of its worst axis's reading that was no turn: 1 for noise, and 2 for one reversed. */
+export const falseShareOf = (turns: Turn[]) => Math.max(...errorOf(turns, ({ rate }) => rate, 0.1));

@@ -1,18 +1,16 @@
 import { amount, type Measure } from './measure';
 
-/** How far each of a motion sensor's axes was worked, as in "1,0.4,1". */
-const axesMoved: Measure<string> = {
-  label: 'Axes moved',
-  unit: '',
-  figure: String,
-  unlisted: true,
-};
+/** Numbers with commas between. */
+const list: Measure<string> = { label: '', unit: '', figure: String, unlisted: true };
 
 export const SENSOR_MEASURES = {
   gravityG: amount('Gravity', 'g', 2),
   peakTurn: amount('Fastest turn', 'rad/s', 2),
   fieldMicrotesla: amount('Magnetic field', 'µT'),
-  axesMoved,
+  /** How far each axis of a motion sensor was worked, from 0 to 1. */
+  axesMoved: list,
+  /** The samples that were on show, as x, y and z in turn. */
+  motionShown: list,
   minLux: amount('Darkest', 'lux'),
   maxLux: amount('Brightest', 'lux'),
   pressureHpa: amount('Pressure', 'hPa', 1),

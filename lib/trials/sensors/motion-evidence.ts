@@ -14,7 +14,13 @@ import {
   thinned,
 } from '@/lib/signals/points';
 import { type Sample, type Stretch, studyTrack, type Track } from '@/lib/signals/track';
-import { expectedChange, mismatchOf, offsetOf, type Turn } from '@/lib/signals/turning';
+import {
+  expectedChange,
+  falseShareOf,
+  mismatchOf,
+  offsetOf,
+  type Turn,
+} from '@/lib/signals/turning';
 import { isWithin } from '@/utils/numbers';
 
 /** A change that is clear of a healthy sensor's noise, in g, rad/s and µT. */
@@ -31,15 +37,19 @@ const STRONGEST_FIELD = 100;
 /** In rad/s. A healthy gyroscope can read 0.1 at rest. */
 const RESTING_RATE = 0.3;
 export const MOST_OFFSET = 0.5;
+/** Any faster, and the swing of an arm adds to gravity. */
+export const GENTLE_RATE = 2;
 /** The spread of a direction that has swept 50°. Less is too little to learn from. */
 export const CLEAR_SPREAD = 0.25;
+/** Healthy sensors turned by hand give 0.1 to 0.3, and unrelated ones about 1. */
 const MOST_MISMATCH = 0.45;
+const FEWEST_TURNS = 6;
 
 const isNearOne = (size: number) => Math.abs(size - 1) <= GRAVITY_LEEWAY;
 
 /** Its reading holds to a twentieth, which no swinging arm can do. */
 export const isSteady = ({ mean, spread }: Stretch) => spread <= length(mean) / 20;
-/** Turned at under 2 rad/s. Any faster, and the arm's swing adds to gravity. */
+/** Gravity moved no more than a gentle turn moves it. */
 export const isCalm = (stretch: Stretch) => stretch.spread < 0.25 || isSteady(stretch);
 
 /** Whether gravity stayed near 1 g in every pose that the phone was calm in. */
@@ -95,15 +105,22 @@ function studyField({ stretches, movedEveryWay }: Track) {
 function compare(turns: Turn[]) {
   const moving = turns.filter((turn) => length(turn.change) + length(expectedChange(turn)) > 0.3);
   const isTelling =
-    moving.length >= 6 && spreadOf(moving.map(({ direction }) => direction)) > CLEAR_SPREAD;
+    moving.length >= FEWEST_TURNS &&
+    spreadOf(moving.map(({ direction }) => direction)) > CLEAR_SPREAD;
   const mismatch = isTelling ? mismatchOf(moving) : NaN;
   const offset = offsetOf(turns);
+  // A swing throws both off, so only gentle turns can count against either.
+  const gentle = moving.filter(({ rate }) => length(rate) < GENTLE_RATE);
+  const disagrees =
+    isTelling &&
+    gentle.length >= FEWEST_TURNS &&
+    (mismatchOf(gentle) > 1.5 * MOST_MISMATCH || falseShareOf(gentle) > 0.8);
   const meanRate = meanOf(turns.map(({ rate }) => rate));
   return {
     turns,
     mismatch,
-    agrees: mismatch < MOST_MISMATCH && length(offset) < MOST_OFFSET,
-    disagrees: mismatch > 1.5 * MOST_MISMATCH,
+    agrees: mismatch < MOST_MISMATCH && length(offset) < MOST_OFFSET && !disagrees,
+    disagrees,
     /** It would agree, but for a turn that the gyroscope always adds. */
     showsOffset:
       isTelling &&

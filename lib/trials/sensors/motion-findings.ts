@@ -1,5 +1,6 @@
 import { type FlawKind, RESTART_ADVICE } from '@/lib/model/flaw';
 import { describeMeasure } from '@/lib/model/measures';
+import { STRETCHES_A_SECOND } from '@/lib/signals/track';
 
 import { doubtful, passing, waiting } from '../findings';
 import type { Finding } from '../trial';
@@ -25,6 +26,12 @@ const SOUND = {
   compass: passing('The Earth’s field turned with the phone.'),
 };
 
+/** How long a healthy sensor can take once every axis has moved. */
+const PATIENCE_S = 5;
+const NEARLY = waiting('Keep turning it slowly', 'Nearly there.', {
+  hindrance: 'The phone wasn’t turned for long enough.',
+});
+
 const UNCLEAR = {
   accelerometer: waiting('Turn it right over, slowly', 'A swing or a shake hides gravity.', {
     hindrance: 'Gravity wasn’t felt clearly enough to tell.',
@@ -32,13 +39,9 @@ const UNCLEAR = {
   gyroscope: waiting('Now hold it still for a moment', 'The lines should settle in the middle.', {
     hindrance: 'The reading was never seen at rest.',
   }),
-  compass: waiting(
-    'Keep turning it, away from magnets',
-    'A magnetic case or a steel table bends the field.',
-    {
-      hindrance: 'The field wasn’t steady. Magnets or steel may have been near.',
-    },
-  ),
+  compass: waiting('Keep turning it, away from magnets', 'Take off any case, and avoid steel.', {
+    hindrance: 'The field wasn’t steady. Magnets or steel may have been near.',
+  }),
 };
 
 const LAPSED = doubtful(
@@ -51,7 +54,7 @@ const LAPSED = doubtful(
 
 const FAULTS: Record<Fault, [kind: FlawKind, title: string, seen: string]> = {
   frozen: ['frozen', LAPSED.title, 'Its reading never changed.'],
-  deadAxis: ['frozen', 'One direction doesn’t respond', 'Didn’t respond in every direction.'],
+  deadAxis: ['frozen', 'A direction is stuck', 'Didn’t respond in every direction.'],
   astray: ['bad_reading', 'It isn’t following the phone', 'Didn’t follow as the phone turned.'],
   wrongGravity: ['implausible', 'It gets gravity wrong', 'Gravity didn’t stay near 1\u00A0g.'],
   falseTurn: ['implausible', 'It feels a turn that isn’t there', 'Read a turn that wasn’t there.'],
@@ -61,11 +64,9 @@ const FAULTS: Record<Fault, [kind: FlawKind, title: string, seen: string]> = {
 function blame(sensor: MotionSensor, fault: Fault, gravityG: number) {
   const [kind, title, sentence] = FAULTS[fault];
   if (sensor === 'compass' && fault !== 'stopped') {
-    return doubtful(
-      title,
-      'Take off any case, move away from magnets and turn it every way again.',
-      { flaw: { kind, seen: `${sentence} Magnets nearby can cause this.` } },
-    );
+    return doubtful(title, 'Take off any case, move away from magnets and try again.', {
+      flaw: { kind, seen: `${sentence} Magnets nearby can cause this.` },
+    });
   }
   const seen =
     fault === 'wrongGravity' && gravityG > 1.5
@@ -77,7 +78,7 @@ function blame(sensor: MotionSensor, fault: Fault, gravityG: number) {
 }
 
 const askFor = (title: string, felt: boolean) =>
-  waiting(title, 'If it doesn’t respond when you do, choose Fail.', {
+  waiting(title, 'If it doesn’t respond, choose Fail.', {
     hindrance: felt ? 'Movement wasn’t felt in every direction.' : 'No movement was felt.',
   });
 
@@ -91,6 +92,7 @@ export function findingFor(sensor: MotionSensor, { ruling, evidence }: Judgement
   const [next, ...others] = MOVES[sensor].filter(
     (_, axis) => evidence[sensor].axes[axis]!.progress < 1,
   );
-  if (!next) return UNCLEAR[sensor];
+  const hasHadTime = evidence[sensor].stretches.length > PATIENCE_S * STRETCHES_A_SECOND;
+  if (!next) return hasHadTime ? UNCLEAR[sensor] : NEARLY;
   return others.length === 2 ? UNMOVED : askFor(next.ask, true);
 }

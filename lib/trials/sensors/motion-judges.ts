@@ -14,6 +14,7 @@ import { expectedChange, unfeltTurn } from '@/lib/signals/turning';
 import {
   CLEAR_SPREAD,
   type Evidence,
+  GENTLE_RATE,
   GRAVITY_LEEWAY,
   isCalm,
   isSteady,
@@ -45,7 +46,8 @@ function hasWrongGravity({ accelerometer: { stretches }, gyroscope }: Evidence) 
   const sides = stretches.map((stretch, at) => {
     const rate = gyroscope.stretches[at]?.mean;
     const error = length(stretch.mean) - 1;
-    const leeway = GRAVITY_LEEWAY + (rate ? SWING_PULL * Math.max(0, length(rate) ** 2 - 4) : 0);
+    const leeway =
+      GRAVITY_LEEWAY + (rate ? SWING_PULL * Math.max(0, length(rate) ** 2 - GENTLE_RATE ** 2) : 0);
     return isCalm(stretch) && Math.abs(error) > leeway ? Math.sign(error) : 0;
   });
   const wrong = stretches.filter(
@@ -60,10 +62,8 @@ function hasWrongGravity({ accelerometer: { stretches }, gyroscope }: Evidence) 
 
 function missedTilt({ accelerometer, gyroscope, compass, gravity, field, hasPaused }: Evidence) {
   const { stretches, axes, isIdle } = accelerometer;
-  // A run or a rough road can shake a healthy axis into noise.
-  const isShaken = !isIdle && shareOf(stretches, isCalm) < 0.5;
   if (gyroscope.stretches.length === 0) {
-    // However the phone is turned, as much of the field points down.
+    // Unless the phone tilts, the same share of the field lies along gravity.
     const down = meanOf(stretches.map(({ mean }) => mean));
     const dips = compass.stretches.map(({ mean }) => dot(mean, down));
     return (
@@ -86,14 +86,9 @@ function missedTilt({ accelerometer, gyroscope, compass, gravity, field, hasPaus
   const tilts = expected
     .slice(4)
     .map((last, at) => meanOf([expected[at]!, expected[at + 2]!, last]));
-  return (
-    isTrusted &&
-    AXES.some(
-      (axis) =>
-        (isShaken ? axes[axis]!.isFlat : isLifeless(axes[axis]!, gyroscope)) &&
-        exceedsForASecond(tilts, axis, 0.2),
-    )
-  );
+  // On a swinging arm a healthy axis can look like noise, but not all three.
+  const isDead = (axis: Axis) => (isIdle ? isLifeless(axes[axis]!, gyroscope) : axes[axis]!.isFlat);
+  return isTrusted && AXES.some((axis) => isDead(axis) && exceedsForASecond(tilts, axis, 0.2));
 }
 
 function judgeAccelerometer(evidence: Evidence): Ruling {
@@ -137,7 +132,7 @@ function judgeGyroscope(evidence: Evidence): Ruling {
   if (!gyroscope.movedEveryWay) return 'unsure';
 
   // On its own word, it has no offset if it once read zero, or turned as far one way as the other.
-  const isBalanced = !leans && !gravity.holds && !field.holds && stretches.length >= 4 * SECOND;
+  const isBalanced = !leans && !gravity.isSound && !field.isSound && stretches.length >= 4 * SECOND;
   const isDisputed =
     gravity.showsOffset || field.showsOffset || (gravity.disagrees && field.disagrees);
   return isBorneOut || ((hasPaused || isBalanced) && !isDisputed) ? 'sound' : 'unsure';
@@ -158,7 +153,7 @@ function ignoredTilts({ accelerometer, gyroscope, compass, gravity }: Evidence) 
 function judgeCompass(evidence: Evidence): Ruling {
   const { accelerometer, gyroscope, compass, gravity, field } = evidence;
   // Steel and magnets bend the field, so only a failure to follow real turns counts against it.
-  if (gravity.isSound && !feltNothing(gyroscope) && !field.isSound) {
+  if (gravity.isSound && !gravity.disagrees && !feltNothing(gyroscope) && !field.isSound) {
     if (compass.axes.some((axis) => isLifeless(axis, accelerometer))) return deadness(compass);
     if (ignoredTilts(evidence)) return 'astray';
   }

@@ -11,7 +11,7 @@ import {
 } from './motion-evidence';
 import { JUDGES, type Ruling } from './motion-judges';
 
-export const JUDGING_MS = 250;
+export const JUDGING_MS = 400;
 /** Time to turn a phone every way. */
 const LONG_WINDOW_MS = 20_000;
 /** So that a new fault does not hide behind good readings, nor a good turn behind a passing magnet. */
@@ -73,7 +73,8 @@ export function createMotionWatch(subject: MotionSensor) {
   }
 
   function settles({ ruling }: Judgement, isShort: boolean, watchedMs: number) {
-    if (ruling === 'lapsed' || ruling === 'stopped') return true;
+    if (ruling === 'stopped') return true;
+    if (ruling === 'lapsed') return standing?.ruling === 'sound';
     if (ruling !== 'sound') return !isOpen({ ruling }) && watchedMs >= BLAMING_MS;
     // Only a compass may leave a bad stretch behind it: that can be the place, and not the part.
     if (isShort && subject !== 'compass') return false;

@@ -12,12 +12,17 @@ import { findingFor, MOVES, UNMOVED } from './motion-findings';
 import { createMotionWatch, JUDGING_MS } from './motion-watch';
 import type { MotionFigures } from './scenes';
 
-export const TRACE_SAMPLES = 60;
-
 const toPoint = ({ x, y, z }: Vector): Point => [x, y, z];
+const toVectors = (values: number[]) =>
+  values.flatMap((x, at) => (at % 3 ? [] : { x, y: values[at + 1] ?? 0, z: values[at + 2] ?? 0 }));
+
+const pack = (values: number[]) => values.map((value) => Number(value.toFixed(2))).join();
+const unpack = (list?: string) => (list ? list.split(',').map(Number) : []);
 
 /** How a motion check is shown. `centre` is the part of the field that the phone itself makes. */
 interface Showing {
+  /** How many samples the picture takes. */
+  samples: number;
   draw(recent: Vector[], figures: MotionFigures, centre: Point): Scene;
   read(latest: Vector | undefined, centre: Point): Readout[];
   measure(evidence: Evidence): Measured;
@@ -32,13 +37,18 @@ const figuresOf = (sensor: MotionSensor, readouts: Readout[], progress: number[]
   })),
 });
 
-async function watchMotion(rig: Rig, sensor: MotionSensor, { draw, read, measure }: Showing) {
+async function watchMotion(
+  rig: Rig,
+  sensor: MotionSensor,
+  { samples, draw, read, measure }: Showing,
+) {
   const watch = createMotionWatch(sensor);
   let recent: Vector[] = [];
   let centre = origin();
   let figures = figuresOf(sensor, read(undefined, centre));
   let finding = UNMOVED;
   let hasBegun = false;
+  let measured: Evidence | undefined;
 
   function judge() {
     const judgement = watch.weigh(rig.now());
@@ -47,11 +57,17 @@ async function watchMotion(rig: Rig, sensor: MotionSensor, { draw, read, measure
     if (evidence.field.holds) centre = evidence.field.centre;
     figures = figuresOf(sensor, read(recent.at(-1), centre), progress);
     rig.show(draw(recent, figures, centre));
-    rig.measure({ ...measure(evidence), axesMoved: progress.join() });
+    if (evidence !== measured)
+      rig.measure({
+        ...measure(evidence),
+        axesMoved: pack(progress),
+        motionShown: pack(recent.flatMap(toPoint)),
+      });
+    measured = evidence;
 
-    // A fault keeps the figure that it was first seen with.
+    // One fault can show in several ways. It keeps the words that it was first seen with.
     const next = findingFor(sensor, judgement);
-    if (next.title !== finding.title || next.flaw?.kind !== finding.flaw?.kind) finding = next;
+    if (!(next.flaw && finding.flaw)) finding = next;
     rig.report(finding);
     rig.after(JUDGING_MS, judge);
   }
@@ -63,7 +79,7 @@ async function watchMotion(rig: Rig, sensor: MotionSensor, { draw, read, measure
 
     watch.hear(name, toPoint(sample), rig.now());
     if (name !== sensor) return;
-    recent = [...recent, sample].slice(-TRACE_SAMPLES);
+    recent = [...recent, sample].slice(-samples);
     rig.show(draw(recent, figures, centre));
   };
 
@@ -78,8 +94,8 @@ async function watchMotion(rig: Rig, sensor: MotionSensor, { draw, read, measure
 const motionTrial = (sensor: MotionSensor, showing: Showing): Trial => ({
   idle: showing.draw([], figuresOf(sensor, showing.read(undefined, origin())), origin()),
   recall({ measured }) {
-    const progress = measured.axesMoved?.split(',').map(Number);
-    return showing.draw([], figuresOf(sensor, describeMeasured(measured), progress), origin());
+    const figures = figuresOf(sensor, describeMeasured(measured), unpack(measured.axesMoved));
+    return showing.draw(toVectors(unpack(measured.motionShown)), figures, origin());
   },
   run: (rig) => watchMotion(rig, sensor, showing),
 });
@@ -92,12 +108,14 @@ const readAxes = (unit: string) => (latest?: Vector) =>
   }));
 
 export const feelTilt = motionTrial('accelerometer', {
+  samples: 1,
   draw: (recent, figures) => ({ surface: 'level', tilt: recent.at(-1) ?? null, figures }),
   read: readAxes('g'),
   measure: ({ gravity: { size } }) => (Number.isNaN(size) ? {} : { gravityG: size }),
 });
 
 export const feelTurning = motionTrial('gyroscope', {
+  samples: 60,
   draw: (samples, figures) => ({ surface: 'traces', samples, figures }),
   read: readAxes('rad/s'),
   measure: ({ gyroscope }) => ({
@@ -106,6 +124,7 @@ export const feelTurning = motionTrial('gyroscope', {
 });
 
 export const followNorth = motionTrial('compass', {
+  samples: 1,
   draw(recent, figures, [x, y]) {
     const latest = recent.at(-1) ?? { x, y };
     const degrees = (Math.atan2(latest.x - x, latest.y - y) * 180) / Math.PI;
