@@ -7,9 +7,9 @@ import type { World } from './world';
 
 type Spoiler = (healthy: Vector, seconds: number) => Partial<Vector>;
 
-/** As a knock left each one. No phone at rest reads this much gravity. */
+/** Each is a likely reading, so only its never changing gives it away. */
 export const FROZEN: Record<MotionSensor, Vector> = {
-  accelerometer: { x: 0.42, y: -0.31, z: 1.54 },
+  accelerometer: { x: 0, y: 0, z: 1 },
   gyroscope: { x: 0.21, y: -0.12, z: 0.05 },
   compass: { x: 12, y: 18, z: -42 },
 };

@@ -55,3 +55,9 @@ export const offsetOf = (turns: Turn[]) => errorOf(turns, () => [1, 1, 1], 1e-3)
 
 /** The share of its worst axis's reading that was no turn: 1 for noise, and 2 for one reversed. */
 export const falseShareOf = (turns: Turn[]) => Math.max(...errorOf(turns, ({ rate }) => rate, 0.1));
+
+/** The point that a direction turns about, where that is not zero. It is the offset's twin. */
+export const centreOf = (turns: Turn[]) =>
+  offsetOf(
+    turns.map((turn) => ({ ...turn, direction: scaled(turn.rate, -1), rate: turn.direction })),
+  );

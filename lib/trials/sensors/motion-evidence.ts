@@ -15,6 +15,7 @@ import {
 } from '@/lib/signals/points';
 import { type Sample, type Stretch, studyTrack, type Track } from '@/lib/signals/track';
 import {
+  centreOf,
   expectedChange,
   falseShareOf,
   mismatchOf,
@@ -51,6 +52,8 @@ const isNearOne = (size: number) => Math.abs(size - 1) <= GRAVITY_LEEWAY;
 export const isSteady = ({ mean, spread }: Stretch) => spread <= length(mean) / 20;
 /** Gravity moved no more than a gentle turn moves it. */
 export const isCalm = (stretch: Stretch) => stretch.spread < 0.25 || isSteady(stretch);
+
+const isResting = (rate?: Stretch) => rate && length(rate.mean) + rate.spread < RESTING_RATE;
 
 /** Whether gravity stayed near 1 g in every pose that the phone was calm in. */
 function studyGravity({ stretches, movedEveryWay }: Track) {
@@ -153,17 +156,24 @@ export function gatherEvidence(
       return rate && isOnSphere ? [{ direction, change: scaled(change, 1 / size), rate }] : [];
     });
 
+  const compared = compare(field.holds ? turnsOf(tracks.compass, field.centre, field.radius) : []);
+  // A short arc says little of its sphere's size, and the gyroscope can say more.
+  const shift = compared.agrees ? centreOf(compared.turns) : origin();
+  const centre = minus(field.centre, scaled(shift, -field.radius));
+  const radius = quantile(
+    tracks.compass.stretches.map(({ end }) => distance(end, centre)),
+    0.5,
+  );
+
   return {
     ...tracks,
     gravity: {
       ...studyGravity(tracks.accelerometer),
       ...compare(turnsOf(tracks.accelerometer, origin(), 1)),
     },
-    field: {
-      ...field,
-      ...compare(field.holds ? turnsOf(tracks.compass, field.centre, field.radius) : []),
-    },
-    hasPaused: rates.some(({ mean, spread }) => length(mean) + spread < RESTING_RATE),
+    field: { ...field, ...compared, centre, radius },
+    /** For longer than a turn could cancel an offset by chance. */
+    hasPaused: rates.some((rate, at) => isResting(rate) && isResting(rates[at + 2])),
   };
 }
 

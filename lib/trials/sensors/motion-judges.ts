@@ -32,7 +32,7 @@ const deadness = ({ axes, isIdle }: Track): Fault =>
   axes.every(({ range }) => range === 0) ? 'frozen' : isIdle ? 'astray' : 'deadAxis';
 
 /** It is there and felt nothing, so it sides with any other sensor that felt nothing. */
-const feltNothing = ({ isIdle, stretches }: Track) => isIdle && stretches.length > 0;
+export const feltNothing = ({ isIdle, stretches }: Track) => isIdle && stretches.length > 0;
 
 const exceedsForASecond = (points: Point[], axis: Axis, least: number) =>
   points.filter((point) => Math.abs(point[axis]) > least).length >= SECOND;
@@ -129,12 +129,11 @@ function judgeGyroscope(evidence: Evidence): Ruling {
   if (missedTurn(evidence)) return deadness(gyroscope);
   if ((leans && liesStill) || (addsATurn && !isBorneOut && !hasPaused)) return 'falseTurn';
   if (witnesses.every(({ isSound, disagrees }) => isSound && disagrees)) return 'astray';
-  if (!gyroscope.movedEveryWay) return 'unsure';
+  if (!gyroscope.movedEveryWay || gravity.showsOffset || field.showsOffset) return 'unsure';
 
   // On its own word, it has no offset if it once read zero, or turned as far one way as the other.
   const isBalanced = !leans && !gravity.isSound && !field.isSound && stretches.length >= 4 * SECOND;
-  const isDisputed =
-    gravity.showsOffset || field.showsOffset || (gravity.disagrees && field.disagrees);
+  const isDisputed = gravity.disagrees && field.disagrees;
   return isBorneOut || ((hasPaused || isBalanced) && !isDisputed) ? 'sound' : 'unsure';
 }
 

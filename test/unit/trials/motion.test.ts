@@ -106,7 +106,20 @@ describe.each(MOTION_SENSORS)('the %s', (sensor) => {
 
   test.each([
     ['at rest', {}],
-    ['at rest, when too coarse to show noise', alone(sensor, coarse)],
+    [
+      'at rest, when too coarse to show noise',
+      all((_, __, name) => coarse(atRest(_, 0, name), 0, name)),
+    ],
+    [
+      'at rest and alone, once it has shown a coarse step',
+      alone(sensor, (good, time) =>
+        offset('x', time < 1 ? SIZE[sensor] / 24 : 0)(coarse(atRest(good, 0, sensor), 0, sensor)),
+      ),
+    ],
+    [
+      'at rest and alone, with one reading and no change to report',
+      alone(sensor, (good, time) => (time ? null : good)),
+    ],
     ['at rest, when it has no change to report', all(onChange())],
     ['at rest, after a jump from zeros', all(warmUp)],
     ['at rest, after a stale first value', all((good, time) => (time ? good : mapAxes(() => 1)))],
@@ -135,7 +148,7 @@ describe.each(MOTION_SENSORS)('the %s', (sensor) => {
 
   test.each([
     ['a dead x axis', dead('x'), 'frozen'],
-    ['a dead z axis', dead('z'), sensor === TILT ? 'implausible' : 'frozen'],
+    ['a dead z axis', dead('z'), 'frozen'],
     ['noise and one wild sample', withSpike(atRest), 'bad_reading'],
     ['random values', noise(0.25), 'bad_reading'],
     ['one likely value', (good) => atRest(good, 0, sensor), 'frozen'],
@@ -271,14 +284,22 @@ test('a pass does not outlast a reading that freezes, with no witness to blame i
   expect([app.choices().pass, app.flaws()]).toEqual([false, []]);
 });
 
-test('a value that no phone at rest could hold is frozen, with no witness', async () => {
+test('a stream of one value is frozen, with no witness to show a rest', async () => {
   const app = await open(TILT);
-  await app.play(3, alone(TILT));
   await app.play(
     6,
     alone(TILT, () => FROZEN[TILT]),
   );
   expectFlaw(app, 'frozen');
+});
+
+test('a gyroscope that rounds a rest to zero is not frozen', async () => {
+  const app = await open(TURN);
+  await app.play(
+    7,
+    alone(TURN, () => ZERO),
+  );
+  expectWaiting(app);
 });
 
 test('a check that is left open judges no more than its last 20 s', () => {
