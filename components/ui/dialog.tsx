@@ -36,6 +36,16 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
   useSystemBack(onDismiss);
   useCoverScreens();
 
+  // A lone action stays in view. Several, or a keyboard, could leave the rest no room.
+  const pinned = actions.length === 1;
+  const buttons = (
+    <View style={pinned ? styles.pinned : styles.actions}>
+      {actions.map((action) => (
+        <Button key={action.label} {...action} />
+      ))}
+    </View>
+  );
+
   return (
     <Portal>
       <KeyboardAvoidingView
@@ -56,12 +66,9 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
             </Text>
             {message !== undefined && <Text tone="muted">{message}</Text>}
             {children}
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.label} {...action} />
-              ))}
-            </View>
+            {!pinned && buttons}
           </ScrollView>
+          {pinned && buttons}
         </Card>
       </KeyboardAvoidingView>
     </Portal>
@@ -72,5 +79,6 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'center', paddingHorizontal: space.page },
   card: { flexShrink: 1, padding: 0 },
   content: { gap: space.md, padding: space.lg },
+  pinned: { padding: space.lg, paddingTop: space.xs },
   actions: { gap: space.md, marginTop: space.xs },
 });

@@ -1,7 +1,12 @@
 import { namesOf } from '@/data/names';
-import type { CheckId, PartId } from '@/lib/model/check';
+import type { CheckId } from '@/lib/model/check';
 import { RESTART_ADVICE } from '@/lib/model/flaw';
-import type { Availability, CheckVerdict, SetupStep, Verdict } from '@/lib/model/verdict';
+import {
+  type Availability,
+  type CheckVerdict,
+  type SetupStep,
+  unreportedIn,
+} from '@/lib/model/verdict';
 import { capitalise, joinList } from '@/utils/format';
 
 import { snagIn, withParts } from './describe';
@@ -9,13 +14,6 @@ import { snagIn, withParts } from './describe';
 /** One thing to see to before a scan, however many checks it holds up. Its title is unique. */
 export interface ToDo extends Omit<SetupStep, 'ifStuck'> {
   checkIds: CheckId[];
-}
-
-/** The whole check if the phone reports none of it, and otherwise each part that it leaves out. */
-export function unreportedIn(verdict: CheckVerdict): [PartId | undefined, Verdict][] {
-  if (verdict.kind === 'not_reported') return [[undefined, verdict]];
-  const parts = Object.entries(verdict.parts) as [PartId, Verdict][];
-  return parts.filter(([, { kind }]) => kind === 'not_reported');
 }
 
 /** One for each root cause. */

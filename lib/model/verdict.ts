@@ -53,3 +53,10 @@ export type Availability = Record<CheckId, CheckVerdict>;
 
 export const isAvailable = (verdict: Verdict | undefined) =>
   AVAILABLE_KINDS.some((kind) => kind === verdict?.kind);
+
+/** The whole check if the phone reports none of it, and otherwise each part that it leaves out. */
+export function unreportedIn(verdict: CheckVerdict): [PartId | undefined, Verdict][] {
+  if (verdict.kind === 'not_reported') return [[undefined, verdict]];
+  const parts = Object.entries(verdict.parts) as [PartId, Verdict][];
+  return parts.filter(([, { kind }]) => kind === 'not_reported');
+}

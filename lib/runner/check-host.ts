@@ -40,8 +40,6 @@ interface Hosting {
   detection: StoreApi<DetectionState>;
   step: StoreApi<Step>;
   scene: StoreApi<Scene | null>;
-  /** Whether detection had any sign of the part when the scan was opened. */
-  wasKnown: boolean;
   record(): CheckRecord;
   amend(change: (record: CheckRecord) => CheckRecord): void;
   onInterrupted(cause: Interruption): void;
@@ -53,6 +51,7 @@ export function hostCheck(hosting: Hosting) {
   const trial = makeTrial(check.trial);
   const hasSwitch =
     check.category === 'connectivity' || check.requires.some((need) => LAMPS.includes(need));
+  const wasKnown = !record().unsure && record().outcome !== 'unavailable';
 
   let attempt: Attempt | undefined;
   let observation: Observation | undefined;
@@ -105,7 +104,7 @@ export function hostCheck(hosting: Hosting) {
   function end(cause: Refusal | 'timeout', verdict: CheckVerdict) {
     if (cause === 'denied') onInterrupted('permission_denied');
     else if (cause === 'timeout') onInterrupted('timeout');
-    else if (verdict.kind === 'could_not_tell' && !hosting.wasKnown) onInterrupted('unavailable');
+    else if (verdict.kind === 'could_not_tell' && !wasKnown) onInterrupted('unavailable');
     else {
       // A part that was there a moment ago may be broken, so it is never called absent.
       const reason = `${STOPPED_ANSWERING.seen} That can mean a fault.`;
@@ -160,7 +159,7 @@ export function hostCheck(hosting: Hosting) {
     if (!verdict) return;
     halt();
     observation = undefined;
-    if (!isAvailable(verdict) && !hosting.wasKnown) return onInterrupted('unavailable');
+    if (!isAvailable(verdict) && !wasKnown) return onInterrupted('unavailable');
 
     amend((before) => withVerdict(before, verdict));
     const obstacle = obstacleIn(verdict, pressed);

@@ -5,7 +5,7 @@ import type { DetectionState } from '@/lib/availability/create-detection';
 import type { CheckId, PartId } from '@/lib/model/check';
 import type { CheckRecord } from '@/lib/model/record';
 import { recordOf, type Scan } from '@/lib/model/scan';
-import { type Availability, isAvailable } from '@/lib/model/verdict';
+import { isAvailable } from '@/lib/model/verdict';
 import { type Exit, type Interruption, leaveCheck, withstands } from '@/lib/scan/leave-check';
 import { partsToTry, setDisowned } from '@/lib/scan/parts';
 import {
@@ -15,6 +15,7 @@ import {
   firstDue,
   isDue,
   requeue,
+  withLateVerdicts,
 } from '@/lib/scan/transitions';
 import type { Services } from '@/lib/services';
 import type { Scene } from '@/lib/trials/scene';
@@ -51,7 +52,6 @@ export function createRunner(
   const device = { phone, hardware: createHardware(phone), foreground: trackForeground(system) };
   const attention = trackAttention(device.foreground);
   let host: CheckHost | undefined;
-  let atOpening: Availability | null = null;
 
   const verdictOn = (checkId: CheckId) => detection.getState().availability?.[checkId];
   const recordOn = (checkId: CheckId) => recordOf(current.scan(), checkId);
@@ -78,7 +78,6 @@ export function createRunner(
     device.hardware.keepAwake(checkId !== null);
     if (checkId === null) return scene.setState(null);
 
-    const opening = atOpening?.[checkId];
     host = hostCheck({
       check: checkById(checkId),
       device,
@@ -86,7 +85,6 @@ export function createRunner(
       detection,
       step,
       scene,
-      wasKnown: isAvailable(opening) && opening?.kind !== 'could_not_tell',
       record: () => recordOn(checkId),
       amend: (change) => amend(checkId, change),
       onInterrupted: (cause) => interrupt(checkId, cause),
@@ -116,7 +114,6 @@ export function createRunner(
   }
 
   function open(scan: Scan) {
-    atOpening = detection.getState().availability;
     current.set(scan);
     carryOn();
   }
@@ -140,6 +137,13 @@ export function createRunner(
     if (!current.scan().plan.includes(checkId)) current.set(extendPlan(current.scan(), [checkId]));
     arrive(checkId);
   }
+
+  detection.subscribe(
+    whileOpen(
+      ({ availability }) =>
+        availability && current.set(withLateVerdicts(current.scan(), availability)),
+    ),
+  );
 
   return {
     place,

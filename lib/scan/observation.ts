@@ -8,7 +8,7 @@ import {
   type PartRecord,
   type Source,
 } from '@/lib/model/record';
-import { type CheckVerdict, isAvailable, type Verdict } from '@/lib/model/verdict';
+import { type CheckVerdict, isAvailable, unreportedIn, type Verdict } from '@/lib/model/verdict';
 
 /** What one run of a check has come to so far. */
 export interface Observation {
@@ -42,22 +42,25 @@ export function withObservation(record: CheckRecord, observation: Observation): 
   return { ...record, flaws, grounds, hindrance, measured };
 }
 
+const vouchesFor = (verdict: Verdict) =>
+  isAvailable(verdict) && verdict.kind !== 'could_not_tell' && !verdict.disownable;
+
 function presenceOf(verdict: Verdict, earlier?: PartRecord): PartRecord['presence'] {
   // A part that was there a moment ago may be broken, so it is never called absent.
-  if (earlier?.presence === 'fitted') return 'fitted';
+  if (earlier?.presence === 'fitted' || vouchesFor(verdict)) return 'fitted';
   if (!isAvailable(verdict)) return earlier?.tried ? earlier.presence : 'unavailable';
-  if (verdict.kind !== 'could_not_tell' && !verdict.disownable) return 'fitted';
   return earlier?.presence === 'disowned' ? 'disowned' : 'unsure';
 }
 
 /** Takes in what detection says: which parts are there, and what should be and is not. */
 export function withVerdict(record: CheckRecord, verdict: CheckVerdict): CheckRecord {
   const byPart = Object.entries(verdict.parts) as [PartId, Verdict][];
-  const isUnreported = ([, { kind }]: [unknown, Verdict]) => kind === 'not_reported';
-  const whole: [undefined, Verdict] = [undefined, verdict];
-  const unreported = (isUnreported(whole) ? [whole] : byPart.filter(isUnreported)).map(
-    ([part, { reason, cause }]): Flaw => ({ kind: 'not_reported', seen: reason, part, cause }),
-  );
+  const unreported = unreportedIn(verdict).map(([part, { reason, cause }]): Flaw => ({
+    kind: 'not_reported',
+    seen: reason,
+    part,
+    cause,
+  }));
   const parts = byPart.map(([id, own]) => {
     const earlier = record.parts[id];
     return [id, { tried: null, outcome: null, ...earlier, presence: presenceOf(own, earlier) }];
@@ -65,9 +68,7 @@ export function withVerdict(record: CheckRecord, verdict: CheckVerdict): CheckRe
 
   return {
     ...record,
-    unsure:
-      verdict.kind === 'could_not_tell' ||
-      (verdict.kind === 'needs_setup' && verdict.disownable === true),
+    unsure: record.unsure && !vouchesFor(verdict),
     flaws: unreported.reduce(withFlaw, record.flaws),
     parts: Object.fromEntries(parts),
   };

@@ -72,7 +72,7 @@ export function beginScan({ id, now, identity, availability, picked, retestOf }:
 
   const firstRecord = (record: CheckRecord, verdict: CheckVerdict): CheckRecord =>
     isAvailable(verdict)
-      ? withVerdict(record, verdict)
+      ? withVerdict({ ...record, unsure: true }, verdict)
       : { ...record, outcome: 'unavailable', reason: verdict.reason, at: now };
 
   return Object.entries(availability).reduce(
@@ -81,6 +81,13 @@ export function beginScan({ id, now, identity, availability, picked, retestOf }:
     blank,
   );
 }
+
+/** Takes in what a slow probe says, after the scan began, of the checks that were in doubt. */
+export const withLateVerdicts = (begun: Scan, availability: Availability) =>
+  begun.records.reduce((scan, { checkId, unsure, outcome }) => {
+    const verdict = unsure && outcome === null && availability[checkId];
+    return verdict ? amendRecord(scan, checkId, (record) => withVerdict(record, verdict)) : scan;
+  }, begun);
 
 export const isAnswered = (scan: Scan, checkId: CheckId) =>
   recordOf(scan, checkId).outcome !== null;
