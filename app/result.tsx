@@ -5,16 +5,12 @@ import { useStore } from 'zustand';
 
 import { ExportButtons } from '@/components/report/export-buttons';
 import { LabelField } from '@/components/report/label-field';
-import {
-  CompareOffer,
-  RetestButton,
-  SettingsButton,
-  TestButton,
-} from '@/components/report/next-steps';
+import { CompareOffer, RetestButton, TestButton } from '@/components/report/next-steps';
 import { ReportBody } from '@/components/report/report-body';
 import { HoldAfterMove } from '@/components/runner/hold-after-move';
 import { Notices } from '@/components/runner/notices';
 import { UnwrittenBanner } from '@/components/runner/unwritten-banner';
+import { SettingsLink } from '@/components/tests/settings-link';
 import { Button } from '@/components/ui/button';
 import { Dialog, discardAction } from '@/components/ui/dialog';
 import { Screen } from '@/components/ui/screen';
@@ -115,7 +111,8 @@ export function Result({ scan, onLeave }: { scan: Scan; onLeave(): void }) {
           canChangeAnswers && <TestButton checkIds={report.toTest} onPress={runner.tryAgain} />
         }
         underEntry={({ checkIds }) =>
-          linkedCheck !== undefined && checkIds.includes(linkedCheck) && <SettingsButton />
+          linkedCheck !== undefined &&
+          checkIds.includes(linkedCheck) && <SettingsLink destination="appSettings" />
         }
         underLists={
           saved && <RetestButton checkIds={report.toRetest} busy={retesting} onPress={retest} />

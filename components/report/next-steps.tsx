@@ -7,7 +7,6 @@ import { Text, type TextProps } from '@/components/ui/text';
 import { space } from '@/constants/tokens';
 import { useApp } from '@/contexts/app-context';
 import { useSavedScan } from '@/hooks/use-saved-scan';
-import { useSettingsLink } from '@/hooks/use-settings-link';
 import type { CheckId } from '@/lib/model/check';
 import { isAvailable } from '@/lib/model/verdict';
 
@@ -42,16 +41,6 @@ export function RetestButton({ busy, ...props }: RunProps & { busy?: boolean }) 
   );
 }
 
-export function SettingsButton() {
-  const { button, failure } = useSettingsLink('appSettings');
-  return (
-    <>
-      <Button kind="link" icon="cog" style={styles.link} {...button} />
-      {failure !== undefined && <Remark>{failure}</Remark>}
-    </>
-  );
-}
-
 interface CompareOfferProps {
   /** The scan that was retested, then the retest. */
   scanIds: [string, string];
@@ -81,6 +70,6 @@ export function CompareOffer({ scanIds, save, busy }: CompareOfferProps) {
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', marginHorizontal: -space.sm },
+  link: { marginHorizontal: -space.sm },
   step: { gap: space.xs, marginTop: space.xs },
 });

@@ -10,7 +10,7 @@ import { DISCLAIMER, NOT_ENOUGH_TESTS } from '@/constants/wording';
 import { GRADES } from '@/data/grades';
 import { HEADLINES } from '@/data/headlines';
 import { LIST_TITLES } from '@/lib/report/lists';
-import { BEYOND_TITLE, type CategoryReport, NOT_TESTED, type Report } from '@/lib/report/report';
+import { BEYOND_TITLE, type CategoryReport, type Report } from '@/lib/report/report';
 import { midSentence } from '@/utils/format';
 import { flattenText } from '@/utils/user-text';
 
@@ -115,7 +115,7 @@ function Lists({ report: { lists, leftOut, beyond } }: { report: Report }) {
           {midSentence(evidence)}
         </Paragraph>
       ))}
-      <Paragraph title={NOT_TESTED}>
+      <Paragraph title={LIST_TITLES.untested}>
         {[...key, ...briefs('untested'), ...lesser].join(', ')}
       </Paragraph>
       <Words style={styles.disclaimer}>

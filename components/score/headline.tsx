@@ -36,19 +36,19 @@ export function HeadlineBand({ icon, fill, title, detail, testID }: BandProps) {
   );
 }
 
-/** For a scan in a list. With large text the title stands alone, so that a row stays short. */
+/** For a scan in a list. */
 export function HeadlineLine({ headline: { kind, detail } }: { headline: Headline }) {
   const { title, icon, tone } = HEADLINES[kind];
   const stacked = useStacked();
   return (
     <View testID="headline-line" style={styles.line}>
       {!stacked && <Icon name={icon} tone={tone} size={20} />}
-      <Text variant="small" style={[styles.words, styles.left]}>
+      <View style={styles.words}>
         <Text variant="strong" tone={tone}>
           {title}
         </Text>
-        {!stacked && `\n${detail}`}
-      </Text>
+        <Text variant="small">{detail}</Text>
+      </View>
     </View>
   );
 }
@@ -65,5 +65,4 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   onFill: { color: ON_FILL },
   line: { flexDirection: 'row', gap: 6, marginVertical: space.xs },
-  left: { textAlign: 'left' },
 });

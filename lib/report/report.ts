@@ -12,7 +12,6 @@ import { formatDateTime, toGigabytes } from '@/utils/format';
 import { type CheckLine, describeRecord } from './check-line';
 import { LIST_TITLES, listsOf } from './lists';
 
-export const NOT_TESTED = LIST_TITLES.untested;
 export const BEYOND_TITLE = 'What no app can check';
 
 /** Android leaves the system’s own room out of the total that it reports. */
@@ -75,7 +74,7 @@ function describeCategory(scan: Scan, id: Category): CategoryReport {
     ...CATEGORIES[id],
     id,
     bar: isTelling ? { figure: `${score ?? '—'}`, segments } : null,
-    tested: isTelling ? `${evaluatedCount} of ${segments.length} tested` : NOT_TESTED,
+    tested: isTelling ? `${evaluatedCount} of ${segments.length} tested` : LIST_TITLES.untested,
     lines: records.map(describeRecord),
   };
 }

@@ -4,12 +4,14 @@ import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Result } from '@/app/result';
+import { ScanDetailScreen } from '@/app/scan-detail';
 import { DOUBLE_PRESS_MS, PROBE_LIMIT_MS } from '@/constants/limits';
 import { themes } from '@/constants/themes';
 import { AppContext } from '@/contexts/app-context';
 import { useExport } from '@/hooks/use-export';
 import { useSavedScan } from '@/hooks/use-saved-scan';
 import { buildReport } from '@/lib/report/report';
+import { DamagedScanError } from '@/lib/storage/errors';
 import { troubledScan } from '@/test/fakes/report-scans';
 import { pass, runChecks } from '@/test/fakes/running-app';
 
@@ -37,21 +39,19 @@ test('a scan that could not be read can be tried again', async () => {
   expect(result.current.scan).toBe(scan);
 });
 
-describe('a retest from Result', () => {
+describe('the screens of a saved scan', () => {
   const navigation = { isFocused: () => true, addListener: () => () => {} };
   const insets = { top: 0, bottom: 0, left: 0, right: 0 };
   const onLeave = jest.fn();
   const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
   let app;
 
-  async function showResult() {
+  async function show(shown = <Result scan={app.scan()} onLeave={onLeave} />) {
     render(
       <AppContext value={app}>
         <NavigationContext value={navigation}>
           <SafeAreaInsetsContext value={insets}>
-            <ThemeProvider theme={themes.light.paper}>
-              <Result scan={app.scan()} onLeave={onLeave} />
-            </ThemeProvider>
+            <ThemeProvider theme={themes.light.paper}>{shown}</ThemeProvider>
           </SafeAreaInsetsContext>
         </NavigationContext>
       </AppContext>,
@@ -66,9 +66,9 @@ describe('a retest from Result', () => {
     await app.currentScan.save();
   });
 
-  test('leaves the saved scan as it was, and Done cannot strand it as it starts', async () => {
+  test('a retest leaves it as it was, and Done cannot strand it as it starts', async () => {
     const saved = app.scan();
-    await showResult();
+    await show();
     press('Retest these 42');
     press('Done');
     await act(() => pass(PROBE_LIMIT_MS));
@@ -78,12 +78,25 @@ describe('a retest from Result', () => {
     expect(await app.repository.get(saved.id)).toEqual(saved);
   });
 
-  test('offers no comparison once the earlier scan is gone', async () => {
+  test('a retest offers no comparison once the earlier scan is gone', async () => {
     await Promise.all([app.runner.start(['battery.memory'], 'gone'), pass(PROBE_LIMIT_MS)]);
     await app.answer('pass');
-    await showResult();
+    await show();
 
     expect(screen.getByText(/earlier scan was deleted/)).toBeTruthy();
     expect(screen.queryByText('Save and compare')).toBeNull();
+  });
+
+  test('a damaged one says so, and can be deleted', async () => {
+    const { id } = app.scan();
+    const remove = jest.fn();
+    app.history.setState({ remove });
+    app.repository.get = () => Promise.reject(new DamagedScanError());
+    await show(<ScanDetailScreen navigation={{ popTo() {} }} route={{ params: { scanId: id } }} />);
+    await act(() => pass(DOUBLE_PRESS_MS));
+    press('Delete scan');
+
+    expect(screen.getByText('This scan is damaged')).toBeTruthy();
+    expect(remove).toHaveBeenCalledWith(id);
   });
 });
