@@ -103,7 +103,7 @@ describe('a file written by version 1', () => {
     const repository = repositoryOn(database);
     const [{ page_count: pages }] = await database.getAllAsync('PRAGMA page_count');
     let [room, listed] = [0];
-    while (!listed) {
+    while (!listed && room < 100) {
       expect(await versionOf(database)).toBe(1);
       await database.execAsync(`PRAGMA max_page_count = ${pages + room++}`);
       listed = await repository.list(null, 10).catch(() => null);
