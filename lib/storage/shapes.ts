@@ -26,9 +26,10 @@ export const isTime = (at: number) => !Number.isNaN(new Date(at).getTime());
 
 /** A value is sound if its measure can put it into words, so a new measure needs nothing here. */
 function isMeasure([key, value]: [string, unknown]) {
-  const measures: Record<string, Measure<unknown>> = MEASURES;
+  const measure = (MEASURES as Record<string, Measure<unknown>>)[key];
+  if (measure?.figure === String) return typeof value === 'string';
   try {
-    const figure = typeof value !== 'object' && measures[key]?.figure(value);
+    const figure = typeof value !== 'object' && measure?.figure(value);
     return typeof figure === 'string' && figure !== 'NaN';
   } catch {
     return false;

@@ -8,6 +8,7 @@ import { amendRecord, concludeScan } from '@/lib/scan/transitions';
 import { DamagedScanError } from '@/lib/storage/errors';
 import { createSqlRepository } from '@/lib/storage/sql-repository';
 import { createMemoryRepository } from '@/test/fakes/memory-repository';
+import { pass, runChecks } from '@/test/fakes/running-app';
 import { NOON, savedScan, scanInProgress } from '@/test/fakes/scans';
 import { fileHolding } from '@/test/fakes/sql-database';
 
@@ -203,6 +204,25 @@ describe.each([
   });
 });
 
+afterEach(() => jest.useRealTimers());
+
+test.each(['android-complete', 'android-damaged', 'iphone-pro'])(
+  'all that the runner notes on %s can be read back',
+  async (on) => {
+    const repository = createSqlRepository(fileHolding());
+    await repository.findUnfinished();
+    jest.useFakeTimers();
+    const app = await runChecks(undefined, { on, live: true, repository });
+    for (const checkId of app.scan().plan) {
+      if (app.step().name === 'idle') await app.start();
+      await pass(6_000);
+      if (app.checkId() === checkId) await app.answer(app.choices().pass ? 'pass' : 'fail');
+    }
+    expect(app.checkId()).toBeNull();
+    expect(await repository.findUnfinished()).toEqual(app.scan());
+  },
+);
+
 describe('a bad row', () => {
   const SOUND = savedScan({ 'audio.speaker': 'pass' }, { id: 'sound', startedAt: NOON - 2 });
   const RESUMABLE = scanInProgress({}, { id: 'resumable', startedAt: NOON - 1 });
@@ -248,6 +268,7 @@ describe('a bad row', () => {
     inRecord(`measured_json = '{"thermalLevel":"molten"}'`),
     inRecord(`measured_json = '{"tempC":"warm"}'`),
     inRecord(`measured_json = '{"tempC":null}'`),
+    inRecord(`measured_json = '{"touchMap":7}'`),
     inRecord(`measured_json = '{"lumens":3}'`),
     inRecord(`measured_json = 'not JSON'`),
     inRecord(`parts_json = '{"crank":{"presence":"fitted","tried":null,"outcome":null}}'`),
