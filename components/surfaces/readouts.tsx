@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
@@ -5,6 +6,7 @@ import type { Tone } from '@/constants/palettes';
 import { space } from '@/constants/tokens';
 import { useStacked } from '@/hooks/use-stacked';
 import type { Readout } from '@/lib/trials/readout';
+import { isSameData } from '@/utils/same-data';
 
 export const isNumeric = ({ figure }: Readout) => !/[a-z]/i.test(figure);
 
@@ -13,7 +15,7 @@ type Toned = Readout & { tone?: Tone };
 /** Narrower than this, three large figures do not fit side by side. */
 const NARROW_BELOW = 365;
 
-export function Figure({ readout, small }: { readout: Toned; small?: boolean }) {
+function FigureText({ readout, small }: { readout: Toned; small?: boolean }) {
   return (
     <View accessible style={styles.figure}>
       <Text variant="label" tone={readout.tone ?? 'muted'} centred>
@@ -26,6 +28,9 @@ export function Figure({ readout, small }: { readout: Toned; small?: boolean }) 
     </View>
   );
 }
+
+/** Text is the dearest part of a surface, so it is redrawn only when its words change. */
+export const Figure = memo(FigureText, isSameData);
 
 export function Readouts({ readouts }: { readouts: Toned[] }) {
   const stacked = useStacked();

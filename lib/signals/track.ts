@@ -109,6 +109,8 @@ export function studyTrack(all: Sample[], notch: number, fromMs: number, toMs: n
   const axes = AXES.map((axis) => swingOf(samples, cleaned, axis, notch));
   return {
     axes,
+    /** With so few samples, a quick movement can pass for noise or for calm. */
+    isSparse: samples.length < (toMs - fromMs) / (2 * STEP_MS),
     // The newest samples have no later neighbours yet.
     stretches: stretchesOf(cleaned, fromMs + STEP_MS, toMs - 2 * STEP_MS),
     movedEveryWay: axes.every(({ progress }) => progress === 1),

@@ -74,13 +74,13 @@ function studyGravity({ stretches, movedEveryWay }: Track) {
   return {
     holds,
     isSound: holds && movedEveryWay,
-    /** The poses lie on a sphere of 1 g, but not about zero. */
+    /** Turned right over, its poses lie on a sphere of 1 g, but not about zero. */
     isShifted:
       poses.length >= 15 &&
-      spreadOf(poses) > 2 * CLEAR_SPREAD &&
+      spreadOf(poses) > 3 * CLEAR_SPREAD &&
       isNearOne(radius) &&
       misfit < GRAVITY_LEEWAY &&
-      Math.min(length(centre), length(offset)) > 1.5 * GRAVITY_LEEWAY,
+      Math.min(length(centre), length(offset)) > 2 * GRAVITY_LEEWAY,
     /** What it gave as a rule, or at its worst where that is in doubt. */
     size: holds ? quantile(calm.map(length), 0.5) : low + high < 2 ? low : high,
   };

@@ -1,13 +1,4 @@
-import {
-  AXES,
-  type Axis,
-  dot,
-  length,
-  meanOf,
-  type Point,
-  shareOf,
-  spreadOf,
-} from '@/lib/signals/points';
+import { AXES, type Axis, dot, length, meanOf, shareOf, spreadOf } from '@/lib/signals/points';
 import { STRETCHES_A_SECOND as SECOND, type Track } from '@/lib/signals/track';
 import { expectedChange, unfeltTurn } from '@/lib/signals/turning';
 
@@ -34,15 +25,16 @@ const deadness = ({ axes, isIdle }: Track): Fault =>
 /** It is there and felt nothing, so it sides with any other sensor that felt nothing. */
 export const feltNothing = ({ isIdle, stretches }: Track) => isIdle && stretches.length > 0;
 
-const exceedsForASecond = (points: Point[], axis: Axis, least: number) =>
-  points.filter((point) => Math.abs(point[axis]) > least).length >= SECOND;
-
-/** Fast turning looks like noise to a slow sensor, but then it does to the witness too. */
-const isLifeless = ({ isFlat, isNoise, roughness }: Track['axes'][number], witness: Track) =>
-  isFlat || (isNoise && witness.axes.every((axis) => 2 * axis.roughness < roughness));
+/** A violent movement looks like noise too, but then it does to the witness as well. */
+function isLifeless({ axes, isSparse }: Track, axis: Axis, witness: Track) {
+  const { isFlat, isNoise, roughness } = axes[axis]!;
+  return (
+    isFlat || (isNoise && !isSparse && witness.axes.every((its) => 2 * its.roughness < roughness))
+  );
+}
 
 /** A hand cannot push one way for a whole second, so only a swing can explain a lasting error. */
-function hasWrongGravity({ accelerometer: { stretches }, gyroscope }: Evidence) {
+function hasWrongGravity({ accelerometer: { stretches, isSparse }, gyroscope, gravity }: Evidence) {
   const sides = stretches.map((stretch, at) => {
     const rate = gyroscope.stretches[at]?.mean;
     const error = length(stretch.mean) - 1;
@@ -54,9 +46,11 @@ function hasWrongGravity({ accelerometer: { stretches }, gyroscope }: Evidence) 
     (_, at) => sides[at] && [1, 2].every((back) => sides[at - back] === sides[at]),
   );
   // Spinning on the spot gives a lasting error too, but a shaky one, and in a single pose.
+  const isWidespread =
+    wrong.length >= SECOND && spreadOf(wrong.map(({ mean }) => mean)) > CLEAR_SPREAD;
   return (
     wrong.filter(isSteady).length >= 2 * SECOND ||
-    (wrong.length >= SECOND && spreadOf(wrong.map(({ mean }) => mean)) > CLEAR_SPREAD)
+    (!isSparse && (isWidespread || gravity.isShifted))
   );
 }
 
@@ -82,13 +76,18 @@ function missedTilt({ accelerometer, gyroscope, compass, gravity, field, hasPaus
   const expected = stretches.map(({ mean, change }, at) =>
     expectedChange({ direction: mean, change, rate: gyroscope.stretches[at]!.mean }),
   );
-  // Over 1.2 s, in which the rocking of a stride cancels out.
-  const tilts = expected
-    .slice(4)
-    .map((last, at) => meanOf([expected[at]!, expected[at + 2]!, last]));
+  // No stride or swing of the arm tilts one way for as long as these three stretches.
+  const tiltsAt = (at: number, axis: Axis) =>
+    [1, -1].some((way) => [0, 2, 4].every((on) => way * (expected[at + on]?.[axis] ?? 0) > 0.15));
   // On a swinging arm a healthy axis can look like noise, but not all three.
-  const isDead = (axis: Axis) => (isIdle ? isLifeless(axes[axis]!, gyroscope) : axes[axis]!.isFlat);
-  return isTrusted && AXES.some((axis) => isDead(axis) && exceedsForASecond(tilts, axis, 0.2));
+  const isDead = (axis: Axis) =>
+    isIdle ? isLifeless(accelerometer, axis, gyroscope) : axes[axis]!.isFlat;
+  return (
+    isTrusted &&
+    AXES.some(
+      (axis) => isDead(axis) && expected.filter((_, at) => tiltsAt(at, axis)).length >= SECOND,
+    )
+  );
 }
 
 function judgeAccelerometer(evidence: Evidence): Ruling {
@@ -96,8 +95,7 @@ function judgeAccelerometer(evidence: Evidence): Ruling {
   const dead = deadness(accelerometer);
   // An axis that is pinned far out is dead too, but its figure says more.
   if (missedTilt(evidence) && !(gravity.size > 2)) return dead;
-  if (gravity.isShifted || hasWrongGravity(evidence))
-    return dead === 'frozen' ? dead : 'wrongGravity';
+  if (hasWrongGravity(evidence)) return dead === 'frozen' ? dead : 'wrongGravity';
   if (!accelerometer.movedEveryWay) return 'unsure';
   return gravity.holds && !(gravity.disagrees && field.agrees) ? 'sound' : 'unsure';
 }
@@ -109,10 +107,12 @@ function missedTurn({ accelerometer, gyroscope, compass, gravity, field }: Evide
     !gravity.agrees && !field.agrees && (gyroscope.isIdle || (gravity.isSound && field.isSound));
 
   return AXES.some((axis) => {
-    const swing = gyroscope.axes[axis]!;
     const saw = ({ isSound, turns }: typeof gravity | typeof field, radians: number) =>
-      isSound && exceedsForASecond(turns.map(unfeltTurn), axis, radians);
-    const isDead = noiseCounts ? isLifeless(swing, accelerometer) : swing.isFlat;
+      isSound &&
+      turns.filter((turn) => Math.abs(unfeltTurn(turn)[axis]) > radians).length >= SECOND;
+    const isDead = noiseCounts
+      ? isLifeless(gyroscope, axis, accelerometer)
+      : gyroscope.axes[axis]!.isFlat;
     return isDead && (saw(gravity, 0.05) || saw(field, 0.15));
   });
 }
@@ -153,7 +153,12 @@ function judgeCompass(evidence: Evidence): Ruling {
   const { accelerometer, gyroscope, compass, gravity, field } = evidence;
   // Steel and magnets bend the field, so only a failure to follow real turns counts against it.
   if (gravity.isSound && !gravity.disagrees && !feltNothing(gyroscope) && !field.isSound) {
-    if (compass.axes.some((axis) => isLifeless(axis, accelerometer))) return deadness(compass);
+    const wasTurnedOver = accelerometer.axes.every(({ range }) => range > 0.8);
+    if (
+      (wasTurnedOver || compass.isIdle) &&
+      AXES.some((axis) => isLifeless(compass, axis, accelerometer))
+    )
+      return deadness(compass);
     if (ignoredTilts(evidence)) return 'astray';
   }
   if (!compass.movedEveryWay) return 'unsure';
