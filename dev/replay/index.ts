@@ -1,6 +1,7 @@
-import { install } from '@sinonjs/fake-timers';
 import { readFileSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
+
+import { install } from '@sinonjs/fake-timers';
 
 import { describeMiss, isRight, parseCases, type Result, sumUp } from './cases';
 import { parseRecording } from './recordings';

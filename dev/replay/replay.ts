@@ -4,10 +4,10 @@ import { choicesFor } from '@/lib/runner/choices';
 import type { Services } from '@/lib/services';
 
 import { PHONES } from '../phones';
-import { isFitted } from '../simulator/sessions/sensors';
-import { createSimulator } from '../simulator/simulator';
 import type { Case, Replayed } from './cases';
 import { type Moment, RECORDED } from './recordings';
+import { isFitted } from '../simulator/sessions/sensors';
+import { createSimulator } from '../simulator/simulator';
 
 /** Stands in for storage and export: every call succeeds, and nothing is kept. */
 const forgetful = new Proxy({}, { get: () => async () => null }) as Services['repository'] &

@@ -33,7 +33,7 @@ function isLifeless({ axes, isSparse }: Track, axis: Axis, witness: Track) {
   );
 }
 
-/** A hand cannot push one way for a whole second, so only a swing can explain a lasting error. */
+/** A hand cannot push one way for long, so only a swing can explain a lasting error. */
 function hasWrongGravity({ accelerometer: { stretches, isSparse }, gyroscope, gravity }: Evidence) {
   const sides = stretches.map((stretch, at) => {
     const rate = gyroscope.stretches[at]?.mean;
