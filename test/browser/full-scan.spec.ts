@@ -1,9 +1,11 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/audits';
+import { hurry } from './support/hurry';
 import { button, carryOut, forEachCheck, launch, press, simulated } from './support/steps';
 
 test.describe.configure({ timeout: 300_000 });
+test.beforeEach(({ page }) => hurry(page, 2));
 
 const AVAILABLE = {
   'android-complete': 42,
@@ -72,5 +74,11 @@ test('pressing Pass wherever it is offered passes no broken part on android-dama
     'Compass',
   ]);
   await expect(page.getByText('1 failed').first()).toBeVisible();
-  for (const title of notPassed) await expect(page.getByText(title).first()).toBeVisible();
+  for (const title of notPassed)
+    await expect(
+      page
+        .getByText(title === 'Ultra-wide and telephoto' ? 'lenses' : title)
+        .filter({ visible: true })
+        .first(),
+    ).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { IOS_CAMERAS } from '@/dev/phones/iphones';
 
-import { boot, canPass, happen, shownCheck, startAlone } from '../support/app';
+import { boot, canPass, happen, press, shownCheck, startPicked } from '../support/app';
 import { device, onAndroid } from '../support/device';
 import { sendFix, sensors } from '../support/expo-modules';
 import { repeat } from '../support/healthy-phone';
@@ -67,12 +67,13 @@ describe('Pass is not offered', () => {
     {
       fault: 'a frozen sensor',
       checkId: 'sensors.accelerometer',
-      during: () => repeat(20, () => sensors.accelerometer.send({ x: 0.02, y: 0.1, z: 0.99 })),
+      during: () => repeat(120, () => sensors.accelerometer.send({ x: 0.02, y: 0.1, z: 0.99 })),
       shows: 'The reading isn’t changing',
     },
   ])('for $fault', async ({ checkId, before, during, shows }) => {
+    discard = await startPicked('display.colours', checkId);
     before?.();
-    discard = await startAlone(checkId);
+    await press('Skip');
     await during?.();
     await pass(10_000);
 

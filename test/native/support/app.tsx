@@ -48,19 +48,23 @@ export async function boot() {
   await pass(3000);
 }
 
-export async function startAlone(checkId) {
-  fireEvent.press(screen.getByRole('tab', { name: 'Tests' }));
-  await pass(500);
+async function pick(checkId) {
   if (!screen.queryByTestId(`check-${checkId}`)) {
     await press(new RegExp(`^${CATEGORIES[checkById(checkId).category].title}`));
   }
-  const toggle = () => fireEvent.press(screen.getByTestId(`check-${checkId}`));
-  toggle();
-  await press('Run selected (1)');
+  fireEvent.press(screen.getByTestId(`check-${checkId}`));
+}
+
+/** Answers how to discard the scan. */
+export async function startPicked(...checkIds) {
+  await pass(500);
+  fireEvent.press(screen.getByRole('tab', { name: 'Tests' }));
+  await pass(500);
+  for (const checkId of checkIds) await pick(checkId);
+  await press(`Run selected (${checkIds.length})`);
 
   return async function discard() {
     await press('Stop scan');
     await press('Discard');
-    if (screen.queryByRole('button', { name: 'Run selected (1)' })) toggle();
   };
 }
