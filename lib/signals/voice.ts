@@ -57,5 +57,9 @@ export function measureVoice(moments: Moment[]) {
   return { riseDb: Math.round(loudDb - quietDb), dinDb: Math.max(quietDb + 15, loudDb - 20) };
 }
 
-export const isDin = (moments: Moment[], dinDb: number) =>
-  levelsOf(moments).loudDb > dinDb && voiceIn(moments) === 0;
+/** Loud in both halves, with no voice. The tail of a last word is loud in only one. */
+export function isDin(moments: Moment[], dinDb: number) {
+  const middle = moments.length / 2;
+  const halves = [moments.slice(0, middle), moments.slice(middle)];
+  return halves.every((half) => levelsOf(half).loudDb > dinDb) && voiceIn(moments) === 0;
+}

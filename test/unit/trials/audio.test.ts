@@ -128,6 +128,11 @@ describe('the microphone', () => {
     },
   );
 
+  test('still looks good after a sentence that ends in a hiss', async () => {
+    const app = await listenTo([voice, 2], [BROKEN_SOUNDS.static, 0.75], [quietRoom, 4]);
+    expect(app.choices().pass).toBe(true);
+  });
+
   test('that stays silent after a voice has a flaw', async () => {
     expect((await listenTo([voice, 2], [silence, 9])).flaws()).toEqual(['no_reading']);
   });
