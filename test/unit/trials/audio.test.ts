@@ -81,6 +81,11 @@ describe('a voice', () => {
   });
 });
 
+test('static has no pitch', () => {
+  const moments = clipsOf(BROKEN_SOUNDS.static, 2).flatMap(createEar());
+  expect(moments.filter(({ pitch }) => pitch).length).toBeLessThan(moments.length / 10);
+});
+
 describe('the microphone', () => {
   async function listenTo(...stretches) {
     const app = await runChecks(['audio.microphone', 'battery.charge']);
