@@ -1,4 +1,13 @@
-import { AXES, type Axis, dot, length, meanOf, shareOf, spreadOf } from '@/lib/signals/points';
+import {
+  AXES,
+  type Axis,
+  dot,
+  length,
+  meanOf,
+  shareOf,
+  spreadOf,
+  sumOf,
+} from '@/lib/signals/points';
 import { STRETCHES_A_SECOND as SECOND, type Track } from '@/lib/signals/track';
 import { expectedChange, unfeltTurn } from '@/lib/signals/turning';
 
@@ -76,18 +85,16 @@ function missedTilt({ accelerometer, gyroscope, compass, gravity, field, hasPaus
   const expected = stretches.map(({ mean, change }, at) =>
     expectedChange({ direction: mean, change, rate: gyroscope.stretches[at]!.mean }),
   );
-  // No stride or swing of the arm tilts one way for as long as these three stretches.
-  const tiltsAt = (at: number, axis: Axis) =>
-    [1, -1].some((way) => [0, 2, 4].every((on) => way * (expected[at + on]?.[axis] ?? 0) > 0.15));
-  // On a swinging arm a healthy axis can look like noise, but not all three.
-  const isDead = (axis: Axis) =>
-    isIdle ? isLifeless(accelerometer, axis, gyroscope) : axes[axis]!.isFlat;
-  return (
-    isTrusted &&
-    AXES.some(
-      (axis) => isDead(axis) && expected.filter((_, at) => tiltsAt(at, axis)).length >= SECOND,
-    )
-  );
+
+  function missed(axis: Axis) {
+    const runs = expected.slice(4).map((_, at) => [0, 2, 4].map((on) => expected[at + on]![axis]));
+    const tilts = runs.filter((run) => Math.abs(sumOf(run, Number)) > 0.55);
+    if (axes[axis]!.isFlat) return tilts.length >= SECOND;
+    // A run can shake a healthy sensor into noise, but no stride tilts it one way for so long.
+    const oneWay = tilts.filter((run) => Math.min(...run) > 0.15 || Math.max(...run) < -0.15);
+    return isIdle && isLifeless(accelerometer, axis, gyroscope) && oneWay.length >= SECOND;
+  }
+  return isTrusted && AXES.some(missed);
 }
 
 function judgeAccelerometer(evidence: Evidence): Ruling {

@@ -281,6 +281,21 @@ test('a compass passes whatever its offset, and measures the Earth’s share', a
   expect(app.record().measured.fieldMicrotesla).toBeCloseTo(48, -1);
 });
 
+test('zeros as a compass warms up do not hold up its pass', async () => {
+  const app = await open(FIELD);
+  await app.play(4, { [FIELD]: (good, time) => (time < 1 ? ZERO : offset('z', -600)(good)) });
+  expectPassed(app);
+});
+
+test('samples that arrive in bunches are judged as they were taken', () => {
+  const watch = createMotionWatch(TURN);
+  for (let ms = 0; ms <= 6000; ms += 50) {
+    for (const [name, sample] of Object.entries(motionAt(ms / 1000)))
+      watch.hear(name, Object.values(sample), 600 * Math.ceil(ms / 600));
+  }
+  expect(watch.weigh(6000).evidence.gravity.mismatch).toBeLessThan(0.1);
+});
+
 test('a magnet waved over a phone at rest proves nothing', async () => {
   const app = await open(FIELD);
   await app.play(9, { [FIELD]: magnets }, { handling: LYING_STILL });
