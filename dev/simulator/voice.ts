@@ -1,5 +1,7 @@
 import type { Clip } from '@/lib/model/hardware';
 
+import { jitter } from './wave';
+
 /** A sample for each instant, so that a sound is the same at any rate and in clips of any length. */
 export type Sound = (seconds: number) => number;
 
@@ -10,7 +12,7 @@ const SYLLABLE_S = 0.28;
 const VOWEL = [0.8, 1, 0.7, 0.8, 0.4, 0.2];
 
 /** Evenly spread from -1 to 1, and always the same for the same instant. */
-export const hiss: Sound = (seconds) => 2 * (abs(1e5 * sin(1e5 * seconds + 1)) % 1) - 1;
+export const hiss: Sound = (seconds) => 2 * abs(jitter(80 * seconds, 1)) - 1;
 
 export const quietRoom: Sound = (seconds) => 25 * hiss(seconds);
 

@@ -81,8 +81,8 @@ describe('a voice', () => {
   });
 });
 
-test('static has no pitch', () => {
-  const moments = clipsOf(BROKEN_SOUNDS.static, 2).flatMap(createEar());
+test('a rumble has no pitch', () => {
+  const moments = clipsOf((t) => 3000 * hiss(floor(900 * t)), 2).flatMap(createEar());
   expect(moments.filter(({ pitch }) => pitch).length).toBeLessThan(moments.length / 10);
 });
 
