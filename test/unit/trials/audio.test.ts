@@ -81,9 +81,9 @@ describe('a voice', () => {
   });
 });
 
-test('a rumble has no pitch', () => {
-  const moments = clipsOf((t) => 3000 * hiss(floor(900 * t)), 2).flatMap(createEar());
-  expect(moments.filter(({ pitch }) => pitch).length).toBeLessThan(moments.length / 10);
+test('crackle has no pitch', () => {
+  const moments = clipsOf(BROKEN_SOUNDS.crackle, 2).flatMap(createEar());
+  expect(moments.filter(({ pitch }) => pitch).length).toBeLessThan(moments.length / 30);
 });
 
 describe('the microphone', () => {
