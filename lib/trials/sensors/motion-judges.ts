@@ -70,8 +70,7 @@ function missedTilt({ accelerometer, gyroscope, compass, gravity, field, hasPaus
     const down = meanOf(stretches.map(({ mean }) => mean));
     const dips = compass.stretches.map(({ mean }) => dot(mean, down));
     return (
-      isIdle &&
-      stretches.every(isCalm) &&
+      axes.every(({ isFlat }) => isFlat) &&
       field.isSound &&
       Math.max(...dips) - Math.min(...dips) > field.radius
     );
@@ -131,7 +130,9 @@ function judgeGyroscope(evidence: Evidence): Ruling {
   const isBorneOut = gravity.agrees || field.agrees;
   const leans = length(meanOf(stretches.map(({ mean }) => mean))) > MOST_OFFSET;
   const liesStill = axes.every(({ isFlat }) => isFlat) && accelerometer.isIdle && compass.isIdle;
-  const addsATurn = witnesses.some(({ isSound, showsOffset }) => isSound && showsOffset);
+  const addsATurn =
+    accelerometer.movedEveryWay &&
+    witnesses.some(({ isSound, showsOffset }) => isSound && showsOffset);
 
   if (missedTurn(evidence)) return deadness(gyroscope);
   if ((leans && liesStill) || (addsATurn && !isBorneOut && !hasPaused)) return 'falseTurn';
