@@ -42,6 +42,8 @@ export const MOST_OFFSET = 0.5;
 export const GENTLE_RATE = 2;
 /** The spread of a direction that has swept 50°. Less is too little to learn from. */
 export const CLEAR_SPREAD = 0.25;
+/** And of one that has swept 160°, further than a walker's arm takes it. */
+const TURNED_OVER_SPREAD = 0.7;
 /** Healthy sensors turned by hand give 0.1 to 0.3, and unrelated ones about 1. */
 const MOST_MISMATCH = 0.45;
 const FEWEST_TURNS = 6;
@@ -77,10 +79,10 @@ function studyGravity({ stretches, movedEveryWay }: Track) {
     /** Turned right over, its poses lie on a sphere of 1 g, but not about zero. */
     isShifted:
       poses.length >= 15 &&
-      spreadOf(poses) > 3 * CLEAR_SPREAD &&
+      spreadOf(poses) > TURNED_OVER_SPREAD &&
       isNearOne(radius) &&
       misfit < GRAVITY_LEEWAY &&
-      Math.min(length(centre), length(offset)) > 2 * GRAVITY_LEEWAY,
+      Math.min(length(centre), length(offset)) > 1.5 * GRAVITY_LEEWAY,
     /** What it gave as a rule, or at its worst where that is in doubt. */
     size: holds ? quantile(calm.map(length), 0.5) : low + high < 2 ? low : high,
   };
