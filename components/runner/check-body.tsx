@@ -29,10 +29,8 @@ export function CheckBody({ check, record }: { check: CheckDef; record: CheckRec
   const blocked = step.name === 'setup' || step.name === 'missing';
   // Where its parts are listed, each has this answer of its own.
   const canDisown = choices.unavailable && (blocked || !check.parts);
-  const mayNeedToSkip =
-    step.name !== 'review' &&
-    record.flaws.length === 0 &&
-    (check.kind === 'manual' || !choices.pass);
+  const isHindered = step.name === 'setup' || (step.name === 'running' && step.finding.hindrance);
+  const mayNeedToSkip = isHindered || (check.kind === 'manual' && step.name !== 'review');
   const flawIsShown = step.name === 'missing' || (step.name === 'running' && step.finding.flaw);
   const earlier = flawIsShown ? [] : flawsAgainstPass(record);
 

@@ -60,7 +60,11 @@ export function Dialog({ title, message, actions, onDismiss, children }: DialogP
           onAccessibilityEscape={onDismiss}
           style={[styles.card, { marginTop: top + space.md, marginBottom: bottom + space.md }]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text variant="section" role="heading" fitInset={4 * space.page}>
               {title}
             </Text>

@@ -45,7 +45,8 @@ export const AUDIO_CHECKS: CheckDef[] = [
     category: 'audio',
     title: 'Record and playback',
     icon: 'record-rec',
-    instructions: 'Speak for three seconds, then listen. You should sound clear. Nothing is kept.',
+    instructions:
+      'Speak for three seconds, then listen. You should sound clear, and nothing is kept.',
     advice: 'Try a quieter place. A muffled voice often means a blocked microphone hole.',
     kind: 'hybrid',
     weight: 2,

@@ -138,9 +138,8 @@ export function hostCheck(hosting: Hosting) {
         show(trial.idle);
         if (origin === 'settings') return report(PAGE_WOULD_NOT_OPEN);
         // A part that may not be fitted cannot be blamed for not opening.
-        report(
-          erredLastTime && verdict.kind !== 'could_not_tell' ? STILL_WILL_NOT_RUN : COULD_NOT_RUN,
-        );
+        const blamed = erredLastTime && verdict.kind !== 'could_not_tell';
+        report({ ...(blamed ? STILL_WILL_NOT_RUN : COULD_NOT_RUN), part: partInHand });
         erredLastTime = true;
       },
     });

@@ -45,8 +45,13 @@ async function beginWalk(plan, on) {
     walk.app = app;
     const see = ({ finding }) => {
       const shown = walk.flaws.get(app.checkId()) ?? new Map();
-      if (finding?.stance === 'pass' || finding?.stance === 'judge') shown.clear();
-      if (finding?.flaw) shown.set(`${finding.flaw.part} ${finding.flaw.kind}`, finding.flaw);
+      const isGood = finding?.stance === 'pass' || finding?.stance === 'judge';
+      // An iPhone's lens is vouched for only by its own picture.
+      const lens = app.simulator.world.getState().camera?.lens;
+      for (const [key, { part }] of shown)
+        if (isGood && (!part || part === lens)) shown.delete(key);
+      const flaw = finding?.flaw && { part: finding.part, ...finding.flaw };
+      if (flaw) shown.set(`${flaw.part} ${flaw.kind}`, flaw);
       walk.flaws.set(app.checkId(), shown);
     };
     app.runner.step.subscribe(see);
