@@ -139,8 +139,9 @@ function judgeGyroscope(evidence: Evidence): Ruling {
   if (witnesses.every(({ isSound, disagrees }) => isSound && disagrees)) return 'astray';
   if (!gyroscope.movedEveryWay || gravity.showsOffset || field.showsOffset) return 'unsure';
 
+  const hasWitness = gravity.isSound || (field.holds && compass.movedEveryWay);
   // On its own word, it has no offset if it once read zero, or turned as far one way as the other.
-  const isBalanced = !leans && !gravity.isSound && !field.isSound && stretches.length >= 4 * SECOND;
+  const isBalanced = !leans && !hasWitness && stretches.length >= 4 * SECOND;
   const isDisputed = gravity.disagrees && field.disagrees;
   return isBorneOut || ((hasPaused || isBalanced) && !isDisputed) ? 'sound' : 'unsure';
 }
