@@ -36,6 +36,8 @@ export function EntryList({ report, list, onOpen, underEntry, action }: EntryLis
   const entries = report.lists[list];
   const leftOut = list === 'untested' && runOn(report.leftOut);
   if (entries.length === 0 && !leftOut) return null;
+  const names = leftOut && <LeftOut {...leftOut} />;
+  const namesKeyParts = report.leftOut.key.length > 0;
 
   // What the user disowned is opened to take that back. What the phone lacks has nothing to open.
   const opener = (entry: Entry) =>
@@ -51,13 +53,14 @@ export function EntryList({ report, list, onOpen, underEntry, action }: EntryLis
         </View>
         {action}
       </View>
-      {leftOut && <LeftOut {...leftOut} />}
+      {namesKeyParts && names}
       {entries.map((entry) => (
         <Fragment key={entry.id}>
           <EntryRow list={list} entry={entry} onPress={opener(entry)} />
           {underEntry?.(entry)}
         </Fragment>
       ))}
+      {!namesKeyParts && names}
     </View>
   );
 }

@@ -34,6 +34,14 @@ export function CheckBody({ check, record }: { check: CheckDef; record: CheckRec
   const flawIsShown = step.name === 'missing' || (step.name === 'running' && step.finding.flaw);
   const earlier = flawIsShown ? [] : flawsAgainstPass(record);
 
+  const disown = canDisown && (
+    <Button
+      slim
+      kind="quiet"
+      label={DOES_NOT_HAVE_IT}
+      onPress={() => runner.answer(check.id, 'unavailable')}
+    />
+  );
   const words = (
     <>
       <Instructions check={check} />
@@ -53,16 +61,10 @@ export function CheckBody({ check, record }: { check: CheckDef; record: CheckRec
   return (
     <>
       {!surfaceFirst && words}
+      {blocked && disown}
       <LiveCard check={check} record={record} blocked={blocked} />
       {surfaceFirst && words}
-      {canDisown && (
-        <Button
-          slim
-          kind="quiet"
-          label={DOES_NOT_HAVE_IT}
-          onPress={() => runner.answer(check.id, 'unavailable')}
-        />
-      )}
+      {!blocked && disown}
       {check.skipHint !== undefined && mayNeedToSkip && (
         <Text variant="small" tone="muted" centred>
           {`${check.skipHint}\nSkipping never lowers the score.`}

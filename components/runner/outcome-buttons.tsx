@@ -20,7 +20,9 @@ export function OutcomeButtons({ record }: { record: CheckRecord }) {
 
   function fail() {
     const parts = partsToTry(record);
-    if (parts.length > 1) setFailing(record);
+    // When the phone reports none of them, there is nothing to choose between.
+    const allMissing = record.flaws.some(({ kind, part }) => kind === 'not_reported' && !part);
+    if (parts.length > 1 && !allMissing) setFailing(record);
     else runner.answer(checkId, 'fail', parts);
   }
 

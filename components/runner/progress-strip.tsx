@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { fills } from '@/constants/palettes';
 import { usePalette } from '@/hooks/use-palette';
 import type { CheckId } from '@/lib/model/check';
+import type { CheckRecord } from '@/lib/model/record';
 import { recordOf, type Scan } from '@/lib/model/scan';
+import { standingOf } from '@/lib/scan/standing';
+
+const lookOf = (record: CheckRecord) =>
+  standingOf(record) === 'flawed' ? 'flawed' : (record.outcome ?? 'ahead');
 
 /** One block a check. Height as well as colour tells the outcomes apart. */
 export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId }) {
@@ -14,6 +19,7 @@ export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId 
     ahead: { backgroundColor: palette.line, height: 10 },
     pass: { backgroundColor: fills.green, height: 10 },
     fail: { backgroundColor: fills.red, height: 16 },
+    flawed: { backgroundColor: fills.amber, height: 13 },
     skipped: unscored,
     unavailable: unscored,
   };
@@ -23,10 +29,7 @@ export function ProgressStrip({ scan, checkId }: { scan: Scan; checkId: CheckId 
       {scan.plan.map((id) => (
         <View
           key={id}
-          style={[
-            styles.block,
-            looks[id === checkId ? 'current' : (recordOf(scan, id).outcome ?? 'ahead')],
-          ]}
+          style={[styles.block, looks[id === checkId ? 'current' : lookOf(recordOf(scan, id))]]}
         />
       ))}
     </View>

@@ -7,4 +7,6 @@ export const hurry = (page, times) =>
     }
     const now = performance.now.bind(performance);
     performance.now = () => now() * factor;
+    const nextFrame = requestAnimationFrame;
+    window.requestAnimationFrame = (draw) => nextFrame((at) => draw(at * factor));
   }, times);
