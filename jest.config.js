@@ -17,7 +17,10 @@ const project = (displayName, platform, testMatch, setup = []) => ({
   },
   // These are published as ES modules only.
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(html-element-attributes|p-timeout|pitchy|gl-matrix|'),
+    pattern.replace(
+      '(?!(',
+      '(?!(html-element-attributes|p-limit|p-timeout|yocto-queue|pitchy|gl-matrix|',
+    ),
   ),
 });
 

@@ -1,5 +1,8 @@
-import { type TextProps as NativeTextProps, useWindowDimensions } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import type { Tone } from '@/constants/palettes';
 import type { TypeVariant } from '@/constants/tokens';
@@ -34,13 +37,13 @@ export function Text({
   );
 
   return (
-    <PaperText
+    <NativeText
       allowFontScaling={false}
       style={[typeStyle, { color: palette[tone] }, centred && { textAlign: 'center' }, style]}
       {...rest}
     >
       {children}
-    </PaperText>
+    </NativeText>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Mutex } from 'async-mutex';
+import type { LimitFunction } from 'p-limit';
 
 import { UNDO_WINDOW_MS } from '@/constants/limits';
 import type { Services } from '@/lib/services';
@@ -29,14 +29,14 @@ export interface HistoryServices extends Pick<Services, 'repository' | 'exporter
 interface List {
   get(): Listing;
   set(change: Partial<Listing>): void;
-  turns: Mutex;
+  inTurn: LimitFunction;
   /** Reads the list again, with room for `extra` more scans. Call it in a turn. */
   reread(extra: number): Promise<void>;
 }
 
 export function createDeleting(services: HistoryServices, list: List): Deleting {
   const { repository, exporter, keepPrefs } = services;
-  const { get, set, turns, reread } = list;
+  const { get, set, inTurn, reread } = list;
   const windows = new Map<string, ReturnType<typeof setTimeout>>();
 
   const admit = (action: NonNullable<Listing['mishap']>['action'], error: unknown) =>
@@ -77,14 +77,14 @@ export function createDeleting(services: HistoryServices, list: List): Deleting 
       const { undoable, deleting, selected } = get();
       if (undoable.includes(id) || deleting.includes(id)) return;
       set({ deleting: [...deleting, id], selected: without(selected, id) });
-      await turns.runExclusive(() => mark(id));
+      await inTurn(() => mark(id));
     },
 
     undo() {
       const ids = get().undoable;
       closeWindows();
       if (get().mishap?.action === 'undo') set({ mishap: null });
-      return turns.runExclusive(async () => {
+      return inTurn(async () => {
         for (const id of ids) {
           await repository.markDeleted(id, false).catch((error) => {
             // With no window, so that Undo can be tried again for as long as the mishap shows.
@@ -109,7 +109,7 @@ export function createDeleting(services: HistoryServices, list: List): Deleting 
     },
 
     removeAll: () =>
-      turns.runExclusive(async () => {
+      inTurn(async () => {
         const [scans, files] = await Promise.allSettled([repository.reset(), exporter.clear()]);
         if (scans.status === 'rejected') return 'scans_left';
 

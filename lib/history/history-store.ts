@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 
 import { LABEL_MAX_LENGTH } from '@/constants/limits';
@@ -24,7 +24,7 @@ export interface HistoryState extends Listing, Deleting {
 export function createHistoryStore(services: HistoryServices) {
   const { repository } = services;
   // Each page starts where the list ends, so the list must hold still while one is read.
-  const turns = new Mutex();
+  const inTurn = pLimit(1);
   const examined = new Set<string>();
   const damaged = new Set<string>();
   const withDamage = (scans: ListedScan[]) =>
@@ -60,13 +60,13 @@ export function createHistoryStore(services: HistoryServices) {
 
     return {
       ...UNREAD,
-      ...createDeleting(services, { get, set, turns, reread }),
+      ...createDeleting(services, { get, set, inTurn, reread }),
 
       // One more than before, so that a new scan pushes no row, selected or in view, off the end.
-      reload: () => turns.runExclusive(() => reread(1)),
+      reload: () => inTurn(() => reread(1)),
 
       loadMore: () =>
-        turns.runExclusive(async () => {
+        inTurn(async () => {
           if (get().hasMore) await readAfter(get().loaded, PAGE_SIZE);
         }),
 
@@ -78,7 +78,7 @@ export function createHistoryStore(services: HistoryServices) {
       clearSelection: () => set({ selected: [] }),
 
       rename: (id, text) =>
-        turns.runExclusive(async () => {
+        inTurn(async () => {
           const label = blankToNull(text ?? '');
           if (label && !fitsLimit(label, LABEL_MAX_LENGTH)) {
             throw new RangeError(`A label has at most ${LABEL_MAX_LENGTH} characters.`);

@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import pLimit from 'p-limit';
 import pTimeout from 'p-timeout';
 
 import type { Database, DatabaseFile } from './database';
@@ -12,7 +12,7 @@ type Task<Result> = (database: Database) => Promise<Result>;
  * otherwise see half of another task's transaction. The next task retries a failed opening.
  */
 export function createConnection(file: DatabaseFile, prepare: Task<void>) {
-  const turns = new Mutex();
+  const alone = pLimit(1);
   let opened: Database | undefined;
   let opening: Promise<Database> | undefined;
   let prepared = false;
@@ -29,8 +29,7 @@ export function createConnection(file: DatabaseFile, prepare: Task<void>) {
     ));
 
   /** Runs the task on the file in whatever format it has. */
-  const asFound = <Result>(task: Task<Result>) =>
-    turns.runExclusive(async () => task(await open()));
+  const asFound = <Result>(task: Task<Result>) => alone(async () => task(await open()));
 
   return {
     asFound,
@@ -45,7 +44,7 @@ export function createConnection(file: DatabaseFile, prepare: Task<void>) {
 
     /** Reads nothing, so it works on any file. The next task makes a new one. */
     erase: () =>
-      turns.runExclusive(async () => {
+      alone(async () => {
         await opening;
         const database = opened;
         opened = undefined;

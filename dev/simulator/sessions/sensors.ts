@@ -44,7 +44,8 @@ export function sensorSessions({ session, getState, profile }: Workbench) {
       let seconds = 0;
       const stop = everySample(() => {
         emit(SIGNALS[name](seconds));
-        if (!stuck && !isFrozen(name)) seconds += SAMPLE_MS / 1000;
+        if (!stuck && !isFrozen(name) && !getState().troubles.lyingStill)
+          seconds += SAMPLE_MS / 1000;
       });
       onRelease(stop);
     });

@@ -1,5 +1,5 @@
 export const SENSOR_TROUBLES = {
-  lyingStill: 'The phone lies still',
+  lyingStill: 'The phone lies untouched',
   tiltAxisDead: 'Accelerometer: a dead axis',
   tiltAxisOffset: 'Accelerometer: an axis out by 1 g',
   tiltAxisPinned: 'Accelerometer: an axis pinned at 17 g',

@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import { NavigationBar } from 'expo-navigation-bar';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { AccessibilityInfo, Appearance, AppState, BackHandler, Platform } from 'react-native';
@@ -31,6 +30,7 @@ export function createDeviceSystem(): System {
     announce: (message) =>
       AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
     hideSplash: () => hide(),
-    newId: () => randomUUID(),
+    // It only has to differ from the other scans on this phone.
+    newId: () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`,
   };
 }

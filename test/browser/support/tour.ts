@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@/data/categories';
 import { makeTrial } from '@/lib/trials';
 
+import { hurry } from './hurry';
 import {
   button,
   carryOut,
@@ -18,6 +19,7 @@ import {
 
 /** Passes all 42 checks, and calls `look(name)` on each once it has grounds. */
 export async function tourChecks(page, settings, look) {
+  await hurry(page, 2);
   await launch(page, settings);
   await press(page, 'Full scan');
   await forEachCheck(page, async ({ id, trial }) => {

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { device, expoModule, hold, letGo, onAndroid, prompt } from './device';
 import { localModule } from './local-module';
 import { ExpoSQLite } from './sqlite-module';
@@ -170,6 +168,5 @@ export const expoModules = {
     setStyle: async () => {},
   },
   ExpoSplashScreen: { preventAutoHideAsync: hold('splash'), hide: letGo('splash') },
-  ExpoCrypto: { randomUUID },
   ExpoSQLite,
 };
