@@ -1,6 +1,7 @@
 import * as v from '@badrap/valita';
 
 import { CHECKS } from '@/data/checks';
+import { oneOf } from '@/utils/one-of';
 
 import { type PhoneName, PHONES } from '../phones';
 
@@ -22,9 +23,6 @@ const EXPECTATIONS = {
   fault: (end) => !end.everOffered && !isClean(end),
   'no-pass': (end) => !end.everOffered,
 } satisfies Record<string, (end: Replayed) => boolean>;
-
-const oneOf = <Name extends string>(names: Name[]) =>
-  v.union(...names.map((name) => v.literal(name)));
 
 const CASE = v.object({
   file: v.string(),

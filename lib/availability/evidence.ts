@@ -1,6 +1,7 @@
 import * as v from '@badrap/valita';
 
 import type { AndroidValues, FactsOf, IosValues } from '@/lib/phone/facts';
+import { oneOf } from '@/utils/one-of';
 
 /** The facts that the rules may rely on. One that failed, or makes no sense, is left out. */
 export type AndroidEvidence = Partial<AndroidValues>;
@@ -19,7 +20,7 @@ const optics = v.array(v.number().nullable());
 
 const linked = v.object({ linked: truth });
 const radio = v.object({ present: truth, on: truth });
-const access = v.union(...['undetermined', 'restricted', 'denied', 'granted'].map(v.literal));
+const access = oneOf(['undetermined', 'restricted', 'denied', 'granted']);
 
 const ANDROID_SCHEMAS: Schemas<AndroidValues> = {
   build: v.object({ apiLevel: code.assert((level) => level > 0) }),
@@ -80,7 +81,7 @@ const IOS_SCHEMAS: Schemas<IosValues> = {
     location: access,
   }),
   biometry: v.object({
-    type: v.union(...['none', 'touchId', 'faceId'].map(v.literal)),
+    type: oneOf(['none', 'touchId', 'faceId']),
     error: code.nullable().optional(),
     prompted: truth.optional(),
   }),

@@ -1,8 +1,8 @@
-import type { PartId } from '@/lib/model/check';
 import type { StoreApi } from 'zustand';
 
 import type { CheckDef } from '@/data/checks/check-def';
 import type { DetectionState } from '@/lib/availability/create-detection';
+import type { PartId } from '@/lib/model/check';
 import type { CheckRecord } from '@/lib/model/record';
 import { type CheckVerdict, isAvailable } from '@/lib/model/verdict';
 import type { Refusal } from '@/lib/phone/phone';

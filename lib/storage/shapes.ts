@@ -12,11 +12,9 @@ import type { CheckRecord } from '@/lib/model/record';
 import type { Scan } from '@/lib/model/scan';
 import { HEADLINE_KINDS } from '@/lib/scan/headline';
 import type { ScanSummary } from '@/lib/scan/summary';
+import { oneOf } from '@/utils/one-of';
 
 // What a stored row must look like before any screen sees it.
-
-export const oneOf = <const Word extends string>(words: readonly Word[]) =>
-  v.union(...words.map((word) => v.literal(word))) as v.Type<Word>;
 
 const keyOf = <Key extends string>(table: Record<Key, unknown>) =>
   oneOf(Object.keys(table) as Key[]);

@@ -15,7 +15,7 @@ async function findHidden(fontScales) {
 
   for (const fontScale of fontScales) {
     window.simulatedPhone.set({ fontScale });
-    for (const _ of [1, 2]) await new Promise(requestAnimationFrame);
+    for (let frame = 0; frame < 2; frame++) await new Promise(requestAnimationFrame);
     if (!document.querySelector(PINNED)) hidden.push('any next step');
 
     for (const element of document.querySelectorAll(needed)) {

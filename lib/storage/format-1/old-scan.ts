@@ -1,8 +1,9 @@
 import * as v from '@badrap/valita';
 
 import { PART_TITLES } from '@/lib/model/check';
+import { oneOf } from '@/utils/one-of';
 
-import { ANSWER, CHECK_ID, MEASURED, oneOf, PART_ID, SCORED } from '../shapes';
+import { ANSWER, CHECK_ID, MEASURED, PART_ID, SCORED } from '../shapes';
 
 /** The checks that format 1 had, in its order. Today's catalogue may have more. */
 export const OLD_CATALOGUE = Object.entries({

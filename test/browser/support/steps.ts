@@ -6,7 +6,17 @@ import { makeTrial } from '@/lib/trials';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-export const press = (page, name) => button(page, name).click();
+
+/** Watches each frame for the button to come on, where Playwright would look only twice a second. */
+export async function press(page, name) {
+  await button(page, name).evaluate(async (target) => {
+    const giveUpAt = Date.now() + 15_000;
+    while (target.disabled && target.isConnected && Date.now() < giveUpAt)
+      await new Promise(requestAnimationFrame);
+  });
+  await button(page, name).click();
+}
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 export const simulate = (page, change) =>
@@ -66,6 +76,12 @@ async function pressAtOnce(page, name) {
   await press(page, name);
 }
 
+const untilTried = (page, part) =>
+  page.waitForFunction(
+    (id) => document.querySelector(`[data-testid=part-${id}]`)?.textContent.includes('Tried'),
+    part,
+  );
+
 /** Does what the check's instructions ask of a finger. The simulated phone does the rest. */
 export async function carryOut(page, checkId) {
   const { idle, startLabel } = makeTrial(checkById(checkId).trial);
@@ -85,17 +101,16 @@ export async function carryOut(page, checkId) {
   if (checkId === 'camera.flash') await pressAtOnce(page, 'Fire the flash');
   if (checkId === 'camera.lenses') {
     if (!onIphone) await pressAtOnce(page, 'Try ultra-wide');
-    await expect(page.getByTestId('part-ultraWide')).toContainText('Tried');
+    await untilTried(page, 'ultraWide');
     if (await button(page, 'Try telephoto').isVisible()) {
       await pressAtOnce(page, 'Try telephoto');
-      await expect(page.getByTestId('part-telephoto')).toContainText('Tried');
+      await untilTried(page, 'telephoto');
     }
   }
   if (checkId === 'battery.charging' && !onIphone) {
-    await expect(page.getByTestId('part-pad')).toContainText('Tried');
+    await untilTried(page, 'pad');
   }
-  if (checkId === 'controls.buttons')
-    await expect(page.getByTestId('part-power')).toContainText('Tried');
+  if (checkId === 'controls.buttons') await untilTried(page, 'power');
 }
 
 /** `answers` maps check ids, in the catalogue's order, to "Pass", "Fail" or "Skip". Ends on Result. */

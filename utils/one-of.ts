@@ -1,0 +1,4 @@
+import * as v from '@badrap/valita';
+
+export const oneOf = <const Word extends string>(words: readonly Word[]) =>
+  v.union(...words.map((word) => v.literal(word))) as v.Type<Word>;
