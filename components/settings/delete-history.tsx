@@ -7,7 +7,7 @@ import { Dialog } from '@/components/ui/dialog';
 import { useApp } from '@/contexts/app-context';
 import type { Clearance } from '@/lib/history/deleting';
 
-const OUTCOMES: Record<Clearance, ComponentProps<typeof Banner>> = {
+const BANNERS: Record<Clearance, ComponentProps<typeof Banner>> = {
   all_gone: { role: 'status', icon: 'check-circle', tone: 'pass', title: 'History deleted' },
   scans_left: {
     role: 'alert',
@@ -29,22 +29,22 @@ export function DeleteHistory() {
   const { history, currentScan } = useApp();
   const navigation = useNavigation();
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
-  const [outcome, setOutcome] = useState<Clearance | null>(null);
+  const [cleared, setCleared] = useState<Clearance | null>(null);
 
   // "History deleted" would stop being true once the user went off and saved a scan.
-  useEffect(() => navigation.addListener('blur', () => setOutcome(null)), [navigation]);
+  useEffect(() => navigation.addListener('blur', () => setCleared(null)), [navigation]);
 
   async function deleteAll() {
     setStep('deleting');
     const clearance = await history.getState().removeAll();
     if (clearance !== 'scans_left') currentScan.unfinished.setState(null);
     setStep('idle');
-    setOutcome(clearance);
+    setCleared(clearance);
   }
 
   return (
     <>
-      {outcome && <Banner testID={outcome} {...OUTCOMES[outcome]} />}
+      {cleared && <Banner testID={cleared} {...BANNERS[cleared]} />}
       <Button
         kind="quiet"
         icon="delete-outline"

@@ -173,7 +173,7 @@ describe('a check with parts', () => {
     });
   });
 
-  test('passes a part tried on a second visit beside the one passed before', async () => {
+  test('passes a part tried after going back beside the one passed before', async () => {
     const app = await runChecks(['camera.lenses']);
     await app.act('Try ultra-wide');
     await app.set({ away: null });

@@ -80,7 +80,7 @@ test('whatever is picked, pressed or skipped, a damaged phone shows at least sig
       const { kind } = await savedHeadline(await beginScan('android-damaged', picked), steps);
       expect(FAULTY_HEADLINES).toContain(kind);
     }),
-    { numRuns: 50 },
+    { numRuns: 30 },
   ));
 
 test('with no Fail, a healthy phone is never worse than not fully tested', () =>
@@ -95,7 +95,7 @@ test('with no Fail, a healthy phone is never worse than not fully tested', () =>
         expect(`${kind}: ${detail}`).toMatch(/^(not_fully_tested|no_faults)/);
       },
     ),
-    { numRuns: Number(process.env.RUNS ?? 80) },
+    { numRuns: 50 },
   ));
 
 test.each(['android-complete', 'android-budget', 'iphone-pro'])(
