@@ -36,7 +36,7 @@ export function RetestButton({ busy, ...props }: RunProps & { busy?: boolean }) 
   return (
     <View style={styles.step}>
       <Button slim kind="outline" icon="play" busy={busy} {...button} />
-      <Remark centred>A new scan of all that didn’t pass</Remark>
+      <Remark centred>Starts a new scan, and keeps this one</Remark>
     </View>
   );
 }

@@ -171,6 +171,7 @@ export function listsOf(scan: Scan) {
   const toTest = untested.flatMap((gap) => entryOf(gap).checkIds);
   const troubled = [...lists.failed, ...lists.flawed].flatMap(({ checkIds }) => checkIds);
   const disputed = scan.records.filter(hasDispute).map(({ checkId }) => checkId);
+  const unsettled = [...troubled, ...disputed, ...toTest.filter((id) => scan.plan.includes(id))];
 
   return {
     lists,
@@ -178,7 +179,7 @@ export function listsOf(scan: Scan) {
     leftOut: { key: namesLeftOut(true), others: namesLeftOut(false) },
     /** What "Test these" runs. */
     toTest,
-    /** What a retest runs. */
-    toRetest: [...new Set([...troubled, ...disputed, ...toTest])],
+    /** What a retest runs. A custom scan widens only once all that it set out to test has passed. */
+    toRetest: unsettled.length > 0 ? [...new Set(unsettled)] : toTest,
   };
 }

@@ -215,6 +215,15 @@ test('what the user says is absent carries both witnesses’ words', () => {
   expect(report).toMatchObject({ toTest: [], toRetest: [COMPASS] });
 });
 
+test('a retest of a custom scan keeps to what was picked, until all of that has passed', () => {
+  const retestAfter = (outcomes) =>
+    buildReport(savedScan(outcomes, { picked: Object.keys(outcomes) })).toRetest;
+  expect(
+    retestAfter({ 'audio.speaker': 'fail', 'audio.wired': 'skipped', 'camera.torch': 'pass' }),
+  ).toEqual(['audio.speaker', 'audio.wired']);
+  expect(retestAfter({ 'audio.speaker': 'pass' })).toHaveLength(41);
+});
+
 test('each part says whose word it rests on', () => {
   const parts = { cable: PASSED_PART, pad: { tried: 'user', outcome: 'pass' } };
   expect(lineOf(reportWith({ [CHARGING]: { outcome: 'pass', parts } }), CHARGING).parts).toEqual([

@@ -111,6 +111,7 @@ const MOVES = {
   mend: condition(undefined, 30, 'none'),
   async kill(walk) {
     const { faults, permissions } = walk.app.simulator.world.getState();
+    await pass();
     jest.clearAllTimers();
     walk.watch(
       await relaunch(walk.app, { ...walk.options, world: { faults, permissions }, resume: false }),
