@@ -5,7 +5,7 @@ export interface Level {
 }
 
 /** Over two samples at Android's usual five a second, and under the time that a hand stays. */
-export const STANDING_MS = 450;
+const STANDING_MS = 450;
 const WINDOW_MS = 6_000;
 const MOST_LEVELS = 150;
 /** How far the light on a phone in the hand wanders in half a second. */
