@@ -69,7 +69,7 @@ describe('the screens of a saved scan', () => {
   test('a retest leaves it as it was, and Done cannot strand it as it starts', async () => {
     const saved = app.scan();
     await show();
-    press('Retest these 42');
+    press('Retest this one');
     press('Done');
     await act(() => pass(PROBE_LIMIT_MS));
 
