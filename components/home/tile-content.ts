@@ -17,9 +17,7 @@ export interface TileContent {
 function describeCharging({ state, plug }: BatteryReading) {
   if (state === 'charging' && plug === 'cable') return 'Charging by cable';
   if (state === 'charging' && plug === 'pad') return 'Charging wirelessly';
-  // Android says "unplugged" whenever the battery drains, even on a weak charger.
-  const draining = state === 'unplugged' && (plug === 'cable' || plug === 'pad');
-  return describeMeasure('chargeState', draining ? 'held' : state).text;
+  return describeMeasure('chargeState', state).text;
 }
 
 export function describeBattery(battery: BatteryReading): TileContent {

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 
 import type { Availability } from '@/lib/model/verdict';
 import type { Phone } from '@/lib/phone/phone';
-import type { System } from '@/lib/system/system';
+import type { Foreground } from '@/lib/system/foreground';
 import { isSameData } from '@/utils/same-data';
 
 import { createSelection } from './create-selection';
@@ -31,7 +31,7 @@ function reuseUnchanged(known: Availability | null, fresh: Availability): Availa
   return changed.length === 0 ? known : { ...known, ...Object.fromEntries(changed) };
 }
 
-export function createDetection({ phone, system }: { phone: Phone; system: System }) {
+export function createDetection({ phone, foreground }: { phone: Phone; foreground: Foreground }) {
   const gatherer = gatherFacts(phone.probes);
 
   const detection = createStore<DetectionState>(() => ({
@@ -61,7 +61,7 @@ export function createDetection({ phone, system }: { phone: Phone; system: Syste
   }
 
   void probe({ afresh: true });
-  system.onForegroundChange((inForeground) => {
+  foreground.subscribe((inForeground) => {
     if (inForeground) void probe({ afresh: true });
   });
 

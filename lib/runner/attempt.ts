@@ -2,9 +2,9 @@ import pTimeout from 'p-timeout';
 
 import { isRefusal, type Phone, type Refusal } from '@/lib/phone/phone';
 import type { Hold, SessionName, Sessions } from '@/lib/phone/sessions';
+import type { Foreground } from '@/lib/system/foreground';
 import type { Rig, Trial } from '@/lib/trials/trial';
 
-import type { Foreground } from './foreground';
 import type { Hardware } from './hardware';
 
 /** How long a reading, an opening or a command may take. A permission dialog has no limit. */

@@ -1,4 +1,4 @@
-import type { Foreground } from './foreground';
+import type { Foreground } from '@/lib/system/foreground';
 
 /** Holds the runner's next move while the user is in a dialog or in another app. */
 export function trackAttention(foreground: Foreground) {

@@ -18,13 +18,13 @@ import {
   withLateVerdicts,
 } from '@/lib/scan/transitions';
 import type { Services } from '@/lib/services';
+import type { Foreground } from '@/lib/system/foreground';
 import type { Scene } from '@/lib/trials/scene';
 
 import { trackAttention } from './attention';
 import { type CheckHost, hostCheck } from './check-host';
 import { canDisownPart, type Choice, choicesFor } from './choices';
 import type { CurrentScan } from './current-scan';
-import { trackForeground } from './foreground';
 import { createHardware } from './hardware';
 import type { Step } from './step';
 
@@ -40,7 +40,7 @@ export interface Place {
 
 /** Moves through a scan's plan. All that it learns goes into the scan, by pure transitions. */
 export function createRunner(
-  { phone, system }: Pick<Services, 'phone' | 'system'>,
+  { phone, system, foreground }: Services & { foreground: Foreground },
   detection: StoreApi<DetectionState>,
   current: CurrentScan,
 ) {
@@ -49,7 +49,7 @@ export function createRunner(
   /** Apart from `step`, because it changes with every sample. */
   const scene = createStore<Scene | null>(() => null);
 
-  const device = { phone, hardware: createHardware(phone), foreground: trackForeground(system) };
+  const device = { phone, hardware: createHardware(phone), foreground };
   const attention = trackAttention(device.foreground);
   let host: CheckHost | undefined;
 

@@ -1,5 +1,4 @@
 import { CameraView, type CameraViewProps } from 'expo-camera';
-import pTimeout from 'p-timeout';
 import { createRef, type RefObject } from 'react';
 import { StyleSheet } from 'react-native';
 import { create } from 'zustand';
@@ -7,9 +6,6 @@ import { create } from 'zustand';
 import { isRefusal, type Reply } from '../phone';
 import type { Sessions } from '../sessions';
 import { session } from './session';
-
-/** A capture that the camera drops never settles. */
-const CAPTURE_LIMIT = { milliseconds: 10_000, message: 'The camera took no picture.' };
 
 export interface FoundCamera {
   /** What iOS calls the lens. Android cannot be asked for one. */
@@ -92,11 +88,11 @@ export const cameraSession = (find: FindCamera) =>
         }
         if (!camera.hasFlash) throw new Error('The camera reports no flash.');
         // Only a picture reference stays out of the cache, and only without `skipProcessing`.
-        const capture = view.current.takePictureAsync({ pictureRef: true, shutterSound: false });
-        await pTimeout(
-          capture.then((picture) => picture.release()),
-          CAPTURE_LIMIT,
-        );
+        const picture = await view.current.takePictureAsync({
+          pictureRef: true,
+          shutterSound: false,
+        });
+        picture.release();
       },
     };
   });

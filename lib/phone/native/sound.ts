@@ -5,7 +5,6 @@ import type { AudioRoute } from '../readings';
 import type { Scope } from './session';
 
 const POLL_MS = 100;
-const OVERRUN_MS = 5000;
 
 export interface Progress {
   /** Null while the system does not say. */
@@ -20,7 +19,7 @@ export const bytesOf = ({ samples }: Clip) =>
 
 /** Reports the route that the system reads back, and never the one that was asked for. */
 export function followSound(
-  { options, emit, fail, isHeld }: Scope<'sound'>,
+  { emit, fail, isHeld }: Scope<'sound'>,
   sleep: (ms: number) => Promise<void>,
   progress: (elapsedMs: number) => Promise<Progress>,
 ) {
@@ -29,14 +28,12 @@ export function followSound(
 
   async function follow() {
     for (await sleep(POLL_MS); isHeld(); await sleep(POLL_MS)) {
-      const elapsedMs = performance.now() - startedAt;
-      const now = await progress(elapsedMs);
+      const now = await progress(performance.now() - startedAt);
       const route = now.route ?? reported;
       if (now.finished) return emit({ route: route ?? 'other', finished: true });
 
       if (route && route !== reported) emit({ route, finished: false });
       reported = route;
-      if (elapsedMs > durationMs(options.clip) + OVERRUN_MS) throw new Error('The sound stalled.');
     }
   }
   follow().catch(fail);

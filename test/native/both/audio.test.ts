@@ -3,7 +3,7 @@ import { devicePhone } from '@/lib/phone/native/device-phone';
 import { device, onAndroid } from '../support/device';
 import { hear } from '../support/expo-modules';
 import { localModule } from '../support/local-module';
-import { ONE_SECOND, open, pass, spyOn } from '../support/sessions';
+import { ONE_SECOND, open, pass, runOnAdapters, spyOn } from '../support/sessions';
 
 const OUTPUTS = onAndroid
   ? { speaker: 2, jack: 4, usb: 22, wireless: 8 }
@@ -50,10 +50,11 @@ test('a change of route in mid-sound is reported', async () => {
 test('a sound that never ends is an error', async () => {
   const stuck = { output: 2, frame: 0, outputs: ['builtInSpeaker'], playing: true };
   spyOn(localModule, 'soundProgress').mockResolvedValue(stuck);
-  const { events, errors } = await play();
-  await pass(10_000);
-  expect(events).toEqual([{ route: 'speaker', finished: false }]);
-  expect(errors).toEqual([new Error('The sound stalled.')]);
+  const app = await runOnAdapters('audio.speaker');
+  await pass(5_000);
+  expect(app.step().finding.title).toBe('Listen…');
+  await pass(5_000);
+  expect(app.step().finding).toMatchObject({ stance: 'error', again: 'Retry' });
 });
 
 test('a sound that fails to start still puts the audio mode back', async () => {

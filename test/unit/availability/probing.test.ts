@@ -61,9 +61,9 @@ test('coming back to the app probes again, and leaving it does not', async () =>
 });
 
 test('an answer from before a visit to settings never overwrites one from after it', async () => {
-  const { probes, setForeground, verdicts } = launch('android-complete', { nfc: after(900, OFF) });
+  const { probes, leaveAndReturn, verdicts } = launch('android-complete', { nfc: after(900, OFF) });
   probes.nfc = after(100, COMPLETE.nfc);
-  setForeground(true);
+  leaveAndReturn();
 
   for (const ms of [100, 800]) {
     await pass(ms);
@@ -95,7 +95,7 @@ describe('beside a probe that hangs', () => {
 
   test.each([
     ['it has answered at last', ({ refresh }) => pass(60_000).then(refresh)],
-    ['the app comes back', ({ setForeground }) => setForeground(true)],
+    ['the app comes back', ({ leaveAndReturn }) => leaveAndReturn()],
     ['a scan starts', ({ detection }) => detection.getState().freshen()],
   ])('it is asked again once %s', async (_, happen) => {
     const app = launch('android-complete', { cameras: after(60_000, 'too late') });

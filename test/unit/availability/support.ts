@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import { PHONES } from '@/dev/phones';
 import { flags } from '@/dev/phones/android-parts';
 import { createDetection } from '@/lib/availability/create-detection';
@@ -46,8 +48,8 @@ export function launch(name, probes = {}) {
       },
     },
   );
-  const system = { onForegroundChange: jest.fn() };
-  const { detection, selection } = createDetection({ phone, system });
+  const foreground = createStore(() => true);
+  const { detection, selection } = createDetection({ phone, foreground });
 
   return {
     detection,
@@ -56,7 +58,8 @@ export function launch(name, probes = {}) {
     probes: each,
     /** The members of the phone that detection has touched. */
     asked,
-    setForeground: system.onForegroundChange.mock.calls[0][0],
+    setForeground: foreground.setState,
+    leaveAndReturn: () => [false, true].forEach((inFront) => foreground.setState(inFront)),
     refresh: detection.getState().refresh,
     verdicts: () => detection.getState().availability,
   };

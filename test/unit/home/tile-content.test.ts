@@ -22,7 +22,7 @@ test.each([
   [{ state: 'charging', plug: 'cable' }, '82% / Charging by cable'],
   [{ state: 'charging', plug: 'pad' }, '82% / Charging wirelessly'],
   [{ state: 'charging', plug: 'hidden' }, '82% / Charging'],
-  [{ state: 'unplugged', plug: 'cable' }, '82% / Plugged in, not charging'],
+  [{ state: 'held', plug: 'cable' }, '82% / Plugged in, not charging'],
   [{ level: 1, state: 'full', plug: 'cable' }, '100% / Fully charged'],
 ])('a battery with %j reads "%s"', (changes, expected) => {
   expect(words(describeBattery({ ...BATTERY, ...changes }))).toBe(expected);

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { act, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from 'react-native-paper';
+import { createStore } from 'zustand';
 
 import { Tiles } from '@/components/home/tiles';
 import { TILE_REFRESH_MS } from '@/constants/limits';
@@ -21,7 +22,7 @@ const tile = (label) => screen.getByLabelText(label);
 
 /** The app that the tiles get has neither detection nor History, so they cannot wait for either. */
 async function showTiles(reads = {}, platform = 'android') {
-  const listeners = new Set();
+  const foreground = createStore(() => true);
   const read = {
     battery: jest.fn(async () => battery(0.82)),
     thermal: jest.fn(async () => ({ level: 'fair' })),
@@ -29,11 +30,7 @@ async function showTiles(reads = {}, platform = 'android') {
     memory: jest.fn(async () => ({ availableBytes: 3e9, totalBytes: 8e9 })),
     ...reads,
   };
-  const onForegroundChange = (listener) => {
-    listeners.add(listener);
-    return () => void listeners.delete(listener);
-  };
-  const app = { phone: { identity: { platform }, read }, system: { onForegroundChange } };
+  const app = { phone: { identity: { platform }, read }, foreground };
   const wrapper = ({ children }) => (
     <AppContext value={app}>
       <ThemeProvider theme={themes.light.paper}>{children}</ThemeProvider>
@@ -46,8 +43,7 @@ async function showTiles(reads = {}, platform = 'android') {
 
   return {
     read,
-    setForeground: (inForeground) =>
-      act(() => listeners.forEach((listener) => listener(inForeground))),
+    setForeground: (inForeground) => act(() => foreground.setState(inForeground)),
     setFocused(focused) {
       useIsFocused.mockReturnValue(focused);
       screen.rerender(<Tiles />);

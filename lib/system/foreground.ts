@@ -1,6 +1,6 @@
 import { createStore } from 'zustand';
 
-import type { System } from '@/lib/system/system';
+import type { System } from './system';
 
 export function trackForeground(system: System) {
   const store = createStore(() => true);
