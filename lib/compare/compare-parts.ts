@@ -1,7 +1,13 @@
 import type { CheckDef } from '@/data/checks/check-def';
 import type { CheckId, PartId } from '@/lib/model/check';
 import type { Flaw } from '@/lib/model/flaw';
-import { type CheckRecord, hasMisbehaved, isDisowned, isEvaluated } from '@/lib/model/record';
+import {
+  type CheckRecord,
+  hasFlaw,
+  hasMisbehaved,
+  isDisowned,
+  isEvaluated,
+} from '@/lib/model/record';
 import { recordOf, type Scan } from '@/lib/model/scan';
 import { type Standing, standingOf, standingOfPart } from '@/lib/scan/standing';
 
@@ -36,7 +42,7 @@ export interface ComparedPart {
 
 export const hasMoved = (trend?: Trend) => trend === 'worse' || trend === 'better';
 export const isWrong = ({ standing }: Side) => standing === 'failed' || standing === 'flawed';
-export const isUnreported = ({ flaws }: Side) => flaws.some(({ kind }) => kind === 'not_reported');
+export const isUnreported = (side: Side) => hasFlaw(side, 'not_reported');
 
 export const isWorthShowing = ({ sides, trend }: ComparedPart) =>
   trend !== 'unknown' || sides.some(({ outcome }) => outcome);

@@ -65,7 +65,7 @@ export const isEvaluated = ({ outcome }: Pick<CheckRecord, 'outcome'>) =>
 export const isDisowned = ({ outcome, source }: CheckRecord) =>
   outcome === 'unavailable' && source === 'user';
 
-export const hasFlaw = ({ flaws }: CheckRecord, ...kinds: FlawKind[]) =>
+export const hasFlaw = ({ flaws }: Pick<CheckRecord, 'flaws'>, ...kinds: FlawKind[]) =>
   flaws.some(({ kind }) => kinds.includes(kind));
 
 /** A flaw came from running the check, and not only from detection. */

@@ -1,3 +1,4 @@
+import type { ExtraLens } from '@/data/iphone-models';
 import { type CheckRecord, hasFlaw, wasTried } from '@/lib/model/record';
 import type { VerdictKind } from '@/lib/model/verdict';
 
@@ -7,7 +8,6 @@ import type { Action, Rig, Trial } from '../trial';
 import { openCamera } from './camera';
 
 const NAMES = { ultraWide: 'ultra-wide', telephoto: 'telephoto' };
-type ExtraLens = keyof typeof NAMES;
 const LENSES = Object.keys(NAMES) as ExtraLens[];
 
 const lensesOfKind = (rig: Rig, ...kinds: VerdictKind[]) =>
